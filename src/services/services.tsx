@@ -1,0 +1,24 @@
+import { type ComponentType, createContext, useContext } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import type { Clock } from './clock';
+
+/** Everything that the app takes from its platform. Each entry point builds one. */
+export interface Services {
+  apiUrl: string;
+  clock: Clock;
+  /** The text input that keeps a bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices must be called inside ServicesProvider');
+  }
+  return services;
+}
