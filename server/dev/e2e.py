@@ -1,0 +1,62 @@
+"""The entry point for browser tests: a fresh database, a settable clock and no scheduler."""
+
+from datetime import datetime
+
+import click
+from flask import request
+
+from dev.app import create_development_app
+from dev.clock import TEST_START_TIME, OffsetClock
+from dev.database import add_database_suffix, create_database
+from dev.prepare import prepare_database
+from dev.settings import INSTANCE_DIRECTORY, DevelopmentSettings
+from dev.table_snapshot import restore_snapshot, save_snapshot
+from evenside.context import get_context
+from evenside.ingest.registry import list_feeds
+from evenside.ingest.runner import run_ingest
+from evenside.jobs.scheduler import list_jobs
+
+SNAPSHOT_SCHEMA = "seeded"
+
+settings = DevelopmentSettings(
+    database_url=add_database_suffix(DevelopmentSettings().database_url, "e2e"),
+    photo_directory=INSTANCE_DIRECTORY / "e2e-photos",
+    feed_source="sample",
+)
+clock = OffsetClock()
+app = create_development_app(settings, clock)
+context = get_context(app)
+
+
+@app.cli.command("prepare")
+def prepare_e2e_database() -> None:
+    create_database(settings.database_url, drop_existing=True)
+    prepare_database(context, click.echo)
+    save_snapshot(context.engine, SNAPSHOT_SCHEMA)
+
+
+@app.post("/dev/reset")
+def reset_state() -> dict[str, str]:
+    restore_snapshot(context.engine, SNAPSHOT_SCHEMA)
+    context.response_cache.clear()
+    clock.set_time(TEST_START_TIME)
+    return {"time": clock().isoformat()}
+
+
+@app.post("/dev/clock")
+def set_clock() -> dict[str, str]:
+    clock.set_time(datetime.fromisoformat(request.get_json()["time"]))
+    context.response_cache.clear()
+    return {"time": clock().isoformat()}
+
+
+@app.post("/dev/jobs/<name>")
+def run_named_job(name: str) -> dict[str, str]:
+    {job.name: job for job in list_jobs(context.city)}[name].run(context)
+    return {}
+
+
+@app.post("/dev/feeds/<name>")
+def run_named_feed(name: str) -> dict[str, str]:
+    run_ingest(context, [{feed.name: feed for feed in list_feeds(context.city)}[name]])
+    return {}

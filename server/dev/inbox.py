@@ -1,0 +1,1 @@
+"""The development SMTP server: python -m dev.inbox"""

@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("dev_basemap", __name__)

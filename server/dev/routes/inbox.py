@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("dev_inbox", __name__)

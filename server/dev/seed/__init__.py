@@ -1,0 +1,1 @@
+"""Test logins and their data."""

@@ -1,0 +1,3 @@
+from evenside.jobs.job import Job
+
+JOBS: tuple[Job, ...] = ()

@@ -1,0 +1,28 @@
+"""The development entry point, for gunicorn and the Flask CLI."""
+
+import click
+
+from dev import simulated_drivers
+from dev.app import create_development_app
+from dev.prepare import prepare_database
+from dev.settings import DevelopmentSettings
+from evenside.clock import get_system_time
+from evenside.context import get_context
+from evenside.jobs.scheduler import list_jobs, run_scheduler
+
+settings = DevelopmentSettings()
+app = create_development_app(settings, get_system_time)
+
+
+@app.cli.command("prepare")
+def prepare_development_database() -> None:
+    """Create, migrate, ingest and seed the database."""
+    prepare_database(get_context(), click.echo)
+
+
+@app.cli.command("jobs")
+def run_development_jobs() -> None:
+    """Run the scheduled jobs, and simulated drivers in the sample district."""
+    context = get_context()
+    simulation_jobs = simulated_drivers.JOBS if settings.is_sample_data else ()
+    run_scheduler(context, [*list_jobs(context.city), *simulation_jobs])

@@ -1,0 +1,1 @@
+"""One blueprint per resource: authenticate, validate, call a service."""

@@ -1,0 +1,21 @@
+from typing import Literal
+
+from apiflask import APIBlueprint
+from sqlalchemy import select
+
+from evenside.context import get_context
+from evenside.schemas.base import ResponseModel
+
+blueprint = APIBlueprint("health", __name__)
+
+
+class Health(ResponseModel):
+    status: Literal["ok"]
+
+
+@blueprint.get("/health")
+@blueprint.output(Health)
+def get_health() -> Health:
+    with get_context().begin() as session:
+        session.execute(select(1))
+    return Health(status="ok")

@@ -1,0 +1,1 @@
+"""City files and their schema."""

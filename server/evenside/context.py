@@ -1,0 +1,45 @@
+"""The state that services, jobs and the ingest share within one process."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from datetime import datetime
+
+from flask import Flask, current_app
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session
+
+from evenside.cities.city import City
+from evenside.dependencies import Dependencies
+from evenside.realtime.events import get_published_event_names
+from evenside.response_cache import ResponseCache
+from evenside.settings import Settings
+
+EXTENSION_NAME = "evenside"
+
+
+@dataclass(frozen=True)
+class Context:
+    settings: Settings
+    dependencies: Dependencies
+    city: City
+    engine: Engine
+    response_cache: ResponseCache = field(default_factory=ResponseCache)
+
+    def get_time(self) -> datetime:
+        return self.dependencies.clock()
+
+    @contextmanager
+    def begin(self) -> Iterator[Session]:
+        """Open a transaction that commits on exit and rolls back on an exception."""
+        with Session(self.engine, expire_on_commit=False) as session:
+            with session.begin():
+                yield session
+            # NOTIFY is asynchronous, and this process must read its own writes at once.
+            for event_name in get_published_event_names(session):
+                self.response_cache.invalidate(event_name)
+
+
+def get_context(app: Flask = current_app) -> Context:
+    context: Context = app.extensions[EXTENSION_NAME]
+    return context

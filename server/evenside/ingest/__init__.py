@@ -1,0 +1,1 @@
+"""Feed ingest: fetch, parse, stage, publish."""

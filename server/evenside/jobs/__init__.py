@@ -1,0 +1,1 @@
+"""Scheduled jobs, which run in a process of their own."""

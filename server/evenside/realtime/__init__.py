@@ -1,0 +1,1 @@
+"""Delivery of events from PostgreSQL to connected phones."""

@@ -1,0 +1,36 @@
+"""Issuing and verifying JWTs."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select
+
+from evenside.context import Context
+from evenside.models.profile import AccessToken, Profile
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=180)
+
+
+def issue_access_token(context: Context, user_id: UUID) -> str:
+    access_token = AccessToken(user_id=user_id, expires_at=context.get_time() + TOKEN_LIFETIME)
+    with context.begin() as session:
+        session.add(access_token)
+    claims = {"sub": str(user_id), "jti": str(access_token.id), "exp": access_token.expires_at}
+    return jwt.encode(claims, context.settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def find_profile_by_token(context: Context, token: str) -> Profile | None:
+    secret_key = context.settings.secret_key.get_secret_value()
+    try:
+        # Expiry is checked against the token's row, on the injected clock.
+        claims = jwt.decode(token, secret_key, [ALGORITHM], options={"verify_exp": False})
+    except jwt.InvalidTokenError:
+        return None
+    with context.begin() as session:
+        return session.scalar(
+            select(Profile)
+            .join(AccessToken)
+            .where(AccessToken.id == claims["jti"], AccessToken.expires_at > context.get_time())
+        )

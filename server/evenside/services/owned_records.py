@@ -1,0 +1,93 @@
+"""Queries that every per-user collection shares: ownership, idempotency, limits and paging."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from evenside.errors import ConflictError, NotFoundError
+from evenside.models.base import OwnedRecord
+from evenside.models.profile import Profile
+from evenside.schemas.base import PageQuery, RequestModel
+
+RecordT = TypeVar("RecordT", bound=OwnedRecord)
+
+NOT_FOUND_MESSAGE = "That item no longer exists."
+
+
+@dataclass(frozen=True)
+class Page(Generic[RecordT]):
+    items: Sequence[RecordT]
+    next_cursor: UUID | None
+
+
+def lock_user(session: Session, user_id: UUID) -> None:
+    """Serialize this user's writes until the transaction ends, so that limits hold in a race."""
+    statement = select(Profile.id).where(Profile.id == user_id).with_for_update(key_share=True)
+    if session.scalar(statement) is None:
+        raise NotFoundError("This account no longer exists.")
+
+
+def find_owned_record(
+    session: Session, model: type[RecordT], user_id: UUID, record_id: UUID
+) -> RecordT | None:
+    """Return None for an unused `record_id`, and raise NotFoundError for another user's."""
+    record = session.get(model, record_id)
+    if record is not None and record.user_id != user_id:
+        raise NotFoundError(NOT_FOUND_MESSAGE)
+    return record
+
+
+def get_owned_record(
+    session: Session, model: type[RecordT], user_id: UUID, record_id: UUID
+) -> RecordT:
+    record = find_owned_record(session, model, user_id, record_id)
+    if record is None:
+        raise NotFoundError(NOT_FOUND_MESSAGE)
+    return record
+
+
+def list_owned_records(
+    session: Session, model: type[RecordT], user_id: UUID, query: PageQuery
+) -> Page[RecordT]:
+    statement = select(model).where(model.user_id == user_id).order_by(model.id)
+    if query.cursor is not None:
+        statement = statement.where(model.id > query.cursor)
+    records = session.scalars(statement.limit(query.limit + 1)).all()
+    items = records[: query.limit]
+    return Page(items, items[-1].id if len(records) > query.limit else None)
+
+
+def insert_owned_record(session: Session, record: RecordT, max_row_count: int) -> RecordT:
+    """Insert `record`, or return the stored row when its id is replayed."""
+    model = type(record)
+    lock_user(session, record.user_id)
+    stored_record = find_owned_record(session, model, record.user_id, record.id)
+    if stored_record is not None:
+        return stored_record
+    row_count = session.execute(
+        select(func.count()).where(model.user_id == record.user_id)
+    ).scalar_one()
+    if row_count >= max_row_count:
+        raise ConflictError(
+            f"You’ve reached the limit of {max_row_count:,}. Delete one to add another.",
+            code="limit_reached",
+        )
+    session.add(record)
+    session.flush()
+    return record
+
+
+def assign_fields(record: OwnedRecord, fields: RequestModel) -> None:
+    for name, value in fields:
+        setattr(record, name, value)
+
+
+def delete_owned_record(
+    session: Session, model: type[RecordT], user_id: UUID, record_id: UUID
+) -> None:
+    lock_user(session, user_id)
+    session.delete(get_owned_record(session, model, user_id, record_id))

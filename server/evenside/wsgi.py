@@ -1,0 +1,13 @@
+"""The production entry point, for gunicorn and the Flask CLI."""
+
+import requests
+
+from evenside.app import create_app
+from evenside.clock import get_system_time
+from evenside.dependencies import Dependencies
+from evenside.settings import Settings
+
+app = create_app(
+    Settings(),
+    Dependencies(clock=get_system_time, feed_session=requests.Session(), is_sample_data=False),
+)

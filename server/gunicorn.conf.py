@@ -1,0 +1,16 @@
+"""Gunicorn configuration. WEB_CONCURRENCY sets the worker count, and PORT or --bind the address."""
+
+from typing import Any
+
+wsgi_app = "evenside.wsgi:app"
+worker_class = "gevent"
+# Each connected phone holds one connection.
+worker_connections = 4000
+graceful_timeout = 10
+
+
+def post_worker_init(worker: Any) -> None:
+    # Imported here because psycopg must load after gevent has patched the worker.
+    from evenside.realtime.listener import start_listener
+
+    start_listener(worker.wsgi)

@@ -1,0 +1,8 @@
+"""Vehicles, permits and tickets."""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

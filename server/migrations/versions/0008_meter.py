@@ -1,0 +1,8 @@
+"""Meter sessions and notification preferences."""
+
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,130 @@
+"""Fixtures for tests on a real PostgreSQL database, built by the migrations."""
+
+from dataclasses import dataclass, replace
+from uuid import UUID, uuid4
+
+import pytest
+from hypothesis import settings as hypothesis_settings
+
+from dev.app import build_dependencies
+from dev.clock import FrozenClock
+from dev.database import add_database_suffix, create_database
+from dev.settings import DevelopmentSettings
+from dev.table_snapshot import restore_snapshot, save_snapshot
+from evenside.app import create_app
+from evenside.context import get_context
+from evenside.database import create_database_engine, migrate_database
+from evenside.ingest.registry import list_feeds
+from evenside.ingest.runner import run_ingest
+from evenside.models.profile import Profile
+from evenside.services.access_tokens import issue_access_token
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@dataclass(frozen=True)
+class User:
+    id: UUID
+    email: str
+    headers: dict[str, str]
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = add_database_suffix(DevelopmentSettings().database_url, "test")
+    create_database(url, drop_existing=True)
+    migrate_database(create_database_engine(url))
+    return url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    return create_database_engine(database_url, pool_size=25)
+
+
+@pytest.fixture(scope="session")
+def base_settings(database_url):
+    return DevelopmentSettings(
+        database_url=database_url, feed_source="sample", feed_snapshot_dir=None
+    )
+
+
+@pytest.fixture
+def snapshot_directory():
+    """The recorded feeds. A test that uses them is skipped unless FEED_SNAPSHOT_DIR is set."""
+    return DevelopmentSettings().snapshot_directory or pytest.skip("FEED_SNAPSHOT_DIR is not set")
+
+
+@pytest.fixture
+def settings(base_settings, tmp_path):
+    return base_settings.model_copy(update={"photo_directory": tmp_path / "photos"})
+
+
+@pytest.fixture
+def clock():
+    return FrozenClock()
+
+
+@pytest.fixture
+def dependencies(settings, clock):
+    return build_dependencies(settings, clock)
+
+
+@pytest.fixture
+def responders(dependencies):
+    """The sample feeds by URL prefix. Assign an entry to change what a feed returns."""
+    return dependencies.feed_session.get_adapter("https://").responders
+
+
+@pytest.fixture
+def app(settings, dependencies, engine):
+    """The application on empty tables."""
+    restore_snapshot(engine, None)
+    app = create_app(settings, dependencies)
+    app.extensions["evenside"] = replace(get_context(app), engine=engine)
+    return app
+
+
+@pytest.fixture
+def context(app):
+    return get_context(app)
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture(scope="session")
+def sample_snapshot_schema(base_settings, engine):
+    restore_snapshot(engine, None)
+    app = create_app(base_settings, build_dependencies(base_settings, FrozenClock()))
+    context = replace(get_context(app), engine=engine)
+    assert run_ingest(context, list_feeds(context.city)) == []
+    save_snapshot(engine, "sample")
+    return "sample"
+
+
+@pytest.fixture
+def sample_district(sample_snapshot_schema, context):
+    """Every sample feed, ingested. It replaces all rows, so request it before other data."""
+    restore_snapshot(context.engine, sample_snapshot_schema)
+
+
+@pytest.fixture
+def create_user(context):
+    def create(**profile_fields):
+        profile_fields.setdefault("auth_subject", f"{uuid4().hex}@example.test")
+        profile = Profile(created_at=context.get_time(), **profile_fields)
+        with context.begin() as session:
+            session.add(profile)
+        token = issue_access_token(context, profile.id)
+        return User(profile.id, profile.auth_subject, {"Authorization": f"Bearer {token}"})
+
+    return create
+
+
+@pytest.fixture
+def user(create_user):
+    return create_user()
