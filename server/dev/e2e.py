@@ -22,6 +22,7 @@ settings = DevelopmentSettings(
     database_url=add_database_suffix(DevelopmentSettings().database_url, "e2e"),
     photo_directory=INSTANCE_DIRECTORY / "e2e-photos",
     feed_source="sample",
+    feed_snapshot_dir=None,
 )
 clock = OffsetClock()
 app = create_development_app(settings, clock)

@@ -1,0 +1,3 @@
+export function PhoneFrame() {
+  return <iframe title="Evenside" src={location.href} width={390} height={844} />;
+}

@@ -1,0 +1,3 @@
+export function AlertDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChargerDetailScreen() {
+  return null;
+}

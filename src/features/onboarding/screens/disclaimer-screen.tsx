@@ -1,0 +1,3 @@
+export function DisclaimerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TicketDetailScreen() {
+  return null;
+}

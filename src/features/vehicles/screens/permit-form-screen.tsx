@@ -1,0 +1,3 @@
+export function PermitFormScreen() {
+  return null;
+}

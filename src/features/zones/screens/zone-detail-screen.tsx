@@ -1,0 +1,3 @@
+export function ZoneDetailScreen() {
+  return null;
+}

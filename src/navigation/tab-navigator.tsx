@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { AccountScreen } from '@/features/account/screens/account-screen';
+import { AlertsScreen } from '@/features/alerts/screens/alerts-screen';
+import { MapScreen } from '@/features/map/screens/map-screen';
+import { ParkScreen } from '@/features/meter/screens/park-screen';
+import { RulesScreen } from '@/features/schedules/screens/rules-screen';
+
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Rules" component={RulesScreen} />
+      <Tab.Screen name="Park" component={ParkScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
+    </Tab.Navigator>
+  );
+}
