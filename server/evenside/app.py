@@ -7,6 +7,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from evenside.api.error_handlers import register_error_handlers
 from evenside.api.openapi import configure_openapi
 from evenside.api.registry import BLUEPRINTS
+from evenside.api.request_log import register_request_log
 from evenside.cities.city import load_city
 from evenside.cli import moderators, operations, parking, premium
 from evenside.context import EXTENSION_NAME, Context
@@ -36,6 +37,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     )
     configure_openapi(app)
     register_error_handlers(app)
+    register_request_log(app)
     app.before_request(reject_nul_in_path)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

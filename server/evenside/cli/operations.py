@@ -1,5 +1,7 @@
 """Commands that run the database, the ingest and the jobs."""
 
+from datetime import timedelta
+
 import click
 from flask.cli import with_appcontext
 
@@ -8,6 +10,9 @@ from evenside.database import migrate_database
 from evenside.ingest.registry import list_feeds
 from evenside.ingest.runner import run_ingest
 from evenside.jobs.scheduler import list_jobs, run_scheduler
+from evenside.services.feed_statuses import load_feed_statuses
+
+OVERDUE_MARGIN = timedelta(minutes=15)
 
 
 @click.command("migrate")
@@ -39,4 +44,23 @@ def run_jobs() -> None:
     run_scheduler(context, list_jobs(context.city))
 
 
-COMMANDS: tuple[click.Command, ...] = (migrate_schema, ingest_feeds, run_jobs)
+@click.command("feed-status")
+@with_appcontext
+def print_feed_status() -> None:
+    """Print each feed's freshness, and exit with status 1 if one is overdue."""
+    context = get_context()
+    statuses = load_feed_statuses(context)
+    overdue_names = []
+    for feed in list_feeds(context.city):
+        status = statuses.get(feed.name)
+        loaded_at = status.last_success_at if status else None
+        line = f"{loaded_at:%Y-%m-%d %H:%M} UTC" if loaded_at else "never loaded"
+        error = f"  last error: {status.last_error}" if status and status.last_error else ""
+        click.echo(f"{feed.name:<20} {line}{error}")
+        if loaded_at is None or context.get_time() - loaded_at > feed.interval + OVERDUE_MARGIN:
+            overdue_names.append(feed.name)
+    if overdue_names:
+        raise click.ClickException(f"Overdue feeds: {', '.join(overdue_names)}")
+
+
+COMMANDS: tuple[click.Command, ...] = (migrate_schema, ingest_feeds, run_jobs, print_feed_status)

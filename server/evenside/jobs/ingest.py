@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from functools import partial
 
-from sqlalchemy import select
-
 from evenside.cities.city import City
 from evenside.context import Context
 from evenside.ingest.feed import Feed
@@ -13,6 +11,7 @@ from evenside.ingest.registry import list_feeds
 from evenside.ingest.runner import run_ingest
 from evenside.jobs.job import Job
 from evenside.models.feed_status import FeedStatus
+from evenside.services.feed_statuses import load_feed_statuses
 
 CHECK_INTERVAL = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(minutes=30)
@@ -32,8 +31,7 @@ def list_ingest_jobs(city: City) -> list[Job]:
 
 
 def run_due_feeds(feeds: Sequence[Feed], context: Context) -> None:
-    with context.begin() as session:
-        statuses = {status.name: status for status in session.scalars(select(FeedStatus))}
+    statuses = load_feed_statuses(context)
     now = context.get_time()
     run_ingest(context, [feed for feed in feeds if is_feed_due(feed, statuses.get(feed.name), now)])
 

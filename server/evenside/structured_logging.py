@@ -1,0 +1,32 @@
+"""JSON logs on standard error, without tokens, codes, emails or coordinates."""
+
+import logging
+import traceback
+from typing import Any
+
+from flask import g, has_request_context
+from pythonjsonlogger.json import JsonFormatter
+
+
+class RedactingJsonFormatter(JsonFormatter):
+    def add_fields(
+        self, log_data: dict[str, Any], record: logging.LogRecord, message_dict: dict[str, Any]
+    ) -> None:
+        super().add_fields(log_data, record, message_dict)
+        if has_request_context() and "request_id" in g:
+            log_data["request_id"] = g.request_id
+
+    def formatException(self, ei: Any) -> str:  # noqa: N802
+        """Keep the stack and the exception type. The message can quote a user's input."""
+        exception_type, _, stack = ei
+        return "".join(traceback.format_tb(stack)) + exception_type.__qualname__
+
+
+def configure_logging() -> None:
+    handler = logging.StreamHandler()
+    handler.setFormatter(
+        RedactingJsonFormatter("{levelname}{name}{message}", style="{", timestamp=True)
+    )
+    logging.basicConfig(level=logging.INFO, handlers=[handler])
+    # APScheduler logs two INFO lines for every run of every job.
+    logging.getLogger("apscheduler").setLevel(logging.WARNING)
