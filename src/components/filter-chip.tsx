@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme/create-styles';
+
+import { Icon, type IconName } from './icon';
+import { PressableScale } from './pressable-scale';
+import { Text } from './text';
+
+interface FilterChipProps {
+  label: string;
+  icon?: IconName;
+  isSelected: boolean;
+  role?: 'radio' | 'checkbox';
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function FilterChip({
+  label,
+  icon,
+  isSelected,
+  role = 'checkbox',
+  isDisabled,
+  onPress,
+}: FilterChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'secondary';
+  return (
+    <PressableScale
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" color={color} weight={isSelected ? 'semibold' : 'medium'}>
+          {label}
+        </Text>
+      </View>
+    </PressableScale>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones, radii, sizes, spacing }) => ({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: tones.accent.fill },
+}));

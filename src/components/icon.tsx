@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import type { ColorName } from '@/theme/palettes';
+import { useTheme } from '@/theme/use-theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative icon. The surrounding control or text carries the accessible name. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

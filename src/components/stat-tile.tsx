@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/theme/palettes';
+
+import { Card } from './card';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+interface StatTileProps {
+  icon: IconName;
+  tone?: Tone;
+  value: string;
+  label: string;
+  onPress?(): void;
+}
+
+export function StatTile({ icon, tone, value, label, onPress }: StatTileProps) {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <IconTile icon={icon} tone={tone} />
+      <View>
+        <Text variant={value.length > 8 ? 'cardTitle' : 'stat'} weight="bold" style={styles.value}>
+          {value}
+        </Text>
+        <Text variant="caption">{label}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 }, value: { lineHeight: 34 } });

@@ -1,0 +1,49 @@
+import type { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+
+import { useIsScreenFocused } from './use-is-screen-focused';
+
+/**
+ * Drives the imperative `BottomSheetModal` from `isOpen`. While another screen covers its own,
+ * the sheet hides without calling `onClose`, and it reappears on return.
+ */
+export function useSheetModal(isOpen: boolean, onClose: () => void) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const statusRef = useRef<'hidden' | 'presented' | 'dismissing'>('hidden');
+  const [dismissCount, setDismissCount] = useState(0);
+  const isVisible = useIsScreenFocused() && isOpen;
+
+  // `dismissCount` reruns this effect for a sheet that was reopened during its exit animation.
+  useEffect(() => {
+    if (isVisible && statusRef.current === 'hidden') {
+      statusRef.current = 'presented';
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (!isVisible && statusRef.current === 'presented') {
+      statusRef.current = 'dismissing';
+      Keyboard.dismiss();
+      modalRef.current?.dismiss();
+    }
+  }, [isVisible, dismissCount]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
+
+  function handleDismiss() {
+    const isUserDismissal = statusRef.current === 'presented';
+    statusRef.current = 'hidden';
+    if (isUserDismissal) {
+      onClose();
+    }
+    setDismissCount((count) => count + 1);
+  }
+
+  return { modalRef, handleDismiss };
+}

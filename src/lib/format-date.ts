@@ -1,0 +1,37 @@
+import { countDaysBetween, toUtcDate } from './date-only';
+import { formatCount } from './format-number';
+
+/** Keyed by style. The comments show 2027-01-12. */
+const dateFormatOptions = {
+  short: { month: 'short', day: 'numeric' }, // Jan 12
+  medium: { weekday: 'short', month: 'short', day: 'numeric' }, // Tue, Jan 12
+  long: { weekday: 'long', month: 'long', day: 'numeric' }, // Tuesday, January 12
+  withYear: { month: 'short', day: 'numeric', year: 'numeric' }, // Jan 12, 2027
+  weekday: { weekday: 'short' }, // Tue
+  weekdayLong: { weekday: 'long' }, // Tuesday
+  month: { month: 'short' }, // Jan
+  monthYear: { month: 'long', year: 'numeric' }, // January 2027
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof dateFormatOptions;
+
+const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+/** Formats a `YYYY-MM-DD` date. The result does not depend on the phone's time zone. */
+export function formatDate(date: string, style: DateStyle = 'short'): string {
+  const formatter = (formatters[style] ??= new Intl.DateTimeFormat('en-US', {
+    ...dateFormatOptions[style],
+    timeZone: 'UTC',
+  }));
+  return formatter.format(toUtcDate(date));
+}
+
+/** Returns "today", "tomorrow", "yesterday", "in 3 days" or "3 days ago". */
+export function formatRelativeDate(date: string, today: string): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 0) return 'today';
+  if (dayCount === 1) return 'tomorrow';
+  if (dayCount === -1) return 'yesterday';
+  const days = formatCount(Math.abs(dayCount), 'day');
+  return dayCount > 0 ? `in ${days}` : `${days} ago`;
+}
