@@ -1,0 +1,117 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createBackend } from '@/api/backend';
+import type { KeyValueStorage } from '@/api/cache-storage';
+import { getAccountQueryKey } from '@/api/query-cache';
+import { createStore } from '@/api/store';
+import type { Services } from '@/services/services';
+
+import { createQueueStore } from './queue-store';
+import { createWriteSender, type FileService } from './send-write';
+import { updateCache } from './update-cache';
+import { createWriteQueue } from './write-queue';
+
+type DataServices = Pick<Services, 'apiUrl' | 'clock' | 'tokenStorage'> & { photos: FileService };
+
+/** Runs while the token is still valid. A failure is logged and does not stop the sign-out. */
+export type SignOutCleanup = (accountId: string) => unknown;
+
+export type DataLayer = ReturnType<typeof createDataLayer>;
+
+function logFailure(error: unknown) {
+  console.warn('Local data operation failed', error);
+}
+
+export function createDataLayer(services: DataServices, storage: KeyValueStorage) {
+  const backend = createBackend(services, storage);
+  const { api, session, isOnline, queryCache, queryClient } = backend;
+  const signOutCleanups = new Set<SignOutCleanup>();
+  /** Messages about dropped writes that the user has not seen yet. */
+  const notices = createStore<string[]>([]);
+  const addNotice = (message: string) => notices.setState([...notices.getState(), message]);
+
+  const queueStore = createQueueStore({
+    storage: backend.cacheStorage,
+    onUnreadableQueue: () => addNotice('Some changes that hadn’t synced could not be recovered.'),
+    onFileReleased: (filePath) => void services.photos.remove(filePath).catch(logFailure),
+  });
+  const writeQueue = createWriteQueue({
+    store: queueStore,
+    session,
+    isOnline,
+    clock: services.clock,
+    sendWrite: createWriteSender(backend, services.photos),
+    onAcknowledged: (...acknowledgement) => updateCache(queryCache, ...acknowledgement),
+    onNotice: addNotice,
+  });
+
+  async function restoreState() {
+    await Promise.all([session.restore(), queryCache.restore()]);
+    const { accountId } = session.getState();
+    if (accountId) await queueStore.load(accountId).catch(logFailure);
+  }
+
+  /** When another account takes over an expired session, the first keeps only its queue. */
+  async function signIn(token: string) {
+    const previousAccountId = session.getState().accountId;
+    await session.signIn(token);
+    const { accountId } = session.getState();
+    if (previousAccountId && previousAccountId !== accountId) {
+      await queryCache.removeAccountQueries(previousAccountId).catch(logFailure);
+    }
+    void queryClient.invalidateQueries({ queryKey: getAccountQueryKey(accountId) });
+  }
+
+  /** Removes the account's data from this phone, unsent writes included. */
+  async function signOut({ shouldRevokeToken = true } = {}) {
+    const { accountId } = session.getState();
+    if (accountId === null) return;
+    await queueStore.updateWrites(accountId, () => []);
+    await Promise.all(
+      [...signOutCleanups].map((cleanUp) => Promise.resolve(accountId).then(cleanUp).catch(logFailure)),
+    );
+    const { token } = session.getState();
+    await session.clear();
+    if (token && shouldRevokeToken) {
+      // Not awaited, so that signing out works offline.
+      const url = `${backend.apiUrl}/auth/sign-out`;
+      backend.transport.sendJson({ method: 'POST', url, token }).catch(() => undefined);
+    }
+    await queryCache.removeAccountQueries(accountId);
+  }
+
+  /** Starts the work of a running app, and returns a function that stops it. */
+  function start(): () => void {
+    const disconnect = backend.connect();
+    const stopQueue = writeQueue.start();
+    return () => {
+      disconnect();
+      stopQueue();
+    };
+  }
+
+  return {
+    backend,
+    api,
+    clock: services.clock,
+    session,
+    queryClient,
+    writeQueue,
+    notices,
+    signOutCleanups,
+    /** Resolves when the session, the cache and the queue are loaded. It awaits no request. */
+    restored: restoreState(),
+    signIn,
+    signOut,
+    start,
+  };
+}
+
+const dataLayersByServices = new WeakMap<DataServices, DataLayer>();
+
+/** The app and the background task can share a runtime, and must then share one queue. */
+export function getDataLayer(services: DataServices): DataLayer {
+  const dataLayer = dataLayersByServices.get(services) ?? createDataLayer(services, AsyncStorage);
+  dataLayersByServices.set(services, dataLayer);
+  return dataLayer;
+}
