@@ -98,7 +98,10 @@ export function createCollectionActions<Row extends object, Input extends object
       const id = input.id ?? randomUUID();
       const row = collection.buildRow({ ...input, id }, clock.now());
       const body = { ...input, id };
-      await writeQueue.enqueueWrite({ ...describeRow(id, row), method: 'POST', path, body }, options);
+      await writeQueue.enqueueWrite(
+        { ...describeRow(id, row), method: 'POST', path, body },
+        options,
+      );
       return id;
     },
 
@@ -106,7 +109,12 @@ export function createCollectionActions<Row extends object, Input extends object
     async update(id: string, input: Input, options?: WriteOptions) {
       const row = findRow(id) ?? collection.buildRow({ ...input, id }, clock.now());
       await writeQueue.enqueueWrite(
-        { ...describeRow(id, row), method: 'PUT', path: getRowPath(id), body: { ...input } as Fields },
+        {
+          ...describeRow(id, row),
+          method: 'PUT',
+          path: getRowPath(id),
+          body: { ...input } as Fields,
+        },
         options,
       );
     },

@@ -68,7 +68,9 @@ export function createDataLayer(services: DataServices, storage: KeyValueStorage
     if (accountId === null) return;
     await queueStore.updateWrites(accountId, () => []);
     await Promise.all(
-      [...signOutCleanups].map((cleanUp) => Promise.resolve(accountId).then(cleanUp).catch(logFailure)),
+      [...signOutCleanups].map((cleanUp) =>
+        Promise.resolve(accountId).then(cleanUp).catch(logFailure),
+      ),
     );
     const { token } = session.getState();
     await session.clear();

@@ -2,7 +2,8 @@ import { getSyncState, type QueuedWrite, SYNCED_STATE, type SyncState } from './
 
 export type Synced<Row> = Row & { sync: SyncState };
 
-export const isPendingDelete = (write: QueuedWrite) => write.method === 'DELETE' && !write.rejection;
+export const isPendingDelete = (write: QueuedWrite) =>
+  write.method === 'DELETE' && !write.rejection;
 
 /** Returns the rows as they will be once `writes`, all of one resource, are acknowledged. */
 export function overlayWrites<Row extends object>(

@@ -26,7 +26,10 @@ export function findNextWrite(writes: Writes): QueuedWrite | undefined {
 }
 
 export function appendWrite(writes: Writes, write: QueuedWrite): Writes {
-  return supersedeRejectedWrite([...writes, write], write);
+  // A rejected child of a deleted record would have no screen left to show it.
+  const isOrphaned = (other: QueuedWrite) =>
+    write.method === 'DELETE' && other.rejection && other.parentId === write.recordId;
+  return supersedeRejectedWrite([...writes.filter((other) => !isOrphaned(other)), write], write);
 }
 
 export function rejectWrite(writes: Writes, write: QueuedWrite, rejection: Rejection): Writes {

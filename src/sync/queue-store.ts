@@ -40,7 +40,11 @@ interface QueueStoreOptions {
 export type QueueStore = ReturnType<typeof createQueueStore>;
 
 /** Each account's writes. A change reaches memory only after it has reached the storage. */
-export function createQueueStore({ storage, onUnreadableQueue, onFileReleased }: QueueStoreOptions) {
+export function createQueueStore({
+  storage,
+  onUnreadableQueue,
+  onFileReleased,
+}: QueueStoreOptions) {
   const store = createStore<Record<string, Writes>>({});
   let lastUpdate: Promise<unknown> = Promise.resolve();
 

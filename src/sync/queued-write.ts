@@ -8,9 +8,7 @@ export interface Rejection {
 
 /** Where the response belongs in the cached query of the write's `resource`. */
 export type CacheTarget =
-  | { type: 'row'; idField: string }
-  | { type: 'nestedRow'; field: string }
-  | { type: 'document' };
+  { type: 'row'; idField: string } | { type: 'nestedRow'; field: string } | { type: 'document' };
 
 export interface WriteRequest {
   method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -15,7 +15,10 @@ function applyResponse(data: unknown, target: CacheTarget, write: QueuedWrite, r
   if (target.type === 'row') return applyToRows(rows, target.idField, write, response);
   return rows.map((row) =>
     row.id === write.parentId
-      ? { ...row, [target.field]: applyToRows(row[target.field] as Fields[], 'id', write, response) }
+      ? {
+          ...row,
+          [target.field]: applyToRows(row[target.field] as Fields[], 'id', write, response),
+        }
       : row,
   );
 }

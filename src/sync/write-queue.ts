@@ -94,7 +94,8 @@ export function createWriteQueue(options: WriteQueueOptions) {
     await store.load(accountId);
     await dropExpiredWrites(accountId);
     const write = findNextWrite(store.getWrites(accountId));
-    if (!write || !token || token !== session.getState().token || !isOnline.getState()) return false;
+    if (!write || !token || token !== session.getState().token || !isOnline.getState())
+      return false;
     await deliverWrite(accountId, token, write);
     return true;
   }
