@@ -1,0 +1,38 @@
+import { createDeadlineCache } from '@/features/zones/lib/create-deadline-cache';
+import { findNearestZones } from '@/features/zones/lib/find-nearest-zones';
+import {
+  type DeadlineContext,
+  getParkingDeadline,
+  type ParkingDeadline,
+} from '@/features/zones/lib/get-parking-deadline';
+import type { NearbyZone } from '@/features/zones/lib/zone';
+import type { ZoneTile } from '@/features/zones/lib/zone-tile';
+import type { Point } from '@/lib/geometry';
+
+import { type FinderFilters, matchesFilters } from './finder-filters';
+
+export interface FinderQuery {
+  origin: Point;
+  filters: FinderFilters;
+  maxCount: number;
+}
+
+export interface FinderResult extends NearbyZone {
+  deadline: ParkingDeadline;
+}
+
+/** Returns the nearest `maxCount` zones of `tiles` that are open now and match `filters`. */
+export function findParking(
+  tiles: readonly ZoneTile[],
+  { origin, filters, maxCount }: FinderQuery,
+  context: DeadlineContext,
+): FinderResult[] {
+  const getGroupDeadline = createDeadlineCache(context);
+  return findNearestZones(tiles, {
+    origin,
+    maxCount,
+    maxDistanceMeters: filters.maxDistanceMeters,
+    matchesGroup: (group) =>
+      matchesFilters(group.zones[0], getGroupDeadline(group), filters, context.now),
+  }).map((result) => ({ ...result, deadline: getParkingDeadline(result.zone, context) }));
+}

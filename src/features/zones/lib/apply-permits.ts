@@ -1,0 +1,42 @@
+import type { Rule } from './rule-set';
+
+export interface ParkingPermit {
+  /** The permit area as the user typed it, such as "3", "03" or "Area 3". */
+  zoneCode: string;
+  /** The end of the permit's last day in the city, in epoch milliseconds. */
+  expiresAt: number;
+}
+
+/** Keeps the last number of a code, because "RP3 12" names area 12 of the RP3 program. */
+function normalizeArea(code: string): string {
+  const lastNumber = code.match(/(\d+)\D*$/)?.[1];
+  return lastNumber ? String(Number(lastNumber)) : code.trim().toUpperCase();
+}
+
+/** Returns the permit that lifts `rule` for the longest time from `now`, if any does. */
+export function findPermit<Permit extends ParkingPermit>(
+  rule: Rule,
+  permits: readonly Permit[],
+  now: number,
+): Permit | undefined {
+  const isResidential = rule.kind === 'time_limit' || rule.kind === 'permit_only';
+  if (!isResidential || rule.permitArea === null || permits.length === 0) {
+    return undefined;
+  }
+  const area = normalizeArea(rule.permitArea);
+  return permits
+    .filter((permit) => permit.expiresAt > now && normalizeArea(permit.zoneCode) === area)
+    .sort((first, second) => second.expiresAt - first.expiresAt)[0];
+}
+
+/** Returns `rule` without the time for which one of `permits` lifts it. */
+export function applyPermits(rule: Rule, permits: readonly ParkingPermit[], now: number): Rule {
+  const permit = findPermit(rule, permits, now);
+  if (!permit) {
+    return rule;
+  }
+  const windows = rule.windows
+    .filter(({ endsAt }) => endsAt > permit.expiresAt)
+    .map(({ startsAt, endsAt }) => ({ startsAt: Math.max(startsAt, permit.expiresAt), endsAt }));
+  return { ...rule, windows };
+}

@@ -1,0 +1,58 @@
+import { getDistanceToBounds, type Point } from '@/lib/geometry';
+
+import { getDistanceToCurb, getDistanceToZone, type NearbyZone } from './zone';
+import type { ZoneGroup, ZoneTile } from './zone-tile';
+
+export interface NearestZonesQuery {
+  origin: Point;
+  maxDistanceMeters: number;
+  maxCount: number;
+  matchesGroup?: (group: ZoneGroup) => boolean;
+}
+
+/** Returns the nearest `maxCount` matching zones. Tiles that cannot hold one are never scanned. */
+export function findNearestZones(
+  tiles: readonly ZoneTile[],
+  { origin, maxDistanceMeters, maxCount, matchesGroup = () => true }: NearestZonesQuery,
+): NearbyZone[] {
+  const results: NearbyZone[] = [];
+  let cutoffMeters = maxDistanceMeters;
+
+  function compareResults(first: NearbyZone, second: NearbyZone): number {
+    return (
+      first.distanceMeters - second.distanceMeters ||
+      getDistanceToCurb(origin, first.zone) - getDistanceToCurb(origin, second.zone)
+    );
+  }
+
+  function truncateResults() {
+    results.sort(compareResults).splice(maxCount);
+    cutoffMeters = results[maxCount - 1]?.distanceMeters ?? maxDistanceMeters;
+  }
+
+  const nearestTiles = tiles
+    .map((tile) => ({ tile, distanceMeters: getDistanceToBounds(origin, tile.bounds) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
+
+  for (const { tile, distanceMeters: tileDistanceMeters } of nearestTiles) {
+    if (tileDistanceMeters > cutoffMeters) {
+      break;
+    }
+    for (const group of tile.groups.filter(matchesGroup)) {
+      for (const zone of group.zones) {
+        if (getDistanceToBounds(origin, zone.bounds) > cutoffMeters) {
+          continue;
+        }
+        const distanceMeters = getDistanceToZone(origin, zone);
+        if (distanceMeters <= cutoffMeters) {
+          results.push({ zone, distanceMeters });
+        }
+        if (results.length >= 2 * maxCount) {
+          truncateResults();
+        }
+      }
+    }
+  }
+  truncateResults();
+  return results;
+}
