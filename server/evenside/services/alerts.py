@@ -1,0 +1,52 @@
+"""The public alert feed."""
+
+from datetime import datetime, timedelta
+
+import shapely
+from geoalchemy2.shape import to_shape
+from sqlalchemy import delete, func, select
+from sqlalchemy.orm import Session
+
+from evenside.context import Context
+from evenside.models.alert import Alert
+from evenside.models.feed_status import FeedStatus
+from evenside.schemas.alerts import AlertCheckTimes, AlertList, AlertResponse
+
+WEATHER_FEED_NAME = "weather_alerts"
+NOTICE_FEED_NAME = "city_notices"
+RETENTION = timedelta(days=7)
+
+
+def list_active_alerts(context: Context) -> AlertList:
+    statement = (
+        select(Alert)
+        .where(Alert.is_active_at(context.get_time()))
+        .order_by(Alert.issued_at.desc(), Alert.id)
+    )
+    with context.begin() as session:
+        return AlertList(
+            items=[build_alert_response(alert) for alert in session.scalars(statement)],
+            checked_at=AlertCheckTimes(
+                weather=get_last_success_time(session, WEATHER_FEED_NAME),
+                city=get_last_success_time(session, NOTICE_FEED_NAME),
+            ),
+        )
+
+
+def build_alert_response(alert: Alert) -> AlertResponse:
+    area_rings = None
+    if alert.area is not None:
+        polygons = shapely.get_parts(to_shape(alert.area))
+        area_rings = [list(polygon.exterior.coords) for polygon in polygons]
+    return AlertResponse.model_validate({**vars(alert), "area_rings": area_rings})
+
+
+def get_last_success_time(session: Session, feed_name: str) -> datetime | None:
+    return session.scalar(select(FeedStatus.last_success_at).where(FeedStatus.name == feed_name))
+
+
+def delete_old_alerts(context: Context) -> None:
+    """Delete the alerts that ended more than RETENTION ago, and with them their deliveries."""
+    cutoff = context.get_time() - RETENTION
+    with context.begin() as session:
+        session.execute(delete(Alert).where(func.least(Alert.ended_at, Alert.expires) < cutoff))
