@@ -1,11 +1,15 @@
 """The schema of a city file."""
 
 import tomllib
+from decimal import Decimal
 from pathlib import Path
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, ConfigDict
+
+from evenside.rules.holidays import Holiday
+from evenside.rules.schedule import Period, Season
 
 SectionT = TypeVar("SectionT", bound=BaseModel)
 
@@ -15,6 +19,20 @@ class Coordinate(BaseModel):
     lng: float
 
 
+class TicketPolicy(BaseModel):
+    due_days: int
+    payment_url: str
+
+
+class AlternateSidePolicy(BaseModel):
+    season: Season
+    period: Period
+    fine: Decimal
+    snow_emergency_fine: Decimal
+    snow_emergency_hours: int
+    url: str
+
+
 class City(BaseModel):
     model_config = ConfigDict(extra="allow")
 
@@ -22,6 +40,10 @@ class City(BaseModel):
     state: str
     time_zone: ZoneInfo
     center: Coordinate
+    max_parking_hours: int
+    parking_holidays: tuple[Holiday, ...]
+    alternate_side: AlternateSidePolicy
+    tickets: TicketPolicy
 
     def parse_section(self, name: str, model: type[SectionT]) -> SectionT:
         """Validate a table of the city file whose schema belongs to one feed module."""

@@ -4,11 +4,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 
+from evenside.clients.http import FeedError as FeedError
 from evenside.context import Context
-
-
-class FeedError(Exception):
-    """The feed is unreachable, malformed or incomplete, so its last good data stays."""
 
 
 @dataclass(frozen=True)
@@ -29,3 +26,11 @@ class Feed:
     # Steps that derive data from the stored rows and return a summary line. A step that several
     # feeds name runs once, after all of them.
     rebuild_steps: tuple[Callable[[Context], str], ...] = ()
+
+
+def check_row_count(row_count: int, previous_row_count: int | None) -> None:
+    """Reject a feed that is empty or has lost over half of its rows."""
+    if row_count == 0:
+        raise FeedError("The feed has no usable rows")
+    if previous_row_count is not None and row_count * 2 < previous_row_count:
+        raise FeedError(f"row_count={row_count} is under half of the previous {previous_row_count}")

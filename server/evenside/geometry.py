@@ -1,0 +1,46 @@
+"""Conversion between longitude and latitude, local metres and map tiles."""
+
+import math
+from typing import TypeVar
+
+import numpy as np
+import shapely
+from shapely.geometry.base import BaseGeometry
+
+from evenside.cities.city import Coordinate
+
+GeometryT = TypeVar("GeometryT", bound=BaseGeometry)
+# Longitude, latitude.
+Position = tuple[float, float]
+
+METERS_PER_DEGREE = 111_195
+TILE_ZOOM = 14
+# Six decimals resolve about 0.1 m.
+COORDINATE_DECIMALS = 6
+
+
+class LocalProjection:
+    """Metres east and north of an origin. Lengths are within 0.5% across a city."""
+
+    def __init__(self, origin: Coordinate) -> None:
+        self._origin = np.array([origin.lng, origin.lat])
+        self._scale = METERS_PER_DEGREE * np.array([math.cos(math.radians(origin.lat)), 1])
+
+    def to_meters(self, geometry: GeometryT) -> GeometryT:
+        return shapely.transform(geometry, lambda points: (points - self._origin) * self._scale)
+
+    def to_degrees(self, geometry: GeometryT) -> GeometryT:
+        return shapely.transform(geometry, lambda points: points / self._scale + self._origin)
+
+
+def list_positions(geometry: BaseGeometry) -> list[Position]:
+    coordinates = shapely.get_coordinates(geometry).round(COORDINATE_DECIMALS)
+    return [(lng, lat) for lng, lat in coordinates.tolist()]
+
+
+def get_tile(lng: float, lat: float) -> str:
+    """Return the Web Mercator tile that contains the position, as "14/x/y"."""
+    tile_count = 2**TILE_ZOOM
+    x = math.floor((lng + 180) / 360 * tile_count)
+    y = math.floor((1 - math.asinh(math.tan(math.radians(lat))) / math.pi) / 2 * tile_count)
+    return f"{TILE_ZOOM}/{x}/{y}"

@@ -1,0 +1,1 @@
+"""The feeds that make curb zones, and the join between them."""

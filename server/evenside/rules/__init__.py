@@ -1,0 +1,1 @@
+"""Pure functions: parking rules, sign text and their time windows."""

@@ -1,0 +1,68 @@
+from collections.abc import Sequence
+from datetime import date
+
+from sqlalchemy import func, select
+
+from evenside.context import Context
+from evenside.ingest import parking_feeds
+from evenside.ingest.registry import list_feeds
+from evenside.models.feed_status import FeedStatus
+from evenside.models.zone import Zone
+from evenside.rules.alternate_side import list_enforced_nights
+from evenside.rules.schedule_text import format_hours, format_season
+from evenside.rules.windows import Window
+from evenside.schemas.city import AlternateSide, CityResponse, DataSource
+from evenside.services.parking_rules import WINDOW_DAY_COUNT
+from evenside.services.snow_emergencies import list_snow_emergencies
+
+
+def describe_city(context: Context, today: date) -> CityResponse:
+    city = context.city
+    with context.begin() as session:
+        tiles, zones_hash = session.execute(
+            select(func.array_agg(Zone.tile.distinct()), func.bit_xor(Zone.content_hash)).where(
+                Zone.retired_at.is_(None)
+            )
+        ).one()
+        success_times = {
+            status.name: status.last_success_at for status in session.scalars(select(FeedStatus))
+        }
+        snow_emergencies = list_snow_emergencies(session)
+    parking_times = [success_times.get(feed.name) for feed in parking_feeds.list_feeds(city)]
+    return CityResponse(
+        name=city.name,
+        state=city.state,
+        time_zone=city.time_zone.key,
+        center=city.center,
+        tiles=sorted(tiles or []),
+        data_version=f"{(zones_hash or 0) % 2**64:016x}",
+        data_updated_at=min(filter(None, parking_times), default=None),
+        max_parking_hours=city.max_parking_hours,
+        alternate_side=describe_alternate_side(context, today, snow_emergencies),
+        tickets=city.tickets,
+        is_sample_data=context.dependencies.is_sample_data,
+        sources=[
+            DataSource(
+                name=feed.name,
+                title=feed.title,
+                publisher=feed.publisher,
+                url=feed.url,
+                last_success_at=success_times.get(feed.name),
+            )
+            for feed in list_feeds(city)
+        ],
+    )
+
+
+def describe_alternate_side(
+    context: Context, today: date, snow_emergencies: Sequence[Window]
+) -> AlternateSide:
+    policy = context.city.alternate_side
+    return AlternateSide(
+        season_text=format_season(policy.season),
+        hours_text=format_hours(policy.period),
+        fine=policy.fine,
+        snow_emergency_fine=policy.snow_emergency_fine,
+        url=policy.url,
+        nights=list_enforced_nights(today, WINDOW_DAY_COUNT, context.city, snow_emergencies),
+    )
