@@ -1,0 +1,1 @@
+"""Addresses and collection areas."""

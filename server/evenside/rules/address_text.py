@@ -1,0 +1,95 @@
+"""Parses addresses, as feeds publish them and as people type them, into comparable parts."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from evenside.rules.street_words import DIRECTIONS, NAME_WORDS, SUFFIXES, UNIT_WORDS
+
+UNIT_PATTERN = re.compile(rf"(?:\b(?:{'|'.join(UNIT_WORDS)})\b|#)[ #]*[\w-]*")
+# Also consumes what follows the number in "12A", "12 1/2" and the range "301-353".
+HOUSE_NUMBER_PATTERN = re.compile(r"^[ ,]*(\d{1,6})(?:[A-Z]|\s+1/2|\s*-\s*\w{1,6})?(?:[ ,]+|$)")
+ZIP_CODE_PATTERN = re.compile(r"\s\d{5}(?:-\d{4})?\s*$")
+
+
+@dataclass(frozen=True)
+class StreetName:
+    """Upper-case parts in their standard spelling. An absent part is an empty string."""
+
+    direction: str
+    name: str
+    suffix: str
+
+    @property
+    def key(self) -> str:
+        return " ".join(part for part in (self.direction, self.name, self.suffix) if part)
+
+
+@dataclass(frozen=True)
+class ParsedAddress:
+    house_number: int | None
+    street: StreetName
+
+
+def parse_street_name(text: str) -> StreetName:
+    return build_street_name(split_words(normalize_text(text)))
+
+
+def parse_address(text: str, locality_names: Sequence[str] = ()) -> ParsedAddress:
+    """Parse `text`, ignoring a unit, a ZIP code and trailing `locality_names` (city, state)."""
+    remainder = UNIT_PATTERN.sub(" ", normalize_text(text))
+    number_match = HOUSE_NUMBER_PATTERN.match(remainder)
+    remainder = remainder[number_match.end() :] if number_match else remainder
+    words = split_words(ZIP_CODE_PATTERN.sub("", remainder.split(",")[0]))
+    for locality_name in reversed(locality_names):
+        words = remove_trailing_locality(words, split_words(normalize_text(locality_name)))
+    has_bare_unit = len(words) > 2 and words[-2] in SUFFIXES and words[-1][0].isdigit()
+    return ParsedAddress(
+        house_number=int(number_match[1]) if number_match else None,
+        street=build_street_name(words[:-1] if has_bare_unit else words),
+    )
+
+
+def list_name_variants(name: str) -> list[str]:
+    """Return `name` and its one-character deletions. Names one edit apart share a variant.
+
+    Trigrams miss such pairs when the name is short: ELM and ALM have one trigram in common.
+    """
+    return sorted({name, *(name[:index] + name[index + 1 :] for index in range(len(name)))})
+
+
+def normalize_text(text: str) -> str:
+    decomposed = unicodedata.normalize("NFKD", text.replace("½", " 1/2").replace("–", "-"))
+    ascii_text = decomposed.encode("ascii", "ignore").decode()
+    return ascii_text.upper().replace("'", "").replace(".", " ")
+
+
+def split_words(text: str) -> list[str]:
+    return re.findall(r"[A-Z0-9]+", text)
+
+
+def remove_trailing_locality(words: list[str], locality_words: list[str]) -> list[str]:
+    """Keep a locality that is the street's own name, as in "12 S Madison"."""
+    leading_words = words[: -len(locality_words)]
+    has_street_name = any(word not in DIRECTIONS for word in leading_words)
+    return leading_words if has_street_name and leading_words + locality_words == words else words
+
+
+def build_street_name(words: list[str]) -> StreetName:
+    direction = suffix = ""
+    if len(words) > 2 and words[-1] in DIRECTIONS and words[-2] in SUFFIXES:
+        direction, words = DIRECTIONS[words[-1]], words[:-1]
+    elif len(words) > 1 and words[0] in DIRECTIONS and not is_named_for_direction(words):
+        direction, words = DIRECTIONS[words[0]], words[1:]
+    if len(words) > 1 and words[-1] in SUFFIXES:
+        suffix, words = SUFFIXES[words[-1]], words[:-1]
+    # The first word keeps its spelling, so that "Terra" is still a prefix of Terrace Ave.
+    name_words = words[:1] + [SUFFIXES.get(word, word) for word in words[1:]]
+    name = " ".join(NAME_WORDS.get(word, word) for word in name_words)
+    return StreetName(direction, name, suffix)
+
+
+def is_named_for_direction(words: list[str]) -> bool:
+    """In "North St", North is the name. In "N Terrace" and "North Terrace Ave" it is not."""
+    return len(words) == 2 and len(words[0]) > 2 and words[1] in SUFFIXES

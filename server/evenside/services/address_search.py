@@ -1,0 +1,152 @@
+"""Address search: find the few matching streets first, then the house number on each."""
+
+from dataclasses import dataclass
+from enum import IntEnum
+
+from sqlalchemy import func, select, text
+from sqlalchemy.orm import Session
+
+from evenside.context import Context
+from evenside.models.address import Address
+from evenside.rules.address_text import StreetName, list_name_variants, parse_address
+from evenside.schemas.addresses import AddressCandidate
+
+MAX_CANDIDATE_COUNT = 8
+MAX_NEAREST_NUMBER_COUNT = 3
+MIN_MISSPELLED_LENGTH = 3
+
+# ~>=~ and ~<~ are the range operators of the text_pattern_ops index; "~" sorts after any name.
+STREET_MATCH_QUERY = text("""
+    SELECT s.key, s.label, s.direction, s.name, s.suffix, a.house_number,
+           coalesce(a.lat, s.lat) AS lat, coalesce(a.lng, s.lng) AS lng,
+           s.name_variants && CAST(:variants AS text[]) AS is_one_edit_away,
+           similarity(s.name, :name) AS similarity
+    FROM streets s
+    LEFT JOIN addresses a ON a.street_key = s.key AND a.house_number = :house_number
+    WHERE (s.name ~>=~ :name AND s.name ~<~ (:name || '~'))
+       OR s.name_variants && CAST(:variants AS text[])
+       OR s.name % :name
+    ORDER BY s.name = :name DESC, a.house_number IS NULL, starts_with(s.name, :name) DESC,
+             is_one_edit_away DESC, similarity DESC, s.key
+    LIMIT 40
+""")
+
+
+class NameMatch(IntEnum):
+    EXACT = 0
+    PREFIX = 1
+    ONE_EDIT = 2
+    SIMILAR = 3
+
+
+@dataclass(frozen=True)
+class StreetMatch:
+    key: str
+    label: str
+    direction: str
+    name: str
+    suffix: str
+    # None unless the query has a house number and this street has it too.
+    house_number: int | None
+    lat: float
+    lng: float
+    is_one_edit_away: bool
+    similarity: float
+
+    def compare_name(self, typed: StreetName) -> NameMatch:
+        if self.name == typed.name:
+            return NameMatch.EXACT
+        # The second test covers a suffix that is still being typed, as in "Alder Ro".
+        if self.name.startswith(typed.name) or typed.name.startswith(f"{self.name} "):
+            return NameMatch.PREFIX
+        return NameMatch.ONE_EDIT if self.is_one_edit_away else NameMatch.SIMILAR
+
+    def count_conflicts(self, typed: StreetName) -> int:
+        # In "Mineral Point", the word that parses as a suffix is part of the name.
+        is_suffix_in_name = self.name.startswith(f"{typed.name} {typed.suffix}")
+        has_other_suffix = typed.suffix not in ("", self.suffix) and not is_suffix_in_name
+        return int(typed.direction not in ("", self.direction)) + int(has_other_suffix)
+
+    def is_exact(self, typed: StreetName) -> bool:
+        has_same_name = self.name in (typed.name, f"{typed.name} {typed.suffix}")
+        return has_same_name and self.count_conflicts(typed) == 0
+
+
+def search_addresses(context: Context, query_text: str) -> list[AddressCandidate]:
+    address = parse_address(query_text, [context.city.name, context.city.state])
+    typed, house_number = address.street, address.house_number
+    if not typed.name:
+        return []
+    with context.begin() as session:
+        matches = find_street_matches(session, typed, house_number)
+        if house_number is None:
+            return [build_candidate(match, typed) for match in select_best(matches, typed)]
+        numbered_matches = [match for match in matches if match.house_number is not None]
+        candidates = [
+            build_candidate(match, typed) for match in select_best(numbered_matches, typed)
+        ]
+        if any(candidate.is_exact for candidate in candidates):
+            return candidates
+        # The typed street may lack the number. Its closest one outranks a different street.
+        exact_matches = [match for match in matches if match.is_exact(typed)]
+        fallback_matches = exact_matches or ([] if candidates else select_best(matches, typed))
+        nearest_candidates = [
+            find_nearest_number(session, match, house_number)
+            for match in fallback_matches[:MAX_NEAREST_NUMBER_COUNT]
+        ]
+        return [*nearest_candidates, *candidates][:MAX_CANDIDATE_COUNT]
+
+
+def find_street_matches(
+    session: Session, typed: StreetName, house_number: int | None
+) -> list[StreetMatch]:
+    variants = list_name_variants(typed.name) if len(typed.name) >= MIN_MISSPELLED_LENGTH else []
+    rows = session.execute(
+        STREET_MATCH_QUERY, {"name": typed.name, "variants": variants, "house_number": house_number}
+    )
+    return sorted(
+        (StreetMatch(*row) for row in rows),
+        key=lambda match: (
+            match.compare_name(typed) + match.count_conflicts(typed),
+            -match.similarity,
+            match.key,
+        ),
+    )
+
+
+def select_best(matches: list[StreetMatch], typed: StreetName) -> list[StreetMatch]:
+    """Drop the weaker kinds of match when a stronger kind exists."""
+    # Without a suffix the name may be incomplete, so longer names stay.
+    exact_matches = [match for match in matches if typed.suffix and match.is_exact(typed)]
+    prefix_matches = [match for match in matches if match.compare_name(typed) <= NameMatch.PREFIX]
+    return (exact_matches or prefix_matches or matches)[:MAX_CANDIDATE_COUNT]
+
+
+def build_candidate(match: StreetMatch, typed: StreetName) -> AddressCandidate:
+    return AddressCandidate(
+        label=match.label if match.house_number is None else f"{match.house_number} {match.label}",
+        lat=match.lat,
+        lng=match.lng,
+        house_number=match.house_number,
+        is_exact=match.is_exact(typed),
+    )
+
+
+def find_nearest_number(
+    session: Session, match: StreetMatch, house_number: int
+) -> AddressCandidate:
+    difference = func.abs(Address.house_number - house_number)
+    address = session.scalars(
+        select(Address)
+        .where(Address.street_key == match.key)
+        # An even difference keeps the side of the street, which is worth a few doors of distance.
+        .order_by(difference + difference % 2 * 20, Address.house_number)
+        .limit(1)
+    ).one()
+    return AddressCandidate(
+        label=f"{address.house_number} {match.label}",
+        lat=address.lat,
+        lng=address.lng,
+        house_number=address.house_number,
+        is_exact=False,
+    )
