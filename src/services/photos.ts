@@ -13,38 +13,41 @@ export interface PickedImage {
 export interface PhotoUpload {
   url: string;
   token: string;
-  photoId: string;
-  localPath: string;
+  id: string;
+  path: string;
+  signal: AbortSignal;
 }
 
 export interface PhotoUploadResponse {
   status: number;
-  /** The parsed JSON body, or null when the body is not JSON. */
-  body: unknown;
+  body: string;
 }
 
 export interface CameraProps {
   onCapture: (image: PickedImage) => void;
 }
 
-/** Retrying cannot succeed, so the write queue treats this as a permanent rejection. */
-export class MissingPhotoError extends Error {
-  constructor(localPath: string) {
-    super(`No stored photo at localPath=${localPath}`);
-  }
-}
+/** A permanent rejection, because no retry can restore the file. */
+export const MISSING_PHOTO_RESPONSE: PhotoUploadResponse = {
+  status: 410,
+  body: JSON.stringify({
+    code: 'photo_missing',
+    message: 'This photo is no longer on your phone.',
+  }),
+};
 
 export interface PhotoService {
   /** A viewfinder with a shutter button. It requests the camera permission itself. */
   Camera: ComponentType<CameraProps>;
   /** Resolves to an empty array when the user cancels. */
   pickFromLibrary(maxCount: number): Promise<PickedImage[]>;
-  /** Resizes `image` and stores it durably. Returns a path that survives a container move. */
-  store(image: PickedImage, accountId: string, photoId: string): Promise<string>;
-  getUri(localPath: string): Promise<string>;
-  /** Resolves for every HTTP status. Rejects on a network failure or with MissingPhotoError. */
+  /** Resizes `image` and stores it durably. Returns a relative path, which survives an app update. */
+  store(image: PickedImage, id: string): Promise<string>;
+  getUri(path: string): string;
+  /** Resolves for every HTTP status and rejects on a network failure. */
   upload(request: PhotoUpload): Promise<PhotoUploadResponse>;
-  remove(localPath: string): Promise<void>;
-  /** Removes the account's unsent photos and every cached download. */
-  removeAll(accountId: string): Promise<void>;
+  /** Idempotent. */
+  remove(path: string): Promise<void>;
+  /** Removes every downloaded image. */
+  clearCache(): Promise<void>;
 }

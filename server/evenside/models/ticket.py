@@ -22,7 +22,7 @@ class TicketPhoto(OwnedRecord):
 
     @property
     def url(self) -> str:
-        return f"/photos/{self.id}"
+        return f"/tickets/{self.ticket_id}/photos/{self.id}"
 
 
 class Ticket(OwnedRecord):
@@ -48,7 +48,3 @@ class Ticket(OwnedRecord):
     photos: Mapped[list[TicketPhoto]] = relationship(
         order_by=TicketPhoto.position, lazy="selectin", viewonly=True
     )
-
-    @property
-    def photo_paths(self) -> list[str]:
-        return [photo.url for photo in self.photos]

@@ -1,0 +1,70 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from evenside.context import Context
+from evenside.errors import ConflictError, NotFoundError
+from evenside.models.ticket import Ticket, TicketPhoto
+from evenside.schemas.tickets import PhotoSize
+from evenside.services.images import encode_photo
+from evenside.services.owned_records import (
+    NOT_FOUND_MESSAGE,
+    find_owned_record,
+    get_owned_record,
+    lock_user,
+)
+from evenside.services.photo_storage import read_photo_file, remove_photo_files, write_photo_files
+
+MAX_PHOTO_COUNT = 5
+
+
+def create_photo(
+    context: Context, user_id: UUID, ticket_id: UUID, photo_id: UUID, upload: bytes
+) -> TicketPhoto:
+    with context.begin() as session:
+        # The lock also limits each user to one decode at a time, and none past the photo limit.
+        lock_user(session, user_id)
+        ticket = get_owned_record(session, Ticket, user_id, ticket_id)
+        if find_owned_record(session, TicketPhoto, user_id, photo_id) is not None:
+            return get_ticket_photo(session, user_id, ticket_id, photo_id)
+        if len(ticket.photos) >= MAX_PHOTO_COUNT:
+            raise ConflictError(
+                f"A ticket holds up to {MAX_PHOTO_COUNT} photos. Remove one to add another.",
+                code="limit_reached",
+            )
+        photo = TicketPhoto(
+            id=photo_id,
+            user_id=user_id,
+            ticket_id=ticket_id,
+            position=ticket.photos[-1].position + 1 if ticket.photos else 0,
+            created_at=context.get_time(),
+        )
+        # Files precede the commit, so that no row exists without them.
+        write_photo_files(context, photo, encode_photo(upload))
+        session.add(photo)
+        return photo
+
+
+def read_photo(
+    context: Context, user_id: UUID, ticket_id: UUID, photo_id: UUID, size: PhotoSize
+) -> bytes:
+    with context.begin() as session:
+        photo = get_ticket_photo(session, user_id, ticket_id, photo_id)
+    return read_photo_file(context, photo, size)
+
+
+def delete_photo(context: Context, user_id: UUID, ticket_id: UUID, photo_id: UUID) -> None:
+    with context.begin() as session:
+        lock_user(session, user_id)
+        photo = get_ticket_photo(session, user_id, ticket_id, photo_id)
+        session.delete(photo)
+        remove_photo_files(context, photo)
+
+
+def get_ticket_photo(
+    session: Session, user_id: UUID, ticket_id: UUID, photo_id: UUID
+) -> TicketPhoto:
+    photo = get_owned_record(session, TicketPhoto, user_id, photo_id)
+    if photo.ticket_id != ticket_id:
+        raise NotFoundError(NOT_FOUND_MESSAGE)
+    return photo
