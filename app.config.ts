@@ -83,6 +83,6 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         },
       ],
     ],
-    extra: { hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY) },
+    extra: { hasIosMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY) },
   };
 }

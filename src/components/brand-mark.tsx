@@ -3,19 +3,21 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme/use-theme';
 
-const OPEN_CURB_COLOR = '#6EE7B7';
+const OPEN_SPOT_COLOR = '#6EE7B7';
 
-/** An E drawn as a street: two curbs, one of them open, around a dashed center line. */
+/** An E whose middle arm is a dashed lane line. Keep it equal to assets/source/mark.svg. */
 export function BrandMark({ size = 48 }: { size?: number }) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Rect width={100} height={100} rx={24} fill={colors.primary} />
-        <G fill="none" stroke={colors.onPrimary} strokeLinecap="round" strokeLinejoin="round">
-          <Path d="M31 28V72H70" strokeWidth={11} />
-          <Path d="M47 28H70" strokeWidth={11} stroke={OPEN_CURB_COLOR} />
-          <Path d="M45 50H52M63 50H70" strokeWidth={6} />
+        <G fill="none" strokeWidth={11} strokeLinecap="round" strokeLinejoin="round">
+          <Path
+            d="M69 28H40a9 9 0 0 0-9 9V63a9 9 0 0 0 9 9H69M31 50H44"
+            stroke={colors.onPrimary}
+          />
+          <Path d="M60 50H69" stroke={OPEN_SPOT_COLOR} />
         </G>
       </Svg>
     </View>
