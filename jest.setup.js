@@ -9,3 +9,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+jest.mock('socket.io-client', () => ({
+  io: jest.fn(() => ({
+    on: jest.fn().mockReturnThis(),
+    onAny: jest.fn().mockReturnThis(),
+    connect: jest.fn().mockReturnThis(),
+    disconnect: jest.fn().mockReturnThis(),
+  })),
+}));

@@ -2,10 +2,19 @@ import './airplane-mode';
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app';
 
 import { PhoneFrame } from './frame/phone-frame';
-import { PreviewApp } from './preview-app';
+import { createStandIns } from './stand-ins';
 
 const MIN_FRAME_WINDOW_WIDTH = 860;
 
-registerRootComponent(window.innerWidth >= MIN_FRAME_WINDOW_WIDTH ? PhoneFrame : PreviewApp);
+if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
+  registerRootComponent(PhoneFrame);
+} else {
+  const { services, controls } = createStandIns();
+  window.evenside = controls;
+  registerRootComponent(() => createElement(App, { services }));
+}

@@ -41,6 +41,11 @@ def reset_state() -> dict[str, str]:
     restore_snapshot(context.engine, SNAPSHOT_SCHEMA)
     context.response_cache.clear()
     clock.set_time(TEST_START_TIME)
+    return get_clock()
+
+
+@app.get("/dev/clock")
+def get_clock() -> dict[str, str]:
     return {"time": clock().isoformat()}
 
 
@@ -48,7 +53,7 @@ def reset_state() -> dict[str, str]:
 def set_clock() -> dict[str, str]:
     clock.set_time(datetime.fromisoformat(request.get_json()["time"]))
     context.response_cache.clear()
-    return {"time": clock().isoformat()}
+    return get_clock()
 
 
 @app.post("/dev/jobs/<name>")

@@ -5,13 +5,14 @@ import type { StackParamList } from './routes';
 /** The paths that `evenside://` links and notifications open. */
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: ['evenside://'],
+  // The sign-in browser session consumes its own return link.
+  filter: (url) => !url.startsWith('evenside://oauth'),
   config: {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
         screens: { Map: '', Rules: 'rules', Park: 'park', Alerts: 'alerts', Account: 'account' },
       },
-      Onboarding: 'welcome',
       SignIn: 'sign-in',
       Finder: 'finder',
       ZoneDetail: 'zones/:zoneId',

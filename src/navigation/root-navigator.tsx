@@ -23,6 +23,7 @@ import { PermitFormScreen } from '@/features/vehicles/screens/permit-form-screen
 import { VehicleFormScreen } from '@/features/vehicles/screens/vehicle-form-screen';
 import { VehiclesScreen } from '@/features/vehicles/screens/vehicles-screen';
 import { ZoneDetailScreen } from '@/features/zones/screens/zone-detail-screen';
+import { useDevicePreferences } from '@/lib/device-preferences';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './tab-navigator';
@@ -30,10 +31,14 @@ import { TabNavigator } from './tab-navigator';
 const Stack = createNativeStackNavigator<StackParamList>();
 
 export function RootNavigator() {
+  const { preferences } = useDevicePreferences();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      {preferences.hasSeenOnboarding ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
       <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Finder" component={FinderScreen} />

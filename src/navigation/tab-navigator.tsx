@@ -7,12 +7,13 @@ import { ParkScreen } from '@/features/meter/screens/park-screen';
 import { RulesScreen } from '@/features/schedules/screens/rules-screen';
 
 import type { TabParamList } from './routes';
+import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Rules" component={RulesScreen} />
       <Tab.Screen name="Park" component={ParkScreen} />

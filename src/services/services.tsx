@@ -2,11 +2,21 @@ import { type ComponentType, createContext, useContext } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import type { Clock } from './clock';
+import type { LocationService } from './location';
+import type { MapService } from './map';
+import type { OAuthBrowser } from './oauth-browser';
+import type { PhotoService } from './photos';
+import type { TokenStorage } from './token-storage';
 
 /** Everything that the app takes from its platform. Each entry point builds one. */
 export interface Services {
   apiUrl: string;
   clock: Clock;
+  location: LocationService;
+  map: MapService;
+  oauthBrowser: OAuthBrowser;
+  photos: PhotoService;
+  tokenStorage: TokenStorage;
   /** The text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -1,0 +1,43 @@
+import { TextInput } from 'react-native';
+
+import { systemClock } from '@/services/clock';
+import type { Services } from '@/services/services';
+
+import { createFakeLocationService } from '../fakes/location';
+import { setOffline } from './airplane-mode';
+import { createBrowserMapService } from './map/map-service';
+import { popupOAuthBrowser } from './oauth-browser';
+import { readPreviewSettings, updatePreviewSettings } from './preview-settings';
+import { browserTokenStorage } from './token-storage';
+
+/** Builds the preview's services, and the controls that the frame and browser tests operate. */
+export function createStandIns() {
+  const { apiUrl, locationPermission, position } = readPreviewSettings();
+  const location = createFakeLocationService({ permission: locationPermission, position });
+  location.subscribe(() => {
+    const state = location.getState();
+    updatePreviewSettings({
+      locationPermission: state.permission,
+      position: state.position ?? undefined,
+    });
+  });
+
+  const services: Services = {
+    apiUrl,
+    clock: systemClock,
+    location,
+    map: createBrowserMapService(apiUrl),
+    oauthBrowser: popupOAuthBrowser,
+    tokenStorage: browserTokenStorage,
+    SheetTextInput: TextInput,
+  };
+  return { services, controls: { location, setOffline } };
+}
+
+export type PreviewControls = ReturnType<typeof createStandIns>['controls'];
+
+declare global {
+  interface Window {
+    evenside: PreviewControls;
+  }
+}

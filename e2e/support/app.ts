@@ -1,0 +1,88 @@
+import { test as base, expect, type Page, request } from '@playwright/test';
+
+import type { PreviewSettings } from '../../dev/browser/preview-settings';
+import { API_URL } from './environment';
+
+export { expect };
+
+/** Every test starts from the seeded sample district on Monday 2027-01-11 at 14:14 in Madison. */
+export const test = base.extend<{ resetServer: void }>({
+  resetServer: [
+    async ({ page }, runTest) => {
+      const pageErrors: Error[] = [];
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await callApi('POST', '/dev/reset');
+      await runTest();
+      expect(pageErrors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/** Returns the JSON body of a successful response. `email` signs the request in. */
+export async function callApi(
+  method: string,
+  path: string,
+  { data, email }: { data?: object; email?: string } = {},
+) {
+  const headers = email ? { Authorization: `Bearer ${await createToken(email)}` } : undefined;
+  const context = await request.newContext({ baseURL: API_URL });
+  const response = await context.fetch(path, { method, data, headers });
+  const body = await response.text();
+  await context.dispose();
+  expect(response.ok(), `${method} ${path}: ${body}`).toBe(true);
+  return body ? JSON.parse(body) : null;
+}
+
+async function createToken(email: string): Promise<string> {
+  return (await callApi('POST', '/dev/token', { data: { email } })).token;
+}
+
+interface OpenAppOptions extends Partial<PreviewSettings> {
+  /** A path of src/navigation/linking.ts. */
+  path?: string;
+  /** Signs in as this account, which is created if it is new. */
+  email?: string;
+  hasSeenOnboarding?: boolean;
+}
+
+/** Installs the app on the server's clock, with a phone's safe areas. Call it once per page. */
+export async function openApp(
+  page: Page,
+  { path = '/', email, hasSeenOnboarding = true, ...settings }: OpenAppOptions = {},
+) {
+  const storage = {
+    'evenside-preview': JSON.stringify({
+      apiUrl: API_URL,
+      locationPermission: hasSeenOnboarding ? 'granted' : 'undetermined',
+      ...settings,
+    }),
+    'evenside.device-preferences': JSON.stringify({
+      version: 1,
+      preferences: { hasSeenOnboarding },
+    }),
+    ...(email && { 'evenside.token': await createToken(email) }),
+  };
+  await page.addInitScript((items) => {
+    if (location.protocol === 'http:' && localStorage.length === 0) {
+      Object.assign(localStorage, items);
+    }
+  }, storage);
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await page.clock.install({ time: (await callApi('GET', '/dev/clock')).time });
+  await page.goto(path);
+}
+
+/** Sets the server's clock, and the page's as if the app returned from the background. */
+export async function setTime(time: string, page?: Page) {
+  await callApi('POST', '/dev/clock', { data: { time } });
+  await page?.clock.setSystemTime(time);
+  await page?.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Airplane mode. It persists across `page.reload()`. */
+export async function setOffline(page: Page, isOffline: boolean) {
+  await page.evaluate((value) => window.evenside.setOffline(value), isOffline);
+}

@@ -1,0 +1,33 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const variants = [
+  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
+  { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+] as const;
+
+/** Saves screenshots/<name>.<variant>.png, and fails on a serious accessibility violation. */
+export async function captureScreen(page: Page, name: string) {
+  for (const { suffix, colorScheme, viewport } of variants) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await waitForRendering(page);
+    await page.screenshot({ path: `screenshots/${name}.${suffix}.png`, animations: 'disabled' });
+  }
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+}
+
+async function waitForRendering(page: Page) {
+  // A theme or size change takes React, the layout observers and the map a few frames each.
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
+  });
+  await expect(page.locator('[data-idle="false"]').filter({ visible: true })).toHaveCount(0);
+}
