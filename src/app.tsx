@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { AppEffects } from '@/app-effects';
 import { UiProviders } from '@/components/ui-providers';
+import { useDevicePreferences } from '@/lib/device-preferences';
 import { linking } from '@/navigation/linking';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { type Services, ServicesProvider } from '@/services/services';
@@ -27,6 +28,12 @@ export function App({ services }: { services: Services }) {
 function Navigation() {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
+  const { hasSeenOnboarding } = useDevicePreferences().preferences;
+  // A link on first launch must not skip the disclaimer.
+  const linkingOptions = useMemo(
+    () => ({ ...linking, enabled: hasSeenOnboarding }),
+    [hasSeenOnboarding],
+  );
 
   function handleReady() {
     setIsReady(true);
@@ -34,7 +41,7 @@ function Navigation() {
   }
 
   return (
-    <NavigationContainer theme={theme} linking={linking} onReady={handleReady}>
+    <NavigationContainer theme={theme} linking={linkingOptions} onReady={handleReady}>
       <RootNavigator />
       {isReady && <AppEffects />}
     </NavigationContainer>

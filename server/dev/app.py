@@ -9,6 +9,7 @@ from flask_cors import CORS
 
 from dev.feeds.adapter import FeedAdapter, FeedSource, create_feed_session
 from dev.feeds.registry import build_responders
+from dev.push_gateway import FakePushGateway
 from dev.routes import alerts, basemap, inbox, logins, oidc
 from dev.settings import DevelopmentSettings
 from evenside.app import create_app
@@ -24,7 +25,10 @@ def build_dependencies(settings: DevelopmentSettings, clock: Clock) -> Dependenc
         source = FeedSource(load_city(settings.city), clock, settings.snapshot_directory)
         feed_session = create_feed_session(FeedAdapter(build_responders(source)))
     return Dependencies(
-        clock=clock, feed_session=feed_session, is_sample_data=settings.is_sample_data
+        clock=clock,
+        feed_session=feed_session,
+        push_gateway=FakePushGateway(),
+        is_sample_data=settings.is_sample_data,
     )
 
 

@@ -1,5 +1,7 @@
 """The development entry point, for gunicorn and the Flask CLI."""
 
+import logging
+
 import click
 
 from dev import simulated_drivers
@@ -9,6 +11,10 @@ from dev.settings import DevelopmentSettings
 from evenside.clock import get_system_time
 from evenside.context import get_context
 from evenside.jobs.scheduler import list_jobs, run_scheduler
+
+logging.basicConfig(level=logging.INFO, format="%(message)s")
+for noisy_logger in ("alembic", "apscheduler", "evenside.api.request_log"):
+    logging.getLogger(noisy_logger).setLevel(logging.WARNING)
 
 settings = DevelopmentSettings()
 app = create_development_app(settings, get_system_time)

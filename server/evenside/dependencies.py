@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import requests
 
+from evenside.clients.push_gateway import PushGateway
 from evenside.clock import Clock
 
 
@@ -11,5 +12,6 @@ from evenside.clock import Clock
 class Dependencies:
     clock: Clock
     feed_session: requests.Session
+    push_gateway: PushGateway
     # Published in /city, so that the app can label data that is not official.
     is_sample_data: bool

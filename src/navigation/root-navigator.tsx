@@ -33,12 +33,12 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export function RootNavigator() {
   const { preferences } = useDevicePreferences();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {preferences.hasSeenOnboarding ? (
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-      ) : (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-      )}
+    <Stack.Navigator
+      initialRouteName={preferences.hasSeenOnboarding ? 'Tabs' : 'Onboarding'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Finder" component={FinderScreen} />
