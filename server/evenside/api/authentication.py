@@ -1,6 +1,7 @@
 """Bearer authentication. Routes use `@blueprint.auth_required(token_auth)`."""
 
 from apiflask import HTTPTokenAuth
+from flask import request
 
 from evenside.context import get_context
 from evenside.models.profile import Profile
@@ -25,3 +26,7 @@ def get_current_profile() -> Profile:
     if not isinstance(profile, Profile):
         raise RuntimeError("get_current_profile requires a route with auth_required(token_auth)")
     return profile
+
+
+def get_current_token() -> str:
+    return (request.authorization and request.authorization.token) or ""

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from evenside.context import Context
 from evenside.models.profile import AccessToken, Profile
@@ -21,16 +21,29 @@ def issue_access_token(context: Context, user_id: UUID) -> str:
     return jwt.encode(claims, context.settings.secret_key.get_secret_value(), ALGORITHM)
 
 
-def find_profile_by_token(context: Context, token: str) -> Profile | None:
+def decode_token_id(context: Context, token: str) -> UUID | None:
     secret_key = context.settings.secret_key.get_secret_value()
     try:
         # Expiry is checked against the token's row, on the injected clock.
         claims = jwt.decode(token, secret_key, [ALGORITHM], options={"verify_exp": False})
     except jwt.InvalidTokenError:
         return None
+    return UUID(claims["jti"])
+
+
+def find_profile_by_token(context: Context, token: str) -> Profile | None:
+    token_id = decode_token_id(context, token)
+    if token_id is None:
+        return None
     with context.begin() as session:
         return session.scalar(
             select(Profile)
             .join(AccessToken)
-            .where(AccessToken.id == claims["jti"], AccessToken.expires_at > context.get_time())
+            .where(AccessToken.id == token_id, AccessToken.expires_at > context.get_time())
         )
+
+
+def revoke_access_token(context: Context, token: str) -> None:
+    token_id = decode_token_id(context, token)
+    with context.begin() as session:
+        session.execute(delete(AccessToken).where(AccessToken.id == token_id))

@@ -30,3 +30,25 @@ def upgrade() -> None:
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("email_hash", sa.Text(), nullable=False, index=True),
+        sa.Column("client_hash", sa.Text(), nullable=False, index=True),
+        sa.Column("code_hash", sa.Text()),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+    )
+    op.create_table(
+        "oauth_flows",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("client_hash", sa.Text(), nullable=False, index=True),
+        sa.Column("state_hash", sa.Text(), unique=True),
+        sa.Column("nonce", sa.Text(), nullable=False),
+        sa.Column("pkce_verifier", sa.Text(), nullable=False),
+        sa.Column("app_verifier_hash", sa.Text(), nullable=False),
+        sa.Column("exchange_code_hash", sa.Text(), unique=True),
+        sa.Column("email", sa.Text()),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+    )

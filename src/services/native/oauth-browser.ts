@@ -2,7 +2,7 @@ import * as WebBrowser from 'expo-web-browser';
 
 import type { OAuthBrowser } from '../oauth-browser';
 
-/** Must equal the server's OAUTH_RETURN_URL setting. */
+/** The only link to which the server's OAuth callback redirects. */
 const RETURN_URL = 'evenside://oauth';
 
 export const systemOAuthBrowser: OAuthBrowser = {

@@ -18,7 +18,7 @@ export function useRequireAccount(): () => Promise<boolean> {
     navigation.navigate('SignIn');
     return new Promise((resolve) => {
       const unsubscribe = navigation.addListener('state', () => {
-        if (navigation.getRootState().routes.some(({ name }) => name === 'SignIn')) return;
+        if (navigation.getRootState()?.routes.some(({ name }) => name === 'SignIn')) return;
         unsubscribe();
         resolve(hasToken());
       });
