@@ -1,4 +1,4 @@
-import type { components } from '@/api/schema';
+import type { Schema } from '@/api/types';
 import type { DeadlineContext } from '@/features/zones/lib/get-parking-deadline';
 import { parseRuleSet } from '@/features/zones/lib/rule-set';
 import type { ZoneFeature } from '@/features/zones/lib/zone';
@@ -6,7 +6,7 @@ import { offsetPoint, type Point } from '@/lib/geometry';
 
 import { DEFAULT_POSITION } from '../fakes/location';
 
-type RuleResponse = components['schemas']['RuleResponse'];
+type RuleResponse = Schema<'RuleResponse'>;
 
 /** Parses `DD HH:mm` as a time of January 2027 in Madison. The 11th is a Monday. */
 export function parseJanuaryTime(dayAndTime: string): number {
@@ -42,7 +42,7 @@ export function buildRule(
   };
 }
 
-export function buildRuleList(items: RuleResponse[]): components['schemas']['RuleList'] {
+export function buildRuleList(items: RuleResponse[]): Schema<'RuleList'> {
   return { items, validUntil: new Date(parseJanuaryTime('25 00:00')).toISOString() };
 }
 

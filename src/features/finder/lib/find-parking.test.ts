@@ -1,4 +1,4 @@
-import { parseZoneTile } from '@/features/zones/lib/zone-tile';
+import { ZoneTile } from '@/features/zones/lib/zone-tile';
 import { offsetPoint } from '@/lib/geometry';
 
 import { DEFAULT_POSITION as origin } from '../../../../dev/fakes/location';
@@ -30,9 +30,7 @@ function findIds(propertiesById, filters = {}, { arrival = '11 14:00', permits =
     filters: { maxRatePerHour: 10, maxDistanceMeters: 800, minStayMinutes: 15, ...filters },
   };
   const context = { ...buildDeadlineContext(rules, arrival), permits };
-  return findParking([parseZoneTile(features.reverse())], query, context).map(
-    ({ zone }) => zone.id,
-  );
+  return findParking([new ZoneTile(features.reverse())], query, context).map(({ zone }) => zone.id);
 }
 
 test('sorts by distance and stops at the maximum distance', () => {

@@ -6,10 +6,10 @@ import { DEFAULT_POSITION as origin } from '../../../../dev/fakes/location';
 import { buildZoneFeature } from '../../../../dev/testing/zone-fixtures';
 import { findNearestZones } from './find-nearest-zones';
 import { getDistanceToZone } from './zone';
-import { parseZoneTile } from './zone-tile';
+import { ZoneTile } from './zone-tile';
 
 function buildTile(offsets) {
-  return parseZoneTile(
+  return new ZoneTile(
     offsets.map(([x, y]) => buildZoneFeature(`${x},${y}`, {}, offsetPoint(origin, x, y))),
   );
 }

@@ -226,6 +226,10 @@ describe('uncertain data', () => {
     },
   );
 
+  test('a retired zone promises no deadline', () => {
+    expect(getDeadline([], '11 09:00', { isRetired: true }).status).toBe('unknown');
+  });
+
   test('a rule missing from the cache promises no deadline', () => {
     expect(getDeadline([], '11 09:00', { ruleIds: ['uncached'] }).status).toBe('unknown');
   });

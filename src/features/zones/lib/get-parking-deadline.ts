@@ -12,7 +12,7 @@ import type { Zone } from './zone';
 
 export type DeadlineZone = Pick<
   Zone,
-  'kind' | 'ruleIds' | 'ratePerHour' | 'timeLimitMin' | 'mayHaveMeter'
+  'kind' | 'ruleIds' | 'ratePerHour' | 'timeLimitMin' | 'mayHaveMeter' | 'isRetired'
 >;
 
 export interface DeadlineContext {
@@ -47,7 +47,7 @@ export interface ParkingDeadline {
    * - `unlimited`: a garage without a time limit.
    * - `closed`: parking is not legal now; `restriction` says why and until when.
    * - `check_sign`, `check_meter`: the data may lack a rule; `restriction` is the next known one.
-   * - `unknown`: the cached rules do not reach far enough.
+   * - `unknown`: the cached rules do not reach far enough, or the zone is retired.
    */
   status: 'allowed' | 'unlimited' | 'closed' | 'check_sign' | 'check_meter' | 'unknown';
   /** The promised deadline. Null for every status but `allowed`. */
@@ -140,6 +140,9 @@ function getStatus(
   restriction: Restriction | null,
   { now, ruleSet }: DeadlineContext,
 ): ParkingDeadline['status'] {
+  if (zone.isRetired) {
+    return 'unknown';
+  }
   if (restriction?.kind === 'closure' && restriction.startsAt <= now) {
     return 'closed';
   }

@@ -1,6 +1,4 @@
-import type { components } from '@/api/schema';
-
-type RuleResponse = components['schemas']['RuleResponse'];
+import type { Schema } from '@/api/types';
 
 /** A half-open interval in epoch milliseconds. */
 export interface TimeWindow {
@@ -8,7 +6,7 @@ export interface TimeWindow {
   endsAt: number;
 }
 
-export interface Rule extends Omit<RuleResponse, 'windows'> {
+export interface Rule extends Omit<Schema<'RuleResponse'>, 'windows'> {
   /** Sorted and disjoint. */
   windows: TimeWindow[];
 }
@@ -53,7 +51,7 @@ export function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
   return merged;
 }
 
-export function parseRuleSet(response: components['schemas']['RuleList']): RuleSet {
+export function parseRuleSet(response: Schema<'RuleList'>): RuleSet {
   const rules = response.items.map((rule) => ({
     ...rule,
     windows: mergeWindows(

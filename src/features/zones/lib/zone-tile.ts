@@ -18,19 +18,11 @@ export interface ZoneGroup {
   zones: [Zone, ...Zone[]];
 }
 
-export interface ZoneTile {
-  zones: Zone[];
-  groups: ZoneGroup[];
-  /** Encloses every zone of the tile. */
-  bounds: Bounds;
-}
-
 function getGroupKey({ kind, ratePerHour, timeLimitMin, mayHaveMeter, ruleIds }: Zone): string {
   return [kind, ratePerHour, timeLimitMin, mayHaveMeter, ...ruleIds].join('|');
 }
 
-export function parseZoneTile(features: readonly ZoneFeature[]): ZoneTile {
-  const zones = features.map(parseZone);
+function groupZones(zones: readonly Zone[]): ZoneGroup[] {
   const groupsByKey = new Map<string, ZoneGroup>();
   for (const zone of zones) {
     const key = getGroupKey(zone);
@@ -41,8 +33,21 @@ export function parseZoneTile(features: readonly ZoneFeature[]): ZoneTile {
       groupsByKey.set(key, { key, zones: [zone] });
     }
   }
-  const bounds = getBounds(zones.flatMap((zone) => zone.ring));
-  return { zones, groups: [...groupsByKey.values()], bounds };
+  return [...groupsByKey.values()];
+}
+
+/** A class, because TanStack Query compares instances by reference and plain objects in depth. */
+export class ZoneTile {
+  readonly zones: Zone[];
+  readonly groups: ZoneGroup[];
+  /** Encloses every zone of the tile. */
+  readonly bounds: Bounds;
+
+  constructor(features: readonly ZoneFeature[]) {
+    this.zones = features.map(parseZone);
+    this.groups = groupZones(this.zones);
+    this.bounds = getBounds(this.zones.flatMap((zone) => zone.ring));
+  }
 }
 
 /** Returns bounds that enclose the zones of a tile that has not been loaded. */

@@ -1,4 +1,4 @@
-import type { components } from '@/api/schema';
+import type { Schema } from '@/api/types';
 import {
   type Bounds,
   getBounds,
@@ -10,7 +10,7 @@ import {
   toPoint,
 } from '@/lib/geometry';
 
-export type ZoneFeature = components['schemas']['ZoneFeature'];
+export type ZoneFeature = Schema<'ZoneFeature'>;
 
 /** One side of one block, or one garage. */
 export interface Zone extends Omit<ZoneFeature['properties'], 'curbLine'> {
@@ -21,6 +21,8 @@ export interface Zone extends Omit<ZoneFeature['properties'], 'curbLine'> {
   /** A point inside the zone. */
   center: Point;
   bounds: Bounds;
+  /** The zone left the city's data, so its rules are not current. */
+  isRetired?: boolean;
 }
 
 export interface NearbyZone {

@@ -1,0 +1,77 @@
+import {
+  type QueryClient,
+  queryOptions,
+  useQueries,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { type ApiClient, unwrapResponse } from '@/api/client';
+import { useApi } from '@/api/use-api';
+import { type Bounds, intersectsBounds } from '@/lib/geometry';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
+
+import type { Zone, ZoneFeature } from '../lib/zone';
+import { getTileExtent, ZoneTile } from '../lib/zone-tile';
+import { useCity } from './use-city';
+import { buildVersionedOptions } from './versioned-query';
+
+interface TileData {
+  dataVersion: string;
+  features: ZoneFeature[];
+}
+
+const getZoneTile = memoizeByReference(({ features }: TileData) => new ZoneTile(features));
+
+/** Returns each of the city's tile keys with the bounds that its zones can reach. */
+export const getTileExtents = memoizeByReference((tileKeys: string[]) =>
+  tileKeys.map((key) => ({ key, bounds: getTileExtent(key) })),
+);
+
+function buildTileQuery(api: ApiClient, tile: string, dataVersion: string | undefined) {
+  return queryOptions({
+    queryKey: ['tiles', tile],
+    async queryFn(): Promise<TileData> {
+      const { features } = await unwrapResponse(api.GET('/zones', { params: { query: { tile } } }));
+      return { dataVersion: dataVersion ?? '', features };
+    },
+    ...buildVersionedOptions(dataVersion),
+  });
+}
+
+function combineTileQueries(queries: UseQueryResult<TileData>[]) {
+  const missingQueries = queries.filter(({ data }) => !data);
+  return {
+    tiles: queries.flatMap(({ data }) => (data ? getZoneTile(data) : [])),
+    isLoading: missingQueries.some(({ isPending }) => isPending),
+    error: missingQueries.find(({ error }) => error)?.error ?? null,
+    refetch: () => Promise.all(missingQueries.map(({ refetch }) => refetch())),
+  };
+}
+
+/** Loads `tileKeys`. `error` is set while a tile is neither cached nor reachable. */
+export function useZoneTiles(tileKeys: readonly string[]) {
+  const api = useApi();
+  const dataVersion = useCity().data?.dataVersion;
+  return useQueries({
+    queries: tileKeys.map((tileKey) => buildTileQuery(api, tileKey, dataVersion)),
+    combine: combineTileQueries,
+  });
+}
+
+export function useZoneTilesInBounds(bounds: Bounds | null) {
+  const { data: city } = useCity();
+  const extents = city && bounds ? getTileExtents(city.tiles) : [];
+  return useZoneTiles(
+    extents.filter((tile) => bounds && intersectsBounds(tile.bounds, bounds)).map(({ key }) => key),
+  );
+}
+
+export function findCachedZone(queryClient: QueryClient, zoneId: string): Zone | undefined {
+  for (const [, data] of queryClient.getQueriesData<TileData>({ queryKey: ['tiles'] })) {
+    const index = data?.features.findIndex(({ id }) => id === zoneId) ?? -1;
+    if (data && index >= 0) {
+      return getZoneTile(data).zones[index];
+    }
+  }
+  return undefined;
+}

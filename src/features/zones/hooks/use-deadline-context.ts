@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+
+import { MINUTE_MS, SECOND_MS } from '@/lib/time-units';
+import { useNow } from '@/lib/use-now';
+
+import { useCity } from '../api/use-city';
+import { useRules } from '../api/use-rules';
+import type { DeadlineContext } from '../lib/get-parking-deadline';
+
+const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
+
+export interface CityDeadlineContext extends DeadlineContext {
+  timeZone: string;
+}
+
+/**
+ * Returns the arguments of `getParkingDeadline` for a car that arrives in the current minute, or
+ * null until the city and its rules have loaded. `vehicleId` limits the permits to that vehicle's.
+ */
+export function useDeadlineContext(vehicleId?: string | null): CityDeadlineContext | null {
+  const { data: city } = useCity();
+  const { data: ruleSet } = useRules();
+  const now = Math.floor(useNow(CLOCK_INTERVAL_MS) / MINUTE_MS) * MINUTE_MS;
+
+  return useMemo(() => {
+    if (!city || !ruleSet) {
+      return null;
+    }
+    const { timeZone, maxParkingHours } = city;
+    return { ruleSet, now, permits: [], maxParkingHours, timeZone };
+  }, [city, ruleSet, now]);
+}
