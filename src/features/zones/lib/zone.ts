@@ -1,4 +1,6 @@
-import type { Schema } from '@/api/types';
+import type { MethodResponse } from 'openapi-fetch';
+
+import type { ApiClient } from '@/api/client';
 import {
   type Bounds,
   getBounds,
@@ -10,7 +12,7 @@ import {
   toPoint,
 } from '@/lib/geometry';
 
-export type ZoneFeature = Schema<'ZoneFeature'>;
+export type ZoneFeature = MethodResponse<ApiClient, 'get', '/zones'>['features'][number];
 
 /** One side of one block, or one garage. */
 export interface Zone extends Omit<ZoneFeature['properties'], 'curbLine'> {
