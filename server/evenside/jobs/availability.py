@@ -1,3 +1,6 @@
-from evenside.jobs.job import Job
+from datetime import timedelta
 
-JOBS: tuple[Job, ...] = ()
+from evenside.jobs.job import Job
+from evenside.services.availability_scores import recompute_all_availability
+
+JOBS: tuple[Job, ...] = (Job("availability", timedelta(minutes=5), recompute_all_availability),)

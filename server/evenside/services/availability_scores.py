@@ -1,0 +1,90 @@
+"""Scores curbs from their recent reports."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, select, text
+from sqlalchemy.orm import Session
+
+from evenside.context import Context
+from evenside.services.availability import publish_availability_changes
+
+REPORT_LIFETIME = timedelta(minutes=60)
+
+# All arithmetic is NUMERIC, because floats put an exact 0.6 below the threshold. The weight is
+# 1 - age / lifetime, scaled by the lifetime. The state uses the score before rounding.
+RECOMPUTE_STATEMENT = """
+WITH weighted_reports AS (
+    SELECT zone_id, observed_at,
+           EXTRACT(EPOCH FROM observed_at - :window_start) AS weight,
+           CASE status WHEN 'open' THEN 1 WHEN 'few' THEN 0.5 ELSE 0 END AS value
+    FROM reports
+    WHERE observed_at > :window_start AND observed_at <= :now AND NOT hidden AND {zone_filter}
+), scores AS (
+    SELECT zone_id,
+           CASE WHEN sum(weight * value) >= 0.6 * sum(weight) THEN 'open'
+                WHEN sum(weight * value) >= 0.3 * sum(weight) THEN 'limited'
+                ELSE 'full' END AS state,
+           round(sum(weight * value) / sum(weight), 2)::float8 AS score,
+           (array_agg(observed_at ORDER BY observed_at DESC))[2] + :lifetime AS expires_at
+    FROM weighted_reports
+    JOIN zones ON zones.id = zone_id AND zones.kind = 'curb' AND zones.retired_at IS NULL
+    GROUP BY zone_id
+    HAVING count(*) >= 2
+), changed AS (
+    INSERT INTO zone_availability (zone_id, state, score, expires_at, computed_at, lat, lng)
+    SELECT zone_id, scores.state, scores.score, scores.expires_at, :now,
+           coalesce(stored.lat, round(ST_Y(ST_PointOnSurface(zones.geometry))::numeric, 5)),
+           coalesce(stored.lng, round(ST_X(ST_PointOnSurface(zones.geometry))::numeric, 5))
+    FROM scores
+    LEFT JOIN zone_availability stored USING (zone_id)
+    LEFT JOIN zones ON zones.id = zone_id AND stored.zone_id IS NULL
+    WHERE (scores.state, scores.score, scores.expires_at)
+          IS DISTINCT FROM (stored.state, stored.score, stored.expires_at)
+    ON CONFLICT (zone_id) DO UPDATE
+    SET state = excluded.state, score = excluded.score,
+        expires_at = excluded.expires_at, computed_at = excluded.computed_at
+    RETURNING zone_id
+), removed AS (
+    DELETE FROM zone_availability stored
+    WHERE garage_name IS NULL AND {zone_filter}
+      AND NOT EXISTS (SELECT FROM scores WHERE scores.zone_id = stored.zone_id)
+    RETURNING zone_id
+)
+SELECT zone_id FROM changed UNION ALL SELECT zone_id FROM removed
+"""
+
+
+def recompute_all_availability(context: Context) -> int:
+    """Return the number of zones whose availability changed."""
+    with context.begin() as session:
+        acquire_lock(session, "availability")
+        return write_scores(context, session, zone_id=None)
+
+
+def recompute_zone_availability(context: Context, session: Session, zone_id: str) -> None:
+    # Without both locks, a concurrent recomputation could store a score that lacks this report.
+    acquire_lock(session, "availability", is_shared=True)
+    acquire_lock(session, f"availability:{zone_id}")
+    write_scores(context, session, zone_id)
+
+
+def acquire_lock(session: Session, name: str, *, is_shared: bool = False) -> None:
+    lock = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
+    session.execute(select(lock(func.hashtextextended(name, 0))))
+
+
+def write_scores(context: Context, session: Session, zone_id: str | None) -> int:
+    # The clock is read under the locks, so that no committed report has a negative age.
+    now = context.get_time()
+    zone_filter = "TRUE" if zone_id is None else "zone_id = :zone_id"
+    zone_ids = session.scalars(
+        text(RECOMPUTE_STATEMENT.format(zone_filter=zone_filter)),
+        {
+            "now": now,
+            "window_start": now - REPORT_LIFETIME,
+            "lifetime": REPORT_LIFETIME,
+            "zone_id": zone_id,
+        },
+    ).all()
+    publish_availability_changes(session, zone_ids, now)
+    return len(zone_ids)

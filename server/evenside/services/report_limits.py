@@ -1,0 +1,52 @@
+"""Rate limits on reports."""
+
+import math
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from evenside.errors import RateLimitError
+from evenside.models.report import Report
+
+ZONE_INTERVAL = timedelta(minutes=10)
+DAILY_WINDOW = timedelta(hours=24)
+MAX_DAILY_REPORT_COUNT = 30
+
+
+def enforce_report_limits(
+    session: Session, user_id: UUID, zone_id: str | None, now: datetime
+) -> None:
+    """Raise RateLimitError for the limit that lasts longest. The caller holds the user's lock.
+
+    Limits use `created_at`, because a client could backdate `observed_at` to evade them.
+    """
+    reports = session.execute(
+        select(Report.zone_id, Report.created_at)
+        .where(Report.user_id == user_id, Report.created_at > now - DAILY_WINDOW)
+        .order_by(Report.created_at.desc())
+    ).all()
+    limits = [
+        (report.created_at + ZONE_INTERVAL, "You just reported here")
+        for report in reports
+        if report.zone_id == zone_id
+    ]
+    if len(reports) >= MAX_DAILY_REPORT_COUNT:
+        limits.append(
+            (
+                reports[MAX_DAILY_REPORT_COUNT - 1].created_at + DAILY_WINDOW,
+                f"You’ve sent {MAX_DAILY_REPORT_COUNT} reports in the last 24 hours",
+            )
+        )
+    retry_at, reason = max(limits, default=(now, ""))
+    if retry_at > now:
+        retry_seconds = math.ceil((retry_at - now).total_seconds())
+        raise RateLimitError(
+            f"{reason} — try again in {format_delay(retry_seconds)}.", retry_seconds=retry_seconds
+        )
+
+
+def format_delay(seconds: int) -> str:
+    hours, minutes = divmod(math.ceil(seconds / 60), 60)
+    return " ".join(f"{count} {unit}" for count, unit in ((hours, "hr"), (minutes, "min")) if count)
