@@ -1,7 +1,11 @@
 import { useSessionExpiryRedirect } from '@/features/auth/hooks/use-session-expiry-redirect';
+import { useCityDataUpdates } from '@/features/zones/api/use-city-data-updates';
+import { useSyncNotices } from '@/sync/use-sync-notices';
 
 /** The work that continues on every screen. It mounts once navigation is ready. */
 export function AppEffects() {
   useSessionExpiryRedirect();
+  useCityDataUpdates();
+  useSyncNotices();
   return null;
 }

@@ -9,6 +9,7 @@ from flask_cors import CORS
 
 from dev.feeds.adapter import FeedAdapter, FeedSource, create_feed_session
 from dev.feeds.registry import build_responders
+from dev.identity_providers import build_local_identity_providers
 from dev.push_gateway import FakePushGateway
 from dev.routes import alerts, basemap, inbox, logins, oidc
 from dev.settings import DevelopmentSettings
@@ -27,6 +28,7 @@ def build_dependencies(settings: DevelopmentSettings, clock: Clock) -> Dependenc
     return Dependencies(
         clock=clock,
         feed_session=feed_session,
+        identity_providers=build_local_identity_providers(settings),
         push_gateway=FakePushGateway(),
         is_sample_data=settings.is_sample_data,
     )

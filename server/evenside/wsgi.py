@@ -3,6 +3,7 @@
 import requests
 
 from evenside.app import create_app
+from evenside.clients.identity_providers import build_identity_providers
 from evenside.clients.push_gateway import LiveConnectionGateway
 from evenside.clock import get_system_time
 from evenside.dependencies import Dependencies
@@ -10,11 +11,13 @@ from evenside.settings import Settings
 from evenside.structured_logging import configure_logging
 
 configure_logging()
+settings = Settings()
 app = create_app(
-    Settings(),
+    settings,
     Dependencies(
         clock=get_system_time,
         feed_session=requests.Session(),
+        identity_providers=build_identity_providers(settings),
         push_gateway=LiveConnectionGateway(),
         is_sample_data=False,
     ),
