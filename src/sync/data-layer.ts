@@ -7,11 +7,11 @@ import { createStore } from '@/api/store';
 import type { Services } from '@/services/services';
 
 import { createQueueStore } from './queue-store';
-import { createWriteSender, type FileService } from './send-write';
+import { createWriteSender } from './send-write';
 import { updateCache } from './update-cache';
 import { createWriteQueue } from './write-queue';
 
-type DataServices = Pick<Services, 'apiUrl' | 'clock' | 'tokenStorage'> & { photos: FileService };
+type DataServices = Pick<Services, 'apiUrl' | 'clock' | 'tokenStorage' | 'photos'>;
 
 /** Runs while the token is still valid. A failure is logged and does not stop the sign-out. */
 export type SignOutCleanup = (accountId: string) => unknown;
@@ -25,7 +25,7 @@ function logFailure(error: unknown) {
 export function createDataLayer(services: DataServices, storage: KeyValueStorage) {
   const backend = createBackend(services, storage);
   const { api, session, isOnline, queryCache, queryClient } = backend;
-  const signOutCleanups = new Set<SignOutCleanup>();
+  const signOutCleanups = new Set<SignOutCleanup>([() => services.photos.clearCache()]);
   /** Messages about dropped writes that the user has not seen yet. */
   const notices = createStore<string[]>([]);
   const addNotice = (message: string) => notices.setState([...notices.getState(), message]);

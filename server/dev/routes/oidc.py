@@ -85,7 +85,7 @@ def is_client_secret_valid(provider: str, client_secret: str) -> bool:
     try:
         jwt.decode(
             client_secret,
-            APPLE_DEVELOPER_KEY.public_key(),
+            jwt.Key.load(APPLE_DEVELOPER_KEY.public_key(), "ES256"),
             ["ES256"],
             audience=get_issuer(provider),
             issuer=APPLE_TEAM_ID,
@@ -120,7 +120,8 @@ def issue_token(provider: str) -> ResponseReturnValue:
         "email": grant["email"],
         "email_verified": str(is_verified).lower() if provider == "apple" else is_verified,
     }
-    id_token = jwt.encode(claims, get_signing_key(), "RS256", headers={"kid": KEY_ID})
+    key = jwt.Key.load(get_signing_key(), "RS256")
+    id_token = jwt.encode(claims, key, "RS256", headers={"kid": KEY_ID})
     return {"access_token": secrets.token_urlsafe(), "token_type": "Bearer", "id_token": id_token}
 
 

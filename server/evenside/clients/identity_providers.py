@@ -109,5 +109,6 @@ def sign_apple_client_secret(settings: Settings, issuer: str) -> str:
         "iat": issued_at,
         "exp": issued_at + APPLE_CLIENT_SECRET_LIFETIME_SECONDS,
     }
-    private_key = settings.apple_private_key.get_secret_value().replace("\\n", "\n")
+    pem = settings.apple_private_key.get_secret_value().replace("\\n", "\n")
+    private_key = jwt.Key.load(pem, "ES256")
     return jwt.encode(claims, private_key, "ES256", headers={"kid": settings.apple_key_id})

@@ -13,19 +13,24 @@ ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
 
 
+def load_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def issue_access_token(context: Context, user_id: UUID) -> str:
     access_token = AccessToken(user_id=user_id, expires_at=context.get_time() + TOKEN_LIFETIME)
     with context.begin() as session:
         session.add(access_token)
     claims = {"sub": str(user_id), "jti": str(access_token.id), "exp": access_token.expires_at}
-    return jwt.encode(claims, context.settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(context), ALGORITHM)
 
 
 def decode_token_id(context: Context, token: str) -> UUID | None:
-    secret_key = context.settings.secret_key.get_secret_value()
     try:
         # Expiry is checked against the token's row, on the injected clock.
-        claims = jwt.decode(token, secret_key, [ALGORITHM], options={"verify_exp": False})
+        claims = jwt.decode(
+            token, load_signing_key(context), [ALGORITHM], options={"verify_exp": False}
+        )
     except jwt.InvalidTokenError:
         return None
     return UUID(claims["jti"])

@@ -67,6 +67,6 @@ def test_token_expires_after_180_days(client, clock, user):
 def test_token_signed_with_another_key_returns_401(client, user):
     token = user.headers["Authorization"].removeprefix("Bearer ")
     claims = jwt.decode(token, options={"verify_signature": False})
-    headers = {"Authorization": f"Bearer {jwt.encode(claims, 'x' * 32)}"}
+    headers = {"Authorization": f"Bearer {jwt.encode(claims, jwt.Key.load('x' * 32, 'HS256'))}"}
 
     assert client.get("/me", headers=headers).status_code == 401
