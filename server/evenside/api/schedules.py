@@ -1,3 +1,28 @@
 from apiflask import APIBlueprint
+from flask import Response
+
+from evenside.context import get_context
+from evenside.schemas.schedules import ScheduleList, ScheduleQuery
+from evenside.services import schedules
+from evenside.services.schedule_calendar import build_calendar
 
 blueprint = APIBlueprint("schedules", __name__)
+
+
+@blueprint.get("/schedules")
+@blueprint.input(ScheduleQuery, location="query", arg_name="query")
+@blueprint.output(ScheduleList)
+def list_schedules(query: ScheduleQuery) -> ScheduleList:
+    """List the areas' schedules for the next 90 days."""
+    return schedules.list_schedules(get_context(), query.list_area_codes())
+
+
+@blueprint.get("/schedules.ics")
+@blueprint.input(ScheduleQuery, location="query", arg_name="query")
+@blueprint.output({"type": "string"}, content_type="text/calendar", schema_name="ScheduleCalendar")
+def export_schedules(query: ScheduleQuery) -> Response:
+    """Export the areas' schedules as an iCalendar file."""
+    context = get_context()
+    schedule_list = schedules.list_schedules(context, query.list_area_codes())
+    calendar = build_calendar(schedule_list.items, context.city, context.get_time())
+    return Response(calendar.to_ical(), mimetype="text/calendar")

@@ -1,6 +1,23 @@
+"""The feeds behind address search and the collection schedules."""
+
+from datetime import timedelta
+
 from evenside.cities.city import City
+from evenside.clients.arcgis import ArcGisLayer
 from evenside.ingest.feed import Feed
+from evenside.ingest.resident.address_points import get_address_layer, load_address_points
+from evenside.ingest.resident.parcels import PARCEL_FEED_NAME, get_parcel_layer, load_parcels
+
+
+def list_layers(city: City) -> list[ArcGisLayer]:
+    return [get_address_layer(city), get_parcel_layer(city)]
 
 
 def list_feeds(city: City) -> list[Feed]:
-    return []
+    return [
+        Feed(name, layer.title, f"City of {city.name}", layer.url, timedelta(days=1), load)
+        for name, layer, load in (
+            ("address-points", get_address_layer(city), load_address_points),
+            (PARCEL_FEED_NAME, get_parcel_layer(city), load_parcels),
+        )
+    ]

@@ -8,11 +8,13 @@ from typing import Literal
 from dateutil.rrule import WEEKLY, rrule
 from pydantic import BaseModel
 
-WEEKDAY_CODES = ("mon", "tue", "wed", "thu", "fri")
+WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday")
+WEEKDAY_CODES = tuple(name[:3].lower() for name in WEEKDAY_NAMES)
 AREA_CODE_PATTERN = re.compile(rf"({'|'.join(WEEKDAY_CODES)})([a-z])", re.IGNORECASE | re.ASCII)
 MAX_MOVE = timedelta(days=7)
 
 CollectionKind = Literal["garbage", "recycling"]
+COLLECTION_KINDS: tuple[CollectionKind, ...] = ("garbage", "recycling")
 
 
 class HolidayMove(BaseModel):
@@ -53,6 +55,10 @@ def parse_collection_area(code: str, calendar: CollectionCalendar) -> Collection
     if match is None or match[2].upper() not in calendar.recycling_weeks:
         return None
     return CollectionArea(WEEKDAY_CODES.index(match[1].lower()), match[2].upper())
+
+
+def format_collection_rule(kind: CollectionKind, area: CollectionArea) -> str:
+    return f"{'Every other' if kind == 'recycling' else 'Every'} {WEEKDAY_NAMES[area.weekday]}"
 
 
 def list_pickups(

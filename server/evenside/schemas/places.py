@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from evenside.rules.schedule import Parity
 from evenside.schemas.base import Latitude, Longitude, RequestModel, ResponseModel
 
 PlaceKind = Literal["home", "work"]
-StreetSide = Literal["odd", "even"]
 CollectionStatus = Literal["listed", "not_listed", "not_loaded"]
 
 
@@ -25,7 +25,7 @@ class PlaceCreate(PlaceUpdate):
 class PlaceAreas(ResponseModel):
     house_number: int | None = Field(description="Of the label's address, or the nearest one.")
     street_name: str | None
-    side: StreetSide | None = Field(description="The side of the street that the place is on.")
+    side: Parity | None = Field(description="The side of the street that the place is on.")
     is_alt_side_exempt: bool
     collection_status: CollectionStatus
     codes: list[str] = Field(description="The values of `area` for GET /schedules.")

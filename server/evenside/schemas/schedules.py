@@ -1,17 +1,20 @@
 import datetime as dt
 from typing import Literal
 
-from pydantic import Field
+from pydantic import ConfigDict, Field, computed_field
 
+from evenside.rules.schedule import Parity
 from evenside.schemas.base import RequestModel, ResponseModel
-from evenside.schemas.places import StreetSide
+
+CITYWIDE_AREA = "citywide"
+EXEMPT_AREA = "exempt"
 
 ScheduleKind = Literal["sweeping", "alt_side", "garbage", "recycling"]
 
 
 class ScheduleQuery(RequestModel):
     area: str = Field(
-        default="citywide",
+        default=CITYWIDE_AREA,
         min_length=1,
         max_length=300,
         description=(
@@ -27,31 +30,39 @@ class ScheduleQuery(RequestModel):
 class ScheduleHolidayMove(ResponseModel):
     holiday: str
     from_date: dt.date
-    is_confirmed: bool
+    is_confirmed: bool = Field(description="False if derived from the city's standing rule.")
 
 
 class ScheduleOccurrence(ResponseModel):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
     date: dt.date
     starts_at: dt.datetime = Field(description="For a pickup, when the carts must be out.")
     ends_at: dt.datetime
-    parking_side: StreetSide | None = Field(description="alt_side: the side to park on.")
-    is_snow_emergency: bool
-    holiday_move: ScheduleHolidayMove | None
+    parking_side: Parity | None = Field(default=None, description="alt_side: the side to park on.")
+    is_snow_emergency: bool = False
+    holiday_move: ScheduleHolidayMove | None = None
 
 
 class Schedule(ResponseModel):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
     id: str
     kind: ScheduleKind
     area_code: str
-    area_name: str | None = Field(description="sweeping: the name of the curb.")
-    side: StreetSide | None = Field(description="sweeping: the side that is swept.")
+    area_name: str | None = Field(default=None, description="sweeping: the name of the curb.")
+    side: Parity | None = Field(default=None, description="sweeping: the side that is swept.")
     rule: str
-    dates: list[dt.date]
     occurrences: list[ScheduleOccurrence]
     holidays_published_through: dt.date | None = Field(
-        description="garbage and recycling: later dates do not include holiday moves."
+        default=None, description="garbage and recycling: later dates lack holiday moves."
     )
-    source_updated_at: dt.datetime | None
+    source_updated_at: dt.datetime | None = None
+
+    @computed_field  # type: ignore[prop-decorator]  # mypy rejects any decorator above @property
+    @property
+    def dates(self) -> list[dt.date]:
+        return sorted({occurrence.date for occurrence in self.occurrences})
 
 
 class ScheduleList(ResponseModel):
