@@ -19,7 +19,14 @@ def list_schedules(query: ScheduleQuery) -> ScheduleList:
 
 @blueprint.get("/schedules.ics")
 @blueprint.input(ScheduleQuery, location="query", arg_name="query")
-@blueprint.output({"type": "string"}, content_type="text/calendar", schema_name="ScheduleCalendar")
+@blueprint.doc(
+    responses={
+        200: {
+            "description": "An iCalendar file",
+            "content": {"text/calendar": {"schema": {"type": "string"}}},
+        }
+    }
+)
 def export_schedules(query: ScheduleQuery) -> Response:
     """Export the areas' schedules as an iCalendar file."""
     context = get_context()

@@ -58,10 +58,10 @@ def test_offline_edit_of_a_replaced_home_wins(client, user, list_labels):
 
 
 def test_concurrent_creates_leave_one_home(app, user, list_labels):
-    def create_home():
+    def create_home(_index):
         return app.test_client().post("/places", json=build_body(), headers=user.headers)
 
-    responses = run_concurrently([create_home] * 6)
+    responses = run_concurrently(create_home, 6)
 
     assert {response.status_code for response in responses} == {201}
     assert list_labels() == ["1 Elm St"]

@@ -41,7 +41,7 @@ def test_schedules_cover_90_days(client):
 
 
 def test_schedules_start_on_the_date_in_the_city(clock, get_schedules):
-    clock.set_time(datetime(2027, 1, 12, 1, tzinfo=UTC))
+    clock.time = datetime(2027, 1, 12, 1, tzinfo=UTC)
 
     [alternate_side] = get_schedules("citywide")
 
@@ -128,7 +128,7 @@ def test_calendar_identifies_a_moved_pickup_by_its_regular_date(export_events):
 
 
 def test_calendar_warns_past_the_holiday_table(clock, export_events):
-    clock.set_time(datetime(2028, 1, 3, 18, tzinfo=UTC))
+    clock.time = datetime(2028, 1, 3, 18, tzinfo=UTC)
 
     event = export_events("monA")[0]
 
