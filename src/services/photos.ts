@@ -1,15 +1,5 @@
 import type { ComponentType } from 'react';
 
-/** The longest edge of a stored photo, in pixels. */
-export const MAX_PHOTO_EDGE = 1600;
-
-/** An image in temporary storage, as the camera or the library returned it. */
-export interface PickedImage {
-  uri: string;
-  width: number;
-  height: number;
-}
-
 export interface PhotoUpload {
   url: string;
   token: string;
@@ -24,7 +14,7 @@ export interface PhotoUploadResponse {
 }
 
 export interface CameraProps {
-  onCapture: (image: PickedImage) => void;
+  onCapture: (temporaryUri: string) => void;
 }
 
 /** A permanent rejection, because no retry can restore the file. */
@@ -36,13 +26,14 @@ export const MISSING_PHOTO_RESPONSE: PhotoUploadResponse = {
   }),
 };
 
+/** The camera and the library both return JPEG images of at most 1600 pixels per edge. */
 export interface PhotoService {
   /** A viewfinder with a shutter button. It requests the camera permission itself. */
   Camera: ComponentType<CameraProps>;
-  /** Resolves to an empty array when the user cancels. */
-  pickFromLibrary(maxCount: number): Promise<PickedImage[]>;
-  /** Resizes `image` and stores it durably. Returns a relative path, which survives an app update. */
-  store(image: PickedImage, id: string): Promise<string>;
+  /** Resolves to temporary URIs, and to an empty array when the user cancels. */
+  pickFromLibrary(maxCount: number): Promise<string[]>;
+  /** Stores the image durably. Returns a relative path, which survives an app update. */
+  store(temporaryUri: string, id: string): Promise<string>;
   getUri(path: string): string;
   /** Resolves for every HTTP status and rejects on a network failure. */
   upload(request: PhotoUpload): Promise<PhotoUploadResponse>;

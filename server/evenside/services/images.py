@@ -3,7 +3,7 @@
 import warnings
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from evenside.errors import InvalidInputError, PayloadTooLargeError
 from evenside.schemas.tickets import PhotoSize
@@ -31,7 +31,8 @@ def encode_photo(upload: bytes) -> dict[PhotoSize, bytes]:
         image = decode_image(upload)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE, code="too_many_pixels") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow's parsers also raise SyntaxError and IndexError on a corrupt file.
+    except (OSError, ValueError, SyntaxError, IndexError) as error:
         raise InvalidInputError(NOT_AN_IMAGE_MESSAGE, code="not_an_image") from error
     thumbnail = image.copy()
     thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
@@ -44,11 +45,14 @@ def decode_image(upload: bytes) -> Image.Image:
             raise Image.DecompressionBombError(f"size={source.size} exceeds MAX_PIXEL_COUNT")
         # reducing_gap=1 lets the JPEG decoder scale down, which bounds time and memory.
         source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        pixels = source.convert("RGBA")
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
     # A new image inherits no metadata, and turns transparent pixels white.
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
-    return image
+    image = Image.new("RGB", pixels.size, "white")
+    image.paste(pixels, mask=pixels)
+    # exif_transpose fails on a malformed tag, so it receives only the one that it needs.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
