@@ -7,6 +7,7 @@ import { createFakeLocationService } from '../fakes/location';
 import { setOffline } from './airplane-mode';
 import { createBrowserMapService } from './map/map-service';
 import { popupOAuthBrowser } from './oauth-browser';
+import { browserPhotoService } from './photos/photo-service';
 import { readPreviewSettings, updatePreviewSettings } from './preview-settings';
 import { browserTokenStorage } from './token-storage';
 
@@ -28,6 +29,7 @@ export function createStandIns() {
     location,
     map: createBrowserMapService(apiUrl),
     oauthBrowser: popupOAuthBrowser,
+    photos: browserPhotoService,
     tokenStorage: browserTokenStorage,
     SheetTextInput: TextInput,
   };

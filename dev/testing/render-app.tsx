@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 import { createFakeLocationService } from '../fakes/location';
 import { fakeMapService } from '../fakes/map';
 import { createFakeOAuthBrowser } from '../fakes/oauth-browser';
+import { createFakePhotoService } from '../fakes/photos';
 import { createMemoryTokenStorage, createUnsignedToken } from '../fakes/token-storage';
 import { type FakeResponses, installFakeApi } from './fake-api';
 
@@ -33,6 +34,7 @@ export function createFakeServices(isSignedIn = false) {
     location: createFakeLocationService(),
     map: fakeMapService,
     oauthBrowser: createFakeOAuthBrowser(),
+    photos: createFakePhotoService(),
     tokenStorage: createMemoryTokenStorage(token),
     SheetTextInput: TextInput,
   } satisfies Services;

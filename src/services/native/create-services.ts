@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import { createLocationService } from './location';
 import { createMapService } from './map';
 import { systemOAuthBrowser } from './oauth-browser';
+import { nativePhotoService } from './photos';
 import { secureTokenStorage } from './token-storage';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -15,6 +16,7 @@ export function createNativeServices(apiUrl: string): Services {
     location: createLocationService(),
     map: createMapService(PROVIDER_GOOGLE),
     oauthBrowser: systemOAuthBrowser,
+    photos: nativePhotoService,
     tokenStorage: secureTokenStorage,
     SheetTextInput: BottomSheetTextInput,
   };
