@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
 
+import { usePermits } from '@/features/vehicles/api/use-permits';
+import { useVehicles } from '@/features/vehicles/api/use-vehicles';
+import { isStreetPermit } from '@/features/vehicles/lib/permits';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
 
 import { useCity } from '../api/use-city';
 import { useRules } from '../api/use-rules';
 import type { DeadlineContext } from '../lib/get-parking-deadline';
+import { getPermitExpiry } from '../lib/get-permit-expiry';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -20,6 +24,8 @@ export interface CityDeadlineContext extends DeadlineContext {
 export function useDeadlineContext(vehicleId?: string | null): CityDeadlineContext | null {
   const { data: city } = useCity();
   const { data: ruleSet } = useRules();
+  const { rows: permitRows } = usePermits();
+  const { rows: vehicles } = useVehicles();
   const now = Math.floor(useNow(CLOCK_INTERVAL_MS) / MINUTE_MS) * MINUTE_MS;
 
   return useMemo(() => {
@@ -27,6 +33,13 @@ export function useDeadlineContext(vehicleId?: string | null): CityDeadlineConte
       return null;
     }
     const { timeZone, maxParkingHours } = city;
-    return { ruleSet, now, permits: [], maxParkingHours, timeZone };
-  }, [city, ruleSet, now]);
+    const permits = permitRows
+      .filter((permit) => isStreetPermit(permit) && (!vehicleId || permit.vehicleId === vehicleId))
+      .map((permit) => ({
+        zoneCode: permit.zoneCode,
+        expiresAt: getPermitExpiry(permit.expiresOn, timeZone),
+        vehicleName: vehicles.find(({ id }) => id === permit.vehicleId)?.nickname,
+      }));
+    return { ruleSet, now, permits, maxParkingHours, timeZone };
+  }, [city, ruleSet, now, permitRows, vehicles, vehicleId]);
 }

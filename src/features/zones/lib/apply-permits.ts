@@ -5,20 +5,21 @@ export interface ParkingPermit {
   zoneCode: string;
   /** The end of the permit's last day in the city, in epoch milliseconds. */
   expiresAt: number;
+  vehicleName?: string;
 }
 
 /** Keeps the last number of a code, because "RP3 12" names area 12 of the RP3 program. */
-function normalizeArea(code: string): string {
+export function normalizeArea(code: string): string {
   const lastNumber = code.match(/(\d+)\D*$/)?.[1];
   return lastNumber ? String(Number(lastNumber)) : code.trim().toUpperCase();
 }
 
 /** Returns the permit that lifts `rule` for the longest time from `now`, if any does. */
-export function findPermit<Permit extends ParkingPermit>(
+export function findPermit(
   rule: Rule,
-  permits: readonly Permit[],
+  permits: readonly ParkingPermit[],
   now: number,
-): Permit | undefined {
+): ParkingPermit | undefined {
   const isResidential = rule.kind === 'time_limit' || rule.kind === 'permit_only';
   if (!isResidential || rule.permitArea === null || permits.length === 0) {
     return undefined;
