@@ -1,0 +1,40 @@
+import { getErrorMessage } from '@/api/api-error';
+import { useToast } from '@/components/toast';
+
+import {
+  type Favorite,
+  getFavoriteName,
+  toFavoriteInput,
+  useFavorites,
+} from '../api/use-favorites';
+
+/** Returns a function that removes a favorite and offers Undo. */
+export function useRemoveFavorite() {
+  const { create, remove } = useFavorites();
+  const showToast = useToast();
+
+  function showError(error: unknown) {
+    showToast({
+      title: 'Your change wasn’t saved',
+      message: getErrorMessage(error),
+      tone: 'danger',
+    });
+  }
+
+  return async function removeFavorite(favorite: Favorite) {
+    try {
+      await remove(favorite.id);
+      showToast({
+        title: 'Removed from favorites',
+        message: getFavoriteName(favorite),
+        tone: 'info',
+        action: {
+          label: 'Undo',
+          onPress: () => void create(toFavoriteInput(favorite)).catch(showError),
+        },
+      });
+    } catch (error) {
+      showError(error);
+    }
+  };
+}
