@@ -1,0 +1,137 @@
+"""Block faces: the sides of street segments that have a curb to park at."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+import numpy as np
+import shapely
+from shapely import LineString
+from shapely.ops import substring
+
+from evenside.geometry import Position
+from evenside.ingest.parking.address_parity import resolve_left_parities
+from evenside.ingest.parking.rows import AddressRange, StreetSegment
+from evenside.ingest.parking.street_names import remove_carriageway_suffix
+from evenside.ingest.parking.street_network import StreetNetwork, StreetSide
+from evenside.rules.schedule import Parity, get_opposite_parity, get_parity
+
+MIN_CURB_OFFSET_METERS = 5.5
+MAX_CURB_OFFSET_METERS = 13.0
+# From the pavement's edge to the middle of a parked car.
+CURB_INSET_METERS = 1.0
+INTERSECTION_CLEARANCE_METERS = 2.5
+MID_BLOCK_GAP_METERS = 1.0
+MIN_FACE_LENGTH_METERS = 10.0
+MAX_MEDIAN_WIDTH_METERS = 50.0
+SIMPLIFY_TOLERANCE_METERS = 0.5
+
+
+@dataclass(frozen=True, slots=True)
+class BlockFace:
+    street_side: StreetSide
+    segment: StreetSegment
+    parity: Parity | None
+    # The range of metres along the centerline, without the intersections.
+    start: float
+    end: float
+    # In metres, directed so that the street is on its left.
+    curb_line: LineString
+    has_opposite: bool
+
+    @property
+    def id(self) -> str:
+        return get_face_id(self.segment, self.street_side.is_left)
+
+    @property
+    def opposite_id(self) -> str | None:
+        return get_face_id(self.segment, not self.street_side.is_left) if self.has_opposite else None
+
+    @property
+    def address_range(self) -> AddressRange | None:
+        """The face's house numbers, or those of the whole block when its parity is unknown."""
+        numbers = [
+            number
+            for number in (*(self.segment.left_range or ()), *(self.segment.right_range or ()))
+            if self.parity in (None, get_parity(number))
+        ]
+        return (min(numbers), max(numbers)) if numbers else None
+
+
+def get_face_id(segment: StreetSegment, is_left: bool) -> str:
+    return f"{segment.id}-{'L' if is_left else 'R'}"
+
+
+def build_block_faces(network: StreetNetwork) -> Iterator[BlockFace]:
+    left_parities = resolve_left_parities(network.segments)
+    segments_by_node: defaultdict[Position, list[StreetSegment]] = defaultdict(list)
+    for segment in network.segments:
+        segments_by_node[segment.coordinates[0]].append(segment)
+        segments_by_node[segment.coordinates[-1]].append(segment)
+
+    for index, (segment, line) in enumerate(zip(network.segments, network.lines, strict=True)):
+        start = get_clearance(segment, segments_by_node[segment.coordinates[0]])
+        end = line.length - get_clearance(segment, segments_by_node[segment.coordinates[-1]])
+        if not segment.has_parking or end - start < MIN_FACE_LENGTH_METERS:
+            continue
+        trimmed_line = LineString(substring(line, start, end).simplify(SIMPLIFY_TOLERANCE_METERS))
+        curb_lines = {
+            side: curb_line
+            for side in (StreetSide(index, is_left=True), StreetSide(index, is_left=False))
+            if not is_median_side(network, side)
+            and (curb_line := build_curb_line(trimmed_line, segment, side.is_left))
+        }
+        left_parity = left_parities.get(segment.id)
+        for side, curb_line in curb_lines.items():
+            parity = left_parity if side.is_left else left_parity and get_opposite_parity(left_parity)
+            yield BlockFace(side, segment, parity, start, end, curb_line, len(curb_lines) == 2)
+
+
+def get_curb_offset(segment: StreetSegment) -> float:
+    offset = segment.width_meters / 2 - CURB_INSET_METERS
+    return min(max(offset, MIN_CURB_OFFSET_METERS), MAX_CURB_OFFSET_METERS)
+
+
+def get_clearance(segment: StreetSegment, node_segments: list[StreetSegment]) -> float:
+    """Return how far from a node the curb starts, which depends on the widest cross street."""
+    return max(
+        (
+            get_curb_offset(other) + INTERSECTION_CLEARANCE_METERS
+            for other in node_segments
+            if other.name != segment.name
+        ),
+        default=MID_BLOCK_GAP_METERS,
+    )
+
+
+def build_curb_line(line: LineString, segment: StreetSegment, is_left: bool) -> LineString | None:
+    """Return None where the inside of a tight curve leaves no curb."""
+    directed_line = line.reverse() if is_left else line
+    offset_line = directed_line.offset_curve(-get_curb_offset(segment), join_style="mitre")
+    if not isinstance(offset_line, LineString):
+        parts = shapely.get_parts(shapely.line_merge(offset_line, directed=True))
+        offset_line = max(parts, key=lambda part: part.length, default=LineString())
+    return offset_line if offset_line.length >= MIN_FACE_LENGTH_METERS / 2 else None
+
+
+def is_median_side(network: StreetNetwork, side: StreetSide) -> bool:
+    """Return whether the other carriageway of a divided road runs along this side."""
+    segment, line = network.segments[side.segment_index], network.lines[side.segment_index]
+    if not is_carriageway(segment):
+        return False
+    before, middle, after = shapely.get_coordinates(
+        shapely.line_interpolate_point(line, [0.45, 0.5, 0.55], normalized=True)
+    )
+    east, north = (after - before) / np.hypot(*(after - before))
+    normal = np.array([-north, east]) * (1 if side.is_left else -1)
+    ray = LineString([middle, middle + normal * MAX_MEDIAN_WIDTH_METERS])
+    name = remove_carriageway_suffix(segment.name)
+    return any(
+        is_carriageway(other) and remove_carriageway_suffix(other.name) == name
+        for index in network.find_segment_indexes(ray) - {side.segment_index}
+        for other in [network.segments[index]]
+    )
+
+
+def is_carriageway(segment: StreetSegment) -> bool:
+    return segment.is_one_way or segment.name != remove_carriageway_suffix(segment.name)

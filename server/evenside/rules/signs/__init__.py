@@ -1,0 +1,1 @@
+"""A parser of parking sign text: tokens -> clauses -> rules."""
