@@ -55,7 +55,9 @@ def read_centerlines(directory: Path) -> list[GeoJsonFeature]:
 def read_restrictions(directory: Path) -> list[GeoJsonFeature]:
     return [
         *read_features(directory / "madison" / "street_parking_restrictions.geojson.gz"),
-        *read_features(directory / "madison" / "street_parking_restrictions_without_type.geojson.gz"),
+        *read_features(
+            directory / "madison" / "street_parking_restrictions_without_type.geojson.gz"
+        ),
     ]
 
 

@@ -129,6 +129,6 @@ def get_sweeping_hours(curb: Curb) -> tuple[str, str, str] | None:
     if get_meter(curb) or is_closed(curb):
         return None
     northeast, southeast = curb.block.end
-    days = ("Thursdays", "Wednesdays") if northeast > 0 else ("Tuesdays", "Mondays")
+    days = ("Thursdays", "Fridays") if northeast > 0 else ("Tuesdays", "Mondays")
     start, end = SWEEPING_HOURS[0 if -300 < southeast < 0 else 1 if southeast < 0 else 2]
     return days[curb.is_even], start, end

@@ -148,8 +148,9 @@ def list_blocks() -> tuple[Block, ...]:
 
 def is_block_built(block: Block) -> bool:
     is_in_capitol_square = block.hundred == 0 and block.base_name in ("WASHINGTON", "WISCONSIN")
+    is_past_street_end = block.base_name == "LANGDON" and block.end[0] > 0
     ends = [PROJECTION.to_meters(Point(block.locate(fraction))) for fraction in (0, 1)]
-    return not is_in_capitol_square and all(
+    return not (is_in_capitol_square or is_past_street_end) and all(
         PROJECTION.to_meters(lake).distance(end) > MIN_SHORE_DISTANCE_METERS
         for lake in LAKES.values()
         for end in ends

@@ -5,7 +5,9 @@ from pydantic import Field
 from evenside.geometry import TILE_ZOOM, Position
 from evenside.models.zone import ZoneKind
 from evenside.rules.schedule import Parity
+from evenside.schemas.availability import Availability
 from evenside.schemas.base import Money, RequestModel, ResponseModel
+from evenside.schemas.reports import PublicReport
 
 
 class ZoneQuery(RequestModel):
@@ -48,3 +50,5 @@ class ZoneCollection(ResponseModel):
 
 class ZoneDetail(ZoneFeature):
     is_retired: bool = Field(description="The zone left the feed, so its rules are not current.")
+    availability: Availability
+    reports: list[PublicReport]

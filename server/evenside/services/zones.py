@@ -6,6 +6,8 @@ from evenside.context import Context
 from evenside.errors import NotFoundError
 from evenside.models.zone import Zone
 from evenside.schemas.zones import ZoneDetail
+from evenside.services.availability import get_zone_availability
+from evenside.services.reports import list_public_zone_reports
 
 
 def build_zone_collection_json(context: Context, tile: str | None) -> str:
@@ -19,10 +21,16 @@ def build_zone_collection_json(context: Context, tile: str | None) -> str:
 
 
 def get_zone_detail(context: Context, zone_id: str) -> ZoneDetail:
+    now = context.get_time()
     with context.begin() as session:
         zone = session.execute(
             select(Zone.feature_json, Zone.retired_at).where(Zone.id == zone_id)
         ).one_or_none()
         if zone is None:
             raise NotFoundError("We couldn’t find that block.")
-        return ZoneDetail(**json.loads(zone.feature_json), is_retired=zone.retired_at is not None)
+        return ZoneDetail(
+            **json.loads(zone.feature_json),
+            is_retired=zone.retired_at is not None,
+            availability=get_zone_availability(session, zone_id, now),
+            reports=list_public_zone_reports(session, zone_id, now),
+        )

@@ -45,7 +45,9 @@ class BlockFace:
 
     @property
     def opposite_id(self) -> str | None:
-        return get_face_id(self.segment, not self.street_side.is_left) if self.has_opposite else None
+        return (
+            get_face_id(self.segment, not self.street_side.is_left) if self.has_opposite else None
+        )
 
     @property
     def address_range(self) -> AddressRange | None:
@@ -83,7 +85,9 @@ def build_block_faces(network: StreetNetwork) -> Iterator[BlockFace]:
         }
         left_parity = left_parities.get(segment.id)
         for side, curb_line in curb_lines.items():
-            parity = left_parity if side.is_left else left_parity and get_opposite_parity(left_parity)
+            parity = (
+                left_parity if side.is_left else left_parity and get_opposite_parity(left_parity)
+            )
             yield BlockFace(side, segment, parity, start, end, curb_line, len(curb_lines) == 2)
 
 

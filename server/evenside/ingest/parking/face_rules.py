@@ -33,7 +33,9 @@ def summarize_signs(face: BlockFace, signs: Sequence[PlacedSign]) -> tuple[list[
     ]
     if measure_coverage(face, closed_stretches) < FULL_COVERAGE:
         return rules, sorted({format_note(closure) for closure in stretches_by_closure})
-    longest = max(stretches_by_closure, key=lambda c: measure_coverage(face, stretches_by_closure[c]))
+    longest = max(
+        stretches_by_closure, key=lambda c: measure_coverage(face, stretches_by_closure[c])
+    )
     is_whole_face = measure_coverage(face, stretches_by_closure[longest]) >= FULL_COVERAGE
     closed_rule = Rule(
         kind="no_parking",

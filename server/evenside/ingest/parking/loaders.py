@@ -51,7 +51,9 @@ def load_sweeping(context: Context) -> FeedSummary:
 
 def load_meters(context: Context) -> FeedSummary:
     layer, now = get_parking_config(context.city).meters, context.get_time()
-    return load_layer(context, layer, snapshots.METERS, lambda row: row_parsers.parse_meter(row, now))
+    return load_layer(
+        context, layer, snapshots.METERS, lambda row: row_parsers.parse_meter(row, now)
+    )
 
 
 def load_accessible_spaces(context: Context) -> FeedSummary:

@@ -22,15 +22,15 @@ def parse_sign(code: str, text: str, permit_area: str | None, football_season: S
     """Read the abbreviated `code` and the spelled-out `text`. Where they differ, both apply."""
     clauses = find_clauses(code, football_season)
     clauses += [
-        clause
-        for clause in find_clauses(text, football_season)
-        if not is_implied(clause, clauses)
+        clause for clause in find_clauses(text, football_season) if not is_implied(clause, clauses)
     ]
     if not clauses:
         return Sign(rules=(Rule(kind="unparsed", description=text or code),))
     closures = select_closures(clauses)
     return Sign(
-        rules=tuple(build_rule(clause, permit_area) for clause in clauses if clause not in closures),
+        rules=tuple(
+            build_rule(clause, permit_area) for clause in clauses if clause not in closures
+        ),
         closures=tuple(closures),
     )
 

@@ -156,7 +156,10 @@ PARSERS_BY_PATTERN: dict[str, TokenParser] = {
     "AND|OR": build_constant_parser(","),
 }
 TOKEN_PARSERS = [
-    *((re.compile(rf"(?:{key})\b ?", re.ASCII), parse) for key, parse in PARSERS_BY_PATTERN.items()),
+    *(
+        (re.compile(rf"(?:{key})\b ?", re.ASCII), parse)
+        for key, parse in PARSERS_BY_PATTERN.items()
+    ),
     (re.compile("[,&] ?"), build_constant_parser(",")),
     (re.compile("[;:] ?"), build_constant_parser(";")),
 ]

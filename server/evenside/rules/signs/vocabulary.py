@@ -47,9 +47,7 @@ KEYWORDS = (
     Keyword("NPITCT?|IN THIS (?:CIRCLE|COURT)", "located_ban", "No parking in the turnaround"),
     Keyword("NPITA|IN THIS ALLEY", "located_ban", "No parking in the alley"),
     Keyword("NPHTC|HERE TO CORNER", "located_ban", "No parking near the corner"),
-    Keyword(
-        "NPHTD|NPCTD|(?:HERE|CORNER) TO DRIVEWAY", "located_ban", "No parking near a driveway"
-    ),
+    Keyword("NPHTD|NPCTD|(?:HERE|CORNER) TO DRIVEWAY", "located_ban", "No parking near a driveway"),
     Keyword("NPHTM|HERE TO MAILBOX", "located_ban", "No parking near the mailbox"),
     Keyword("NPHTT|NPR|HERE TO TRACKS|RAILROAD", "located_ban", "No parking near the tracks"),
     Keyword("NPBD|BETWEEN DRIVEWAYS", "located_ban", "No parking between driveways"),
