@@ -1,6 +1,73 @@
+"""The weather alert and city notice feeds."""
+
+from datetime import timedelta
+
+from pydantic import BaseModel
+
 from evenside.cities.city import City
-from evenside.ingest.feed import Feed
+from evenside.clients.http import fetch_json, fetch_text
+from evenside.context import Context
+from evenside.ingest.alerts.notices import get_notice_config, publish_notices
+from evenside.ingest.alerts.weather import PUBLISHER, publish_weather_alerts
+from evenside.ingest.feed import Feed, FeedSummary
+from evenside.services.alerts import NOTICE_FEED_NAME, WEATHER_FEED_NAME
+from evenside.services.feed_statuses import load_feed_statuses
+
+
+class WeatherFeedConfig(BaseModel):
+    title: str
+    url: str
+    zones: list[str]
+
+
+def get_weather_config(city: City) -> WeatherFeedConfig:
+    return city.parse_section("weather_alerts", WeatherFeedConfig)
 
 
 def list_feeds(city: City) -> list[Feed]:
-    return []
+    weather_config = get_weather_config(city)
+    notice_config = get_notice_config(city)
+    return [
+        Feed(
+            name=WEATHER_FEED_NAME,
+            title=weather_config.title,
+            publisher=PUBLISHER,
+            url=weather_config.url,
+            interval=timedelta(minutes=1),
+            load=load_weather_alerts,
+        ),
+        Feed(
+            name=NOTICE_FEED_NAME,
+            title=notice_config.title,
+            publisher=f"City of {city.name}",
+            url=notice_config.url,
+            interval=timedelta(minutes=3),
+            load=load_notices,
+        ),
+    ]
+
+
+def load_weather_alerts(context: Context) -> FeedSummary:
+    config = get_weather_config(context.city)
+    document = fetch_json(
+        context.dependencies.feed_session,
+        config.url,
+        {"zone": ",".join(config.zones), "status": "actual"},
+        {"Accept": "application/geo+json", "User-Agent": build_user_agent(context)},
+    )
+    return publish_weather_alerts(context, WEATHER_FEED_NAME, document)
+
+
+def load_notices(context: Context) -> FeedSummary:
+    html = fetch_text(
+        context.dependencies.feed_session,
+        get_notice_config(context.city).url,
+        headers={"User-Agent": build_user_agent(context)},
+    )
+    status = load_feed_statuses(context).get(NOTICE_FEED_NAME)
+    is_first_load = status is None or status.last_success_at is None
+    return publish_notices(context, NOTICE_FEED_NAME, html, should_push=not is_first_load)
+
+
+def build_user_agent(context: Context) -> str:
+    return f"Evenside ({context.settings.contact_email})"

@@ -1,16 +1,15 @@
 """The public alert feed."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import shapely
 from geoalchemy2.shape import to_shape
 from sqlalchemy import delete, func, select
-from sqlalchemy.orm import Session
 
 from evenside.context import Context
 from evenside.models.alert import Alert
-from evenside.models.feed_status import FeedStatus
 from evenside.schemas.alerts import AlertCheckTimes, AlertList, AlertResponse
+from evenside.services.feed_statuses import load_feed_statuses
 
 WEATHER_FEED_NAME = "weather_alerts"
 NOTICE_FEED_NAME = "city_notices"
@@ -23,12 +22,14 @@ def list_active_alerts(context: Context) -> AlertList:
         .where(Alert.is_active_at(context.get_time()))
         .order_by(Alert.issued_at.desc(), Alert.id)
     )
+    statuses = load_feed_statuses(context).values()
+    success_times = {status.name: status.last_success_at for status in statuses}
     with context.begin() as session:
         return AlertList(
             items=[build_alert_response(alert) for alert in session.scalars(statement)],
             checked_at=AlertCheckTimes(
-                weather=get_last_success_time(session, WEATHER_FEED_NAME),
-                city=get_last_success_time(session, NOTICE_FEED_NAME),
+                weather=success_times.get(WEATHER_FEED_NAME),
+                city=success_times.get(NOTICE_FEED_NAME),
             ),
         )
 
@@ -39,10 +40,6 @@ def build_alert_response(alert: Alert) -> AlertResponse:
         polygons = shapely.get_parts(to_shape(alert.area))
         area_rings = [list(polygon.exterior.coords) for polygon in polygons]
     return AlertResponse.model_validate({**vars(alert), "area_rings": area_rings})
-
-
-def get_last_success_time(session: Session, feed_name: str) -> datetime | None:
-    return session.scalar(select(FeedStatus.last_success_at).where(FeedStatus.name == feed_name))
 
 
 def delete_old_alerts(context: Context) -> None:

@@ -11,7 +11,7 @@ from evenside.models.notification_preference import NotificationPreference
 from evenside.models.push import PushDelivery, PushToken
 from evenside.schemas.push import PushNotification
 
-DueDelivery = Row[Any]
+DueDelivery = Row[*tuple[Any, ...]]
 
 
 def has_alerts_enabled() -> ColumnElement[bool]:
@@ -23,7 +23,7 @@ def has_alerts_enabled() -> ColumnElement[bool]:
     )
 
 
-def select_due_deliveries(now: datetime) -> Select[Any]:
+def select_due_deliveries(now: datetime) -> Select[*tuple[Any, ...]]:
     """Leave out alerts that have ended, and users who turned alerts off, since the enqueue."""
     return (
         select(
