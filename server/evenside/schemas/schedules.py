@@ -11,6 +11,11 @@ EXEMPT_AREA = "exempt"
 
 ScheduleKind = Literal["sweeping", "alt_side", "garbage", "recycling"]
 
+# Most fields apply to one kind only and default to null. Responses always include them.
+ALL_FIELDS_REQUIRED = ConfigDict(
+    json_schema_mode_override="serialization", json_schema_serialization_defaults_required=True
+)
+
 
 class ScheduleQuery(RequestModel):
     area: str = Field(
@@ -34,7 +39,7 @@ class ScheduleHolidayMove(ResponseModel):
 
 
 class ScheduleOccurrence(ResponseModel):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+    model_config = ALL_FIELDS_REQUIRED
 
     date: dt.date
     starts_at: dt.datetime = Field(description="For a pickup, when the carts must be out.")
@@ -45,7 +50,7 @@ class ScheduleOccurrence(ResponseModel):
 
 
 class Schedule(ResponseModel):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+    model_config = ALL_FIELDS_REQUIRED
 
     id: str
     kind: ScheduleKind

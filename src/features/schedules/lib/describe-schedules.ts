@@ -1,0 +1,86 @@
+import type { PlaceAreas } from '@/features/places/lib/place';
+import type { City } from '@/features/zones/api/use-city';
+import { addDays } from '@/lib/date-only';
+import { formatDate, formatRelativeDate } from '@/lib/format-date';
+import { formatShortTime, formatTimeRange } from '@/lib/format-time';
+import { capitalizeFirst, joinDetails } from '@/lib/text';
+import { getZonedDate } from '@/lib/zoned-time';
+
+import { findNextOccurrence, type Schedule, type ScheduleKind } from './schedule';
+
+const MISSING_COLLECTION_TEXTS: Record<PlaceAreas['collectionStatus'], string> = {
+  listed: 'No upcoming dates',
+  not_listed: 'The city lists no pickup for this address',
+  not_loaded: 'The city’s collection data isn’t available yet',
+};
+
+export interface ScheduleRow {
+  kind: ScheduleKind;
+  subtitle: string;
+  /** False when the place has no such schedule, so a reminder would never fire. */
+  hasSchedule: boolean;
+}
+
+interface ScheduleRowsInput {
+  city: Pick<City, 'alternateSide' | 'timeZone'>;
+  areas: PlaceAreas | null | undefined;
+  /** Undefined without a place, or until its schedules have loaded. */
+  schedules: readonly Schedule[] | undefined;
+  now: number;
+}
+
+export function buildScheduleRows({
+  city,
+  areas,
+  schedules,
+  now,
+}: ScheduleRowsInput): ScheduleRow[] {
+  const alternateSideRow: ScheduleRow = {
+    kind: 'alt_side',
+    subtitle: areas?.isAltSideExempt
+      ? 'Only in a snow emergency'
+      : `Every night, ${city.alternateSide.seasonText}`,
+    hasSchedule: true,
+  };
+  if (!areas || !schedules) return [alternateSideRow];
+
+  const missingTexts = {
+    garbage: MISSING_COLLECTION_TEXTS[areas.collectionStatus],
+    recycling: MISSING_COLLECTION_TEXTS[areas.collectionStatus],
+    sweeping: 'No sweeping signs are listed for this block',
+  };
+  const rows = (['garbage', 'recycling', 'sweeping'] as const).map((kind) => {
+    const lines = schedules
+      .filter((schedule) => schedule.kind === kind)
+      .map((schedule) => describeSchedule(schedule, areas, now, city.timeZone));
+    return {
+      kind,
+      subtitle: lines.join('\n') || missingTexts[kind],
+      hasSchedule: lines.length > 0,
+    };
+  });
+  return [alternateSideRow, ...rows];
+}
+
+function describeSchedule(schedule: Schedule, areas: PlaceAreas, now: number, timeZone: string) {
+  const sideName = schedule.side && `${capitalizeFirst(schedule.side)} side`;
+  const prefix = sideName ? `${sideName}${schedule.side === areas.side ? ' (yours)' : ''}: ` : '';
+  const next = findNextOccurrence(schedule, now);
+  if (!next) return prefix + schedule.rule;
+
+  const day = formatDay(next.date, getZonedDate(now, timeZone));
+  if (schedule.kind === 'sweeping') {
+    return prefix + joinDetails(day, formatTimeRange(next.startsAt, next.endsAt, timeZone));
+  }
+  if (next.holidayMove) {
+    return joinDetails(day, `moved from ${formatDate(next.holidayMove.fromDate, 'weekdayLong')}`);
+  }
+  const setOutText = `out by ${formatShortTime(next.startsAt, timeZone)}`;
+  return joinDetails(day, schedule.kind === 'recycling' ? 'every 2 weeks' : setOutText);
+}
+
+function formatDay(date: string, today: string): string {
+  return date <= addDays(today, 1)
+    ? capitalizeFirst(formatRelativeDate(date, today))
+    : formatDate(date, 'medium');
+}
