@@ -2,12 +2,13 @@
 
 import secrets
 import time
+from base64 import urlsafe_b64encode
 from functools import cache
+from hashlib import sha256
 from typing import Any
 from urllib.parse import urlencode
 
 import jwt
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from cryptography.hazmat.primitives.asymmetric import rsa
 from flask import Blueprint, make_response, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
@@ -79,6 +80,10 @@ def submit_consent(provider: str) -> ResponseReturnValue:
     return redirect(f"{grant['redirect_uri']}?{urlencode(parameters)}")
 
 
+def compute_pkce_challenge(verifier: str) -> str:
+    return urlsafe_b64encode(sha256(verifier.encode()).digest()).decode().rstrip("=")
+
+
 def is_client_secret_valid(provider: str, client_secret: str) -> bool:
     if provider == "google":
         return client_secret == GOOGLE_CLIENT_SECRET
@@ -104,7 +109,7 @@ def issue_token(provider: str) -> ResponseReturnValue:
     if (
         grant is None
         or grant["redirect_uri"] != request.form["redirect_uri"]
-        or grant["code_challenge"] != create_s256_code_challenge(request.form["code_verifier"])
+        or grant["code_challenge"] != compute_pkce_challenge(request.form["code_verifier"])
     ):
         return {"error": "invalid_grant"}, 400
 
