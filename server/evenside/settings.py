@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -34,3 +34,12 @@ class Settings(BaseSettings):
     # The National Weather Service requires a contact in the User-Agent header.
     contact_email: str
     afdc_api_key: SecretStr
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid configuration. {'; '.join(problems)}") from None

@@ -7,11 +7,11 @@ from evenside.clients.identity_providers import build_identity_providers
 from evenside.clients.push_gateway import LiveConnectionGateway
 from evenside.clock import get_system_time
 from evenside.dependencies import Dependencies
-from evenside.settings import Settings
+from evenside.settings import load_settings
 from evenside.structured_logging import configure_logging
 
 configure_logging()
-settings = Settings()
+settings = load_settings()
 app = create_app(
     settings,
     Dependencies(
