@@ -9,6 +9,7 @@ import { createBrowserMapService } from './map/map-service';
 import { popupOAuthBrowser } from './oauth-browser';
 import { browserPhotoService } from './photos/photo-service';
 import { readPreviewSettings, updatePreviewSettings } from './preview-settings';
+import { downloadShareService } from './share';
 import { browserTokenStorage } from './token-storage';
 
 /** Builds the preview's services, and the controls that the frame and browser tests operate. */
@@ -30,6 +31,7 @@ export function createStandIns() {
     map: createBrowserMapService(apiUrl),
     oauthBrowser: popupOAuthBrowser,
     photos: browserPhotoService,
+    share: downloadShareService,
     tokenStorage: browserTokenStorage,
     SheetTextInput: TextInput,
   };

@@ -21,6 +21,8 @@ const COLLECTION_PATHS = [
 
 const defaultResponses: FakeResponses = {
   'GET /health': { status: 'ok' },
+  'GET /availability': { items: [] },
+  'GET /reports': { items: [] },
   ...Object.fromEntries(
     COLLECTION_PATHS.map((path) => [`GET ${path}`, { items: [], nextCursor: null }]),
   ),

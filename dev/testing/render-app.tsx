@@ -10,6 +10,7 @@ import { createFakeLocationService } from '../fakes/location';
 import { fakeMapService } from '../fakes/map';
 import { createFakeOAuthBrowser } from '../fakes/oauth-browser';
 import { createFakePhotoService } from '../fakes/photos';
+import { createFakeShareService } from '../fakes/share';
 import { createMemoryTokenStorage, createUnsignedToken } from '../fakes/token-storage';
 import { type FakeResponses, installFakeApi } from './fake-api';
 
@@ -35,6 +36,7 @@ export function createFakeServices(isSignedIn = false) {
     map: fakeMapService,
     oauthBrowser: createFakeOAuthBrowser(),
     photos: createFakePhotoService(),
+    share: createFakeShareService(),
     tokenStorage: createMemoryTokenStorage(token),
     SheetTextInput: TextInput,
   } satisfies Services;

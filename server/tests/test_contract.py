@@ -22,7 +22,7 @@ def moderator(sample_district, create_user):
 @schema.parametrize()
 @hypothesis_settings(max_examples=15, suppress_health_check=list(HealthCheck))
 def test_response_matches_contract(case, app, moderator):
-    response = case.call(app=app, headers=moderator.headers)
+    response = case.call(app=app, headers={**moderator.headers, "Accept-Encoding": "identity"})
 
     assert response.status_code != 500
     case.validate_response(response, checks=[content_type_conformance, response_schema_conformance])

@@ -6,6 +6,7 @@ import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { OAuthBrowser } from './oauth-browser';
 import type { PhotoService } from './photos';
+import type { ShareService } from './share';
 import type { TokenStorage } from './token-storage';
 
 /** Everything that the app takes from its platform. Each entry point builds one. */
@@ -16,6 +17,7 @@ export interface Services {
   map: MapService;
   oauthBrowser: OAuthBrowser;
   photos: PhotoService;
+  share: ShareService;
   tokenStorage: TokenStorage;
   /** The text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;

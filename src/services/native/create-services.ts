@@ -7,6 +7,7 @@ import { createLocationService } from './location';
 import { createMapService } from './map';
 import { systemOAuthBrowser } from './oauth-browser';
 import { nativePhotoService } from './photos';
+import { systemShareService } from './share';
 import { secureTokenStorage } from './token-storage';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -17,6 +18,7 @@ export function createNativeServices(apiUrl: string): Services {
     map: createMapService(PROVIDER_GOOGLE),
     oauthBrowser: systemOAuthBrowser,
     photos: nativePhotoService,
+    share: systemShareService,
     tokenStorage: secureTokenStorage,
     SheetTextInput: BottomSheetTextInput,
   };
