@@ -1,3 +1,108 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Banner } from '@/components/banner';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { type ChipOption, FilterChips } from '@/components/filter-chips';
+import { IconButton } from '@/components/icon-button';
+import { ListScreen } from '@/components/list-screen';
+import { SkeletonList } from '@/components/skeleton';
+import { useCity } from '@/features/zones/api/use-city';
+import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
+import { formatAge } from '@/lib/format-time';
+import { joinDetails } from '@/lib/text';
+import { MINUTE_MS } from '@/lib/time-units';
+import { useNow } from '@/lib/use-now';
+
+import { useAlerts } from '../api/use-alerts';
+import { AlertCard } from '../components/alert-card';
+import { useMarkAlertsRead } from '../hooks/use-unread-alert-count';
+import { type AlertFilter, getCheckTime, matchesFilter } from '../lib/alert';
+import { describeOverdueChecks } from '../lib/describe-alert';
+
+const FILTER_OPTIONS: ChipOption<AlertFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'emergency', label: 'Emergency' },
+  { value: 'weather', label: 'Weather' },
+  { value: 'city', label: 'City' },
+];
+
+const EMPTY_TITLES: Record<AlertFilter, string> = {
+  all: 'No alerts right now',
+  emergency: 'No emergencies right now',
+  weather: 'No weather alerts right now',
+  city: 'No city notices right now',
+};
+
 export function AlertsScreen() {
-  return null;
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState<AlertFilter>('all');
+  const now = useNow(MINUTE_MS);
+  const isSampleData = useCity().data?.isSampleData;
+  const { alerts, checkTimes, fetchedAt, error, refetch } = useAlerts({
+    refetchInterval: useIsFocused() ? MINUTE_MS : undefined,
+  });
+  const visibleAlerts = alerts?.filter((alert) => matchesFilter(alert, filter)) ?? [];
+  useMarkAlertsRead(visibleAlerts);
+
+  const checkTime = checkTimes && getCheckTime(checkTimes, filter);
+  const overdueMessage = checkTimes && describeOverdueChecks(checkTimes, filter, now);
+
+  function renderEmptyState() {
+    if (!alerts) {
+      return error ? (
+        <ErrorState title="Couldn’t load alerts" error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonList />
+      );
+    }
+    return overdueMessage ? (
+      <EmptyState
+        icon="help-circle-outline"
+        tone="neutral"
+        title="Can’t confirm there are no alerts"
+        message="Check local radio or weather.gov if conditions look bad."
+        action={{ label: 'Check again', onPress: refetch }}
+      />
+    ) : (
+      <EmptyState
+        icon="shield-checkmark-outline"
+        tone="success"
+        title={EMPTY_TITLES[filter]}
+        message="Weather warnings, snow emergencies and street closures show up here."
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      title="Alerts"
+      overline={joinDetails(
+        checkTime ? `Checked ${formatAge(checkTime, now)}` : 'Weather and city',
+        isSampleData ? 'Sample data' : null,
+      )}
+      actions={
+        <IconButton
+          icon="options-outline"
+          label="Notification settings"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+      onRefresh={refetch}
+      listHeader={
+        <>
+          <FilterChips label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+          <DataStatusBanner fetchedAt={fetchedAt} sourceUpdatedAt={null} />
+          {!!overdueMessage && (
+            <Banner tone="warning" title="Newer alerts may be missing" message={overdueMessage} />
+          )}
+        </>
+      }
+      data={visibleAlerts}
+      keyExtractor={(alert) => alert.id}
+      renderItem={({ item }) => <AlertCard alert={item} />}
+      empty={renderEmptyState()}
+    />
+  );
 }

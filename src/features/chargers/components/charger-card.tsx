@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
+import { Row } from '@/components/row';
+import { StatusChip } from '@/components/status-chip';
+import { Text } from '@/components/text';
+import { useOrigin } from '@/features/map/hooks/use-origin';
+import { formatCount } from '@/lib/format-number';
+import { getDistanceMeters } from '@/lib/geometry';
+import { joinDetails } from '@/lib/text';
+import { useDistanceFormatter } from '@/lib/use-distance-formatter';
+
+import { useConnectorFilter } from '../hooks/use-connector-filter';
+import { type Charger, formatConnectorNames, formatPower, getMaxPowerKw } from '../lib/charger';
+import { ChargerStatusChips } from './charger-status-chips';
+
+export function ChargerCard({ charger }: { charger: Charger }) {
+  const navigation = useNavigation();
+  const origin = useOrigin();
+  const formatDistance = useDistanceFormatter();
+  const { connectorType } = useConnectorFilter();
+  const powerKw = getMaxPowerKw(charger, connectorType);
+  const plugNames = formatConnectorNames(charger);
+
+  return (
+    <Card onPress={() => navigation.navigate('ChargerDetail', { chargerId: charger.id })}>
+      <Row gap="md" align="flex-start">
+        <IconTile
+          icon={charger.isOutOfService ? 'flash-off' : 'flash'}
+          tone={charger.isOutOfService ? 'neutral' : 'success'}
+        />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{charger.name}</Text>
+          <Text variant="caption">
+            {joinDetails(
+              charger.address,
+              charger.network,
+              charger.portCount ? formatCount(charger.portCount, 'port') : null,
+            )}
+          </Text>
+        </View>
+        {origin && (
+          <Text variant="label" weight="semibold" isTabular>
+            {formatDistance(getDistanceMeters(origin.point, charger))}
+          </Text>
+        )}
+      </Row>
+      <Row isWrapping>
+        <StatusChip label={formatPower(powerKw)} tone={powerKw === null ? 'neutral' : 'accent'} />
+        {!!plugNames && <StatusChip label={plugNames} tone="neutral" />}
+        <ChargerStatusChips charger={charger} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1, gap: 1 } });

@@ -1,0 +1,24 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCharger } from '../../../../dev/testing/alert-fixtures';
+import { renderApp } from '../../../../dev/testing/render-app';
+
+const responses = {
+  'GET /chargers': { items: [buildCharger()], checkedAt: '2027-01-01T12:00:00Z' },
+};
+
+test('Chargers offers every charger again when the plug filter matches none', async () => {
+  await renderApp({ path: '/chargers', responses });
+  fireEvent.press(await screen.findByRole('radio', { name: 'CCS' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show all chargers' }));
+
+  expect(await screen.findByText('Elm Street Lot')).toBeTruthy();
+});
+
+test('Charger detail notes a feed that is over 7 days old', async () => {
+  await renderApp({ path: '/chargers/1', responses });
+
+  expect(await screen.findByText('6.6 kW')).toBeTruthy();
+  expect(screen.getByText('Official data may be outdated')).toBeTruthy();
+});
