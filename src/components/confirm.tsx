@@ -2,12 +2,12 @@ import { createContext, type PropsWithChildren, useCallback, useContext, useStat
 
 import { playConfirmHaptic } from '@/lib/haptics';
 
-import { ConfirmDialog, type ConfirmOptions } from './confirm-dialog';
+import { Dialog, type DialogText } from './dialog';
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type Confirm = (options: DialogText) => Promise<boolean>;
 
 interface ConfirmRequest {
-  options: ConfirmOptions;
+  options: DialogText;
   resolve(isConfirmed: boolean): void;
 }
 
@@ -39,7 +39,13 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && <ConfirmDialog {...request.options} onAnswer={answerRequest} />}
+      {request && (
+        <Dialog
+          {...request.options}
+          onConfirm={() => answerRequest(true)}
+          onCancel={() => answerRequest(false)}
+        />
+      )}
     </ConfirmContext>
   );
 }

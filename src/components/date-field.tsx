@@ -1,59 +1,53 @@
-import { useMemo, useState } from 'react';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-paper-dates';
 
 import { fromLocalDate, toLocalDate } from '@/lib/date-only';
 import { formatDate } from '@/lib/format-date';
 
-import type { FieldProps } from './field';
-import { PICKER_LOCALE, PickerField } from './picker-field';
+import { Dialog } from './dialog';
+import {
+  PICKER_LOCALE,
+  PickerField,
+  type PickerDialogProps,
+  type PickerValueProps,
+} from './picker-field';
 
-interface DateFieldProps extends FieldProps {
-  /** `YYYY-MM-DD`, or an empty string for no date. */
-  value: string;
-  onChangeText(date: string): void;
-  onBlur?(): void;
-}
-
-export function DateField({ value, onChangeText, onBlur, ...fieldProps }: DateFieldProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  // The picker resets its selection whenever the identity of `date` changes.
-  const selectedDate = useMemo(() => (value ? toLocalDate(value) : undefined), [value]);
-
-  function closePicker() {
-    setIsOpen(false);
-    onBlur?.();
-  }
-
-  function confirmDate({ date }: { date: Date | undefined }) {
-    if (date) {
-      onChangeText(fromLocalDate(date));
-    }
-    closePicker();
-  }
-
+function DateDialog({ title, initialValue, onConfirm, onCancel }: PickerDialogProps) {
+  const [date, setDate] = useState(initialValue ? toLocalDate(initialValue) : undefined);
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        icon="calendar-outline"
-        valueText={value && formatDate(value, 'withYear')}
-        placeholder="Choose a date"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DatePickerModal
-          visible
+    <Dialog
+      title={title}
+      confirmLabel="Done"
+      onConfirm={date ? () => onConfirm(fromLocalDate(date)) : onCancel}
+      onCancel={onCancel}
+    >
+      <View style={styles.calendar}>
+        <Calendar
           mode="single"
           locale={PICKER_LOCALE}
-          label={fieldProps.label}
-          saveLabel="Done"
           startYear={2000}
           endYear={2100}
-          date={selectedDate}
-          onConfirm={confirmDate}
-          onDismiss={closePicker}
+          date={date}
+          onChange={(selection) => setDate(selection.date)}
         />
-      )}
-    </>
+      </View>
+    </Dialog>
   );
 }
+
+/** `value` is `YYYY-MM-DD`, or an empty string for no date. */
+export function DateField(props: PickerValueProps) {
+  return (
+    <PickerField
+      {...props}
+      icon="calendar-outline"
+      valueText={props.value && formatDate(props.value, 'withYear')}
+      placeholder="Choose a date"
+      PickerDialog={DateDialog}
+    />
+  );
+}
+
+// The calendar has no intrinsic height. This fits its header and six weeks.
+const styles = StyleSheet.create({ calendar: { height: 424, marginHorizontal: 4 } });

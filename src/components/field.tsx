@@ -55,7 +55,7 @@ export function Field({ label, error, hint, counter, style, children }: FieldLay
 const styles = StyleSheet.create({ field: { gap: 6 }, text: { flex: 1 } });
 
 /** The filled box of a text, date or time field. */
-export const useInputBoxStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+export const useInputBoxStyles = createStyles(({ colors, isDark, radii, sizes, spacing }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,7 +65,7 @@ export const useInputBoxStyles = createStyles(({ colors, radii, sizes, spacing }
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.inputBorder,
-    backgroundColor: colors.input,
+    backgroundColor: isDark ? colors.input : colors.card,
   },
   focused: {
     borderColor: colors.accent,

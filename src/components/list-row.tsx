@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { type PressableProps, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
-import { applyOpacity } from '@/theme/color';
 import { createStyles } from '@/theme/create-styles';
 import type { ColorName, Tone } from '@/theme/palettes';
 
@@ -73,19 +73,15 @@ export function ListRow({
   return (
     <View style={styles.container}>
       {onPress ? (
-        <Pressable
+        <TouchableRipple
           role="button"
           {...pressableProps}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={({ pressed }) => [
-            styles.row,
-            pressed && styles.pressed,
-            isDisabled && styles.disabled,
-          ]}
+          style={[styles.row, isDisabled && styles.disabled]}
         >
           {content}
-        </Pressable>
+        </TouchableRipple>
       ) : (
         <View testID={pressableProps.testID} style={styles.row}>
           {content}
@@ -96,7 +92,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: {
     flex: 1,
@@ -107,7 +103,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  pressed: { backgroundColor: applyOpacity(colors.text, 0.06) },
   disabled: { opacity: 0.5 },
   texts: { flex: 1, gap: 1 },
   value: { maxWidth: '45%' },

@@ -1,3 +1,4 @@
+import { type ComponentType, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { en, registerTranslation } from 'react-native-paper-dates';
 
@@ -11,33 +12,61 @@ import { Text } from './text';
 export const PICKER_LOCALE = 'en';
 registerTranslation(PICKER_LOCALE, en);
 
-interface PickerFieldProps extends FieldProps {
+/** The names match those of `TextField`, so `getFieldProps` binds either. */
+export interface PickerValueProps extends FieldProps {
+  value: string;
+  onChangeText(value: string): void;
+  onBlur?(): void;
+}
+
+export interface PickerDialogProps {
+  title: string;
+  initialValue: string;
+  onConfirm(value: string): void;
+  onCancel(): void;
+}
+
+interface PickerFieldProps extends PickerValueProps {
   icon: IconName;
   valueText: string;
   placeholder: string;
-  onPress(): void;
+  PickerDialog: ComponentType<PickerDialogProps>;
 }
 
-/** A field that shows a value and opens a picker. */
+/** A field that shows a value and opens a dialog to change it. */
 export function PickerField({
+  value,
+  onChangeText,
+  onBlur,
   icon,
   valueText,
   placeholder,
-  onPress,
+  PickerDialog,
   ...fieldProps
 }: PickerFieldProps) {
   const boxStyles = useInputBoxStyles();
+  const [isOpen, setIsOpen] = useState(false);
 
-  function openPicker() {
+  function openDialog() {
     Keyboard.dismiss();
-    onPress();
+    setIsOpen(true);
+  }
+
+  function closeDialog() {
+    setIsOpen(false);
+    onBlur?.();
+  }
+
+  function confirmValue(nextValue: string) {
+    onChangeText(nextValue);
+    closeDialog();
   }
 
   return (
     <Field {...fieldProps}>
       <PressableScale
         aria-label={`${fieldProps.label}, ${valueText || placeholder}`}
-        onPress={openPicker}
+        onPress={openDialog}
         style={[boxStyles.box, !!fieldProps.error && boxStyles.invalid]}
       >
         <Text color={valueText ? 'text' : 'caption'} style={styles.value}>
@@ -45,6 +74,14 @@ export function PickerField({
         </Text>
         <Icon name={icon} size={18} color="caption" />
       </PressableScale>
+      {isOpen && (
+        <PickerDialog
+          title={fieldProps.label}
+          initialValue={value}
+          onConfirm={confirmValue}
+          onCancel={closeDialog}
+        />
+      )}
     </Field>
   );
 }

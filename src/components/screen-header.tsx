@@ -6,6 +6,7 @@ import { createStyles } from '@/theme/create-styles';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useNavigateBack } from './use-navigate-back';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -19,15 +20,7 @@ export function ScreenHeader({ title, overline, actions, hasBackButton }: Screen
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const isBackVisible = hasBackButton ?? navigation?.getState()?.type === 'stack';
-
-  function navigateBack() {
-    if (navigation?.canGoBack()) {
-      navigation.goBack();
-    } else {
-      // A screen opened by a deep link has no screen beneath it.
-      navigation?.reset({ routes: [{ name: 'Tabs' }] });
-    }
-  }
+  const navigateBack = useNavigateBack();
 
   return (
     <View style={styles.header}>

@@ -1,7 +1,8 @@
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { playConfirmHaptic } from '@/lib/haptics';
+import { applyOpacity } from '@/theme/color';
 import { createStyles } from '@/theme/create-styles';
 
 import { ListRow, type ListRowContentProps } from './list-row';
@@ -45,7 +46,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     width: 48,
     padding: 3,
     borderRadius: radii.pill,
-    backgroundColor: colors.inputBorder,
+    backgroundColor: applyOpacity(colors.inputBorder, 0.8),
   },
   activeTrack: { backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.onPrimary },

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/palettes';
 import type { FontWeight, TextVariant } from '@/theme/typography';
@@ -21,11 +22,12 @@ export function Text({
   align,
   isTabular,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors, fonts, typography } = useTheme();
   return (
-    <NativeText
+    <PaperText
       // Headlines scale less than body text, as the platforms' own text styles do.
       maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
       {...props}
@@ -36,6 +38,8 @@ export function Text({
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }

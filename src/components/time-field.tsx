@@ -1,53 +1,66 @@
 import { useState } from 'react';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { TimePicker } from 'react-native-paper-dates';
 
 import { padTwoDigits, parseTimeOfDay } from '@/lib/date-only';
 import { formatTimeOfDay } from '@/lib/format-time';
+import { spacing } from '@/theme/metrics';
 
-import type { FieldProps } from './field';
-import { PICKER_LOCALE, PickerField } from './picker-field';
+import { Dialog } from './dialog';
+import { InlineAction } from './inline-action';
+import {
+  PICKER_LOCALE,
+  PickerField,
+  type PickerDialogProps,
+  type PickerValueProps,
+} from './picker-field';
 
-interface TimeFieldProps extends FieldProps {
-  /** `HH:mm` on a 24-hour clock. */
-  value: string;
-  onChangeText(time: string): void;
-  onBlur?(): void;
-}
-
-export function TimeField({ value, onChangeText, onBlur, ...fieldProps }: TimeFieldProps) {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function closePicker() {
-    setIsOpen(false);
-    onBlur?.();
-  }
-
-  function confirmTime({ hours, minutes }: { hours: number; minutes: number }) {
-    onChangeText(`${padTwoDigits(hours % 24)}:${padTwoDigits(minutes)}`);
-    closePicker();
-  }
+function TimeDialog({ title, initialValue, onConfirm, onCancel }: PickerDialogProps) {
+  const [time, setTime] = useState(parseTimeOfDay(initialValue));
+  const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
+  const [isTyping, setIsTyping] = useState(false);
 
   return (
-    <>
-      <PickerField
-        {...fieldProps}
-        icon="time-outline"
-        valueText={value && formatTimeOfDay(value)}
-        placeholder="Choose a time"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <TimePickerModal
-          visible
-          {...parseTimeOfDay(value)}
+    <Dialog
+      title={title}
+      confirmLabel="Done"
+      onConfirm={() => onConfirm(`${padTwoDigits(time.hours % 24)}:${padTwoDigits(time.minutes)}`)}
+      onCancel={onCancel}
+    >
+      <View style={styles.picker}>
+        <TimePicker
+          {...time}
           locale={PICKER_LOCALE}
-          label={fieldProps.label}
-          confirmLabel="Done"
           use24HourClock={false}
-          onConfirm={confirmTime}
-          onDismiss={closePicker}
+          inputType={isTyping ? 'keyboard' : 'picker'}
+          inputFontSize={40}
+          focused={focusedUnit}
+          onFocusInput={setFocusedUnit}
+          onChange={({ hours, minutes, focused }) => {
+            setTime({ hours, minutes });
+            setFocusedUnit(focused ?? focusedUnit);
+          }}
         />
-      )}
-    </>
+        <InlineAction
+          label={isTyping ? 'Use the clock' : 'Type the time'}
+          onPress={() => setIsTyping(!isTyping)}
+        />
+      </View>
+    </Dialog>
   );
 }
+
+/** `value` is `HH:mm` on a 24-hour clock. */
+export function TimeField(props: PickerValueProps) {
+  return (
+    <PickerField
+      {...props}
+      icon="time-outline"
+      valueText={props.value && formatTimeOfDay(props.value)}
+      placeholder="Choose a time"
+      PickerDialog={TimeDialog}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignItems: 'center', paddingTop: spacing.lg } });

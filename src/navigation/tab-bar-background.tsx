@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/theme/use-theme';
 
@@ -8,10 +8,10 @@ import { useTheme } from '@/theme/use-theme';
 function buildEdgePath(width: number): string {
   const center = width / 2;
   return [
-    `M0 0.5 H${center - 52}`,
-    `Q${center - 40.5} 0.5 ${center - 38.4} 12.8`,
-    `A39 39 0 0 0 ${center + 38.4} 12.8`,
-    `Q${center + 40.5} 0.5 ${center + 52} 0.5`,
+    `M0 0.5 H${center - 55}`,
+    `Q${center - 42.5} 0.5 ${center - 40.4} 12.8`,
+    `A41 41 0 0 0 ${center + 40.4} 12.8`,
+    `Q${center + 42.5} 0.5 ${center + 55} 0.5`,
     `H${width}`,
   ].join(' ');
 }
@@ -29,6 +29,7 @@ export function TabBarBackground({ height }: { height: number }) {
       style={[styles.background, { height }]}
     >
       <Svg width={width} height={height}>
+        <Rect width={width} height={height} fill={colors.background} />
         <Path d={`${edgePath} V${height} H0 Z`} fill={colors.card} />
         <Path d={edgePath} fill="none" stroke={colors.border} />
       </Svg>

@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { createStyles } from '@/theme/create-styles';
+import { applyOpacity } from '@/theme/color';
+import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 const BLOCK_SIZE = 96;
@@ -40,8 +42,8 @@ interface StreetIllustrationProps extends PropsWithChildren {
 
 /** A decorative street grid in the map's colors. `children` are centered over it. */
 export function StreetIllustration({ hasLocationDot = false, children }: StreetIllustrationProps) {
-  const styles = useStyles();
   const { map, colors } = useTheme();
+  const transparent = applyOpacity(colors.background, 0);
 
   return (
     <View aria-hidden style={styles.frame}>
@@ -73,22 +75,24 @@ export function StreetIllustration({ hasLocationDot = false, children }: StreetI
           )}
         </Svg>
       </View>
+      <LinearGradient
+        colors={[colors.background, transparent, transparent, colors.background]}
+        locations={[0, 0.35, 0.6, 1]}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, map, radii, spacing }) => ({
+const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     minHeight: 120,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.md,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: map.land,
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
     overflow: 'hidden',
   },
-}));
+});

@@ -54,7 +54,7 @@ export function DisclaimerScreen() {
           icon="library"
           tone="info"
           title="Data sources"
-          subtitle="The official public sources behind the app"
+          subtitle="The public records behind the app"
           onPress={() => navigation.navigate('DataSources')}
         />
       </ListGroup>

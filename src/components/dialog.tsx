@@ -1,11 +1,12 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
 
 import { Button } from './button';
 import { Text } from './text';
 
-export interface ConfirmOptions {
+export interface DialogText {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -13,21 +14,23 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-interface ConfirmDialogProps extends ConfirmOptions {
-  onAnswer(isConfirmed: boolean): void;
+interface DialogProps extends PropsWithChildren<DialogText> {
+  onConfirm(): void;
+  onCancel(): void;
 }
 
 /** Uses the native `Modal`, which covers sheets and confines screen reader focus. */
-export function ConfirmDialog({
+export function Dialog({
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
-  onAnswer,
-}: ConfirmDialogProps) {
+  onConfirm,
+  onCancel,
+  children,
+}: DialogProps) {
   const styles = useStyles();
-  const cancelDialog = () => onAnswer(false);
 
   return (
     <Modal
@@ -36,40 +39,45 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={cancelDialog}
+      onRequestClose={onCancel}
     >
-      <View style={styles.backdrop}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={cancelDialog}
+          onPress={onCancel}
           style={StyleSheet.absoluteFill}
         />
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text variant="cardTitle" role="heading">
-            {title}
-          </Text>
-          {!!message && (
-            <Text variant="small" color="secondary">
-              {message}
-            </Text>
-          )}
+        <View style={styles.dialog}>
+          <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+            <View style={styles.texts}>
+              <Text variant="cardTitle" role="heading">
+                {title}
+              </Text>
+              {!!message && (
+                <Text variant="small" color="secondary">
+                  {message}
+                </Text>
+              )}
+            </View>
+            {children}
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               label={cancelLabel}
               variant="outlined"
-              onPress={cancelDialog}
+              onPress={onCancel}
               style={styles.action}
             />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => onAnswer(true)}
+              onPress={onConfirm}
               style={styles.action}
             />
           </View>
-        </ScrollView>
-      </View>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -79,26 +87,19 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xxxl,
     backgroundColor: colors.backdrop,
   },
   dialog: {
-    flexGrow: 0,
-    width: '100%',
-    maxWidth: 400,
+    width: '94%',
+    maxWidth: 350,
+    maxHeight: '90%',
     borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    marginTop: spacing.lg,
-  },
+  texts: { gap: spacing.sm, paddingTop: 20, paddingHorizontal: 20 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm, padding: 20 },
   action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));
