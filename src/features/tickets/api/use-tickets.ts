@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Schema } from '@/api/types';
+import { useVehicles } from '@/features/vehicles/api/use-vehicles';
 import type { Collection } from '@/sync/collection';
 import { useSyncedCollection } from '@/sync/use-synced-collection';
 
@@ -19,6 +20,14 @@ export const ticketCollection: Collection<Ticket, TicketInput> = {
 /** The account's tickets in the order of `compareTickets`. */
 export function useTickets() {
   const collection = useSyncedCollection(ticketCollection);
-  const rows = useMemo(() => [...collection.rows].sort(compareTickets), [collection.rows]);
+  const { rows: vehicles, isLoaded: areVehiclesLoaded } = useVehicles();
+  const rows = useMemo(() => {
+    // The server rejects an edit that names a vehicle whose deletion is ahead of it in the queue.
+    const isDeleted = (vehicleId: string) =>
+      areVehiclesLoaded && !vehicles.some(({ id }) => id === vehicleId);
+    return collection.rows
+      .map((row) => (row.vehicleId && isDeleted(row.vehicleId) ? { ...row, vehicleId: null } : row))
+      .sort(compareTickets);
+  }, [collection.rows, vehicles, areVehiclesLoaded]);
   return { ...collection, rows };
 }

@@ -1,0 +1,61 @@
+import { openURL } from 'expo-linking';
+
+import { getErrorMessage } from '@/api/api-error';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { useToast } from '@/components/toast';
+import { useCity } from '@/features/zones/api/use-city';
+import { playConfirmHaptic } from '@/lib/haptics';
+
+import { type Ticket, type TicketInput, useTickets } from '../api/use-tickets';
+import { getTicketInput } from '../lib/ticket-form';
+
+const growStyle = { flexGrow: 1 };
+
+export function PaymentActions({ ticket, today }: { ticket: Ticket; today: string }) {
+  const { update } = useTickets();
+  const paymentUrl = useCity().data?.tickets.paymentUrl;
+  const showToast = useToast();
+
+  async function saveTicket(input: TicketInput): Promise<boolean> {
+    try {
+      await update(ticket.id, input);
+      return true;
+    } catch (error) {
+      showToast({ tone: 'danger', title: 'Couldn’t save', message: getErrorMessage(error) });
+      return false;
+    }
+  }
+
+  async function markPaid() {
+    const previousInput = getTicketInput(ticket);
+    if (await saveTicket({ ...previousInput, status: 'paid', paidOn: today })) {
+      playConfirmHaptic();
+      showToast({
+        title: 'Marked paid',
+        action: { label: 'Undo', onPress: () => saveTicket(previousInput) },
+      });
+    }
+  }
+
+  function openPaymentSite(url: string) {
+    openURL(url).catch(() =>
+      showToast({ tone: 'danger', title: 'Couldn’t open the city’s site', message: url }),
+    );
+  }
+
+  return (
+    <Row isWrapping>
+      {!!paymentUrl && (
+        <Button
+          label="Pay on city site"
+          icon="open-outline"
+          variant="outlined"
+          style={growStyle}
+          onPress={() => openPaymentSite(paymentUrl)}
+        />
+      )}
+      <Button label="Mark paid" icon="checkmark" style={growStyle} onPress={markPaid} />
+    </Row>
+  );
+}
