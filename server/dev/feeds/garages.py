@@ -40,7 +40,7 @@ def generate_counts(garages: list[Garage], time: datetime) -> dict[str, int]:
     }
 
 
-def replay_counts(garages: list[Garage], time: datetime, log_path: Path) -> dict[str, str]:
+def replay_counts(garages: list[Garage], time: datetime, log_path: Path) -> dict[str, int]:
     """Return each garage's recorded count from the time of day nearest to `time`."""
     entries = [json.loads(line) for line in log_path.read_text().splitlines()]
     entries.sort(
@@ -50,7 +50,7 @@ def replay_counts(garages: list[Garage], time: datetime, log_path: Path) -> dict
         reverse=True,
     )
     counts_by_name = {entry["garage_name"]: entry["vacant_stalls"] for entry in entries}
-    return {garage.id: counts_by_name[garage.name] for garage in garages}
+    return {garage.id: int(counts_by_name[garage.name]) for garage in garages}
 
 
 def get_minute_of_day(time: datetime) -> int:

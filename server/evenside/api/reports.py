@@ -33,7 +33,7 @@ def list_recent_reports() -> Response:
 
 
 @blueprint.get("/zones/<zone_id>/reports")
-@blueprint.auth_required(token_auth, optional=True)
+@blueprint.auth_required(token_auth, optional=True)  # type: ignore[arg-type]  # Annotated as str.
 @blueprint.output(ZoneReportList)
 def list_zone_reports(zone_id: str) -> ZoneReportList:
     """List a zone's reports of the last 60 minutes, newest first."""

@@ -53,7 +53,10 @@ def select_items(
         .where(is_listed, *conditions)
         .order_by(ZoneAvailability.zone_id)
     )
-    items = (AvailabilityItem.model_validate(row._asdict()) for row in rows)
+    names = tuple(rows.keys())
+    items = (
+        AvailabilityItem.model_validate(dict(zip(names, row, strict=True))) for row in rows.all()
+    )
     return [
         item if now < item.expires_at else item.model_copy(update=UNKNOWN_FIELDS) for item in items
     ]
