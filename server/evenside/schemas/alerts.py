@@ -18,7 +18,7 @@ class AlertResponse(ResponseModel):
     instruction: str | None
     publisher: str
     url: str | None
-    area_rings: list[list[tuple[float, float]]] | None = Field(
+    area_rings: list[list[list[float]]] | None = Field(
         description="The outer [lng, lat] ring of each polygon, or null for the whole city."
     )
     issued_at: datetime

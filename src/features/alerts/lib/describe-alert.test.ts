@@ -20,7 +20,7 @@ describe('formatAlertPeriod', () => {
 });
 
 describe('formatCoveredPlaces', () => {
-  const ring: [number, number][] = [
+  const ring = [
     [0, 0],
     [2, 0],
     [2, 2],

@@ -92,7 +92,12 @@ export function AlertsScreen() {
       onRefresh={refetch}
       listHeader={
         <>
-          <FilterChips label="Show" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+          <FilterChips<AlertFilter>
+            label="Show"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
           <DataStatusBanner fetchedAt={fetchedAt} sourceUpdatedAt={null} />
           {!!overdueMessage && (
             <Banner tone="warning" title="Newer alerts may be missing" message={overdueMessage} />
