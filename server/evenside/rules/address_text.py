@@ -2,7 +2,6 @@
 
 import re
 import unicodedata
-from collections.abc import Sequence
 from dataclasses import dataclass
 
 from evenside.rules.street_words import DIRECTIONS, NAME_WORDS, SUFFIXES, UNIT_WORDS
@@ -36,14 +35,13 @@ def parse_street_name(text: str) -> StreetName:
     return build_street_name(split_words(normalize_text(text)))
 
 
-def parse_address(text: str, locality_names: Sequence[str] = ()) -> ParsedAddress:
-    """Parse `text`, ignoring a unit, a ZIP code and trailing `locality_names` (city, state)."""
+def parse_address(text: str, city_name: str = "") -> ParsedAddress:
+    """Parse `text`, ignoring a unit, a ZIP code, and `city_name` with whatever follows it."""
     remainder = UNIT_PATTERN.sub(" ", normalize_text(text))
     number_match = HOUSE_NUMBER_PATTERN.match(remainder)
     remainder = remainder[number_match.end() :] if number_match else remainder
     words = split_words(ZIP_CODE_PATTERN.sub("", remainder.split(",")[0]))
-    for locality_name in reversed(locality_names):
-        words = remove_trailing_locality(words, split_words(normalize_text(locality_name)))
+    words = remove_city(words, normalize_text(city_name)) if city_name else words
     has_bare_unit = len(words) > 2 and words[-2] in SUFFIXES and words[-1][0].isdigit()
     return ParsedAddress(
         house_number=int(number_match[1]) if number_match else None,
@@ -69,11 +67,15 @@ def split_words(text: str) -> list[str]:
     return re.findall(r"[A-Z0-9]+", text)
 
 
-def remove_trailing_locality(words: list[str], locality_words: list[str]) -> list[str]:
-    """Keep a locality that is the street's own name, as in "12 S Madison"."""
-    leading_words = words[: -len(locality_words)]
-    has_street_name = any(word not in DIRECTIONS for word in leading_words)
-    return leading_words if has_street_name and leading_words + locality_words == words else words
+def remove_city(words: list[str], city_name: str) -> list[str]:
+    """Keep the city's name where it names the street, as in "S Madison" and "Old Madison Rd"."""
+    for index in range(1, len(words)):
+        street_words, trailing_text = words[:index], " ".join(words[index:])
+        is_city = f"{trailing_text} ".startswith(f"{city_name} ") and words[-1] not in SUFFIXES
+        is_partial_city = street_words[-1] in SUFFIXES and city_name.startswith(trailing_text)
+        if (is_city or is_partial_city) and any(word not in DIRECTIONS for word in street_words):
+            return street_words
+    return words
 
 
 def build_street_name(words: list[str]) -> StreetName:

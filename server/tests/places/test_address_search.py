@@ -37,6 +37,8 @@ def address_table(context):
         ("12 Alder Rd", ["12 N Alder Rd", "12 S Alder Rd"]),
         ("40 North St #2, Madison WI 53704", ["40 North St"]),
         ("40 North St Madison WI 53704-1234", ["40 North St"]),
+        ("40 North St Madison Wisconsin", ["40 North St"]),
+        ("40 North St Madi", ["40 North St"]),
         ("Apt. 2, 12 S. Alder Rd.", ["12 S Alder Rd"]),
         ("12A Alder Rd S", ["12 S Alder Rd"]),
         ("12½ n alder rd 3b", ["12 N Alder Rd"]),

@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 from evenside.cities.city import City
 from evenside.clients.arcgis import ArcGisFeature, ArcGisLayer, fetch_features
 from evenside.context import Context
+from evenside.geometry import list_positions
 from evenside.ingest.feed import FeedSummary, check_row_count
 from evenside.ingest.resident.address_table import AddressPoint, AddressTable
 from evenside.models.address import Address
@@ -35,6 +36,6 @@ def add_feature(table: AddressTable, feature: ArcGisFeature) -> bool:
         return False
     parts = (str(attributes[name] or "").strip() for name in ("direction", "name", "suffix"))
     parcel_id = str(attributes["parcel_id"] or "").strip() or None
-    return table.add_address(
-        " ".join(filter(None, parts)), house_number, AddressPoint(position.y, position.x, parcel_id)
-    )
+    [(lng, lat)] = list_positions(position)
+    street_text = " ".join(filter(None, parts))
+    return table.add_address(street_text, house_number, AddressPoint(lat, lng, parcel_id))

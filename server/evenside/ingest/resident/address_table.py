@@ -1,22 +1,20 @@
 """Builds and publishes the streets and addresses tables."""
 
 from collections import defaultdict
-from dataclasses import dataclass
 from statistics import median_low
+from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
-from evenside.geometry import COORDINATE_DECIMALS
 from evenside.ingest.parking.street_names import format_street_name
 from evenside.ingest.resident.bulk_load import replace_rows
 from evenside.models.address import Address, Street
-from evenside.rules.address_text import StreetName, list_name_variants, parse_street_name
+from evenside.rules.address_text import list_name_variants, parse_street_name
 
 MAX_HOUSE_NUMBER = 999_999
 
 
-@dataclass(frozen=True, slots=True)
-class AddressPoint:
+class AddressPoint(NamedTuple):
     lat: float
     lng: float
     parcel_id: str | None = None
@@ -26,20 +24,20 @@ class AddressTable:
     """One point per street and house number. The units of a building share the first one."""
 
     def __init__(self) -> None:
-        self._streets_by_text: dict[str, StreetName] = {}
-        self._labels: dict[StreetName, str] = {}
-        self._points: defaultdict[StreetName, dict[int, AddressPoint]] = defaultdict(dict)
+        self._keys_by_text: dict[str, str] = {}
+        self._labels: dict[str, str] = {}
+        self._points: defaultdict[str, dict[int, AddressPoint]] = defaultdict(dict)
 
     def add_address(self, street_text: str, house_number: int, point: AddressPoint) -> bool:
         """Return False, adding nothing, if the street has no name or the number is invalid."""
-        if street_text not in self._streets_by_text:
+        street_key = self._keys_by_text.get(street_text)
+        if street_key is None:
             label = format_street_name(street_text)
-            self._streets_by_text[street_text] = parse_street_name(label)
-            self._labels.setdefault(self._streets_by_text[street_text], label)
-        street = self._streets_by_text[street_text]
-        if not street.name or not 0 < house_number <= MAX_HOUSE_NUMBER:
+            street_key = self._keys_by_text[street_text] = parse_street_name(label).key
+            self._labels.setdefault(street_key, label)
+        if not street_key or not 0 < house_number <= MAX_HOUSE_NUMBER:
             return False
-        self._points[street].setdefault(house_number, point)
+        self._points[street_key].setdefault(house_number, point)
         return True
 
     def count_addresses(self) -> int:
@@ -55,26 +53,16 @@ class AddressTable:
         replace_rows(
             session,
             Address,
-            ("street_key", "house_number", "lat", "lng", "parcel_id", "is_interpolated"),
+            ("street_key", "house_number", *AddressPoint._fields, "is_interpolated"),
             (
-                (street.key, number, *round_position(point), point.parcel_id, is_interpolated)
-                for street, points in self._points.items()
-                for number, point in points.items()
+                (street_key, house_number, *point, is_interpolated)
+                for street_key, points in self._points.items()
+                for house_number, point in points.items()
             ),
         )
 
-    def _build_street_row(self, street: StreetName) -> tuple[object, ...]:
-        points = self._points[street]
-        return (
-            street.key,
-            self._labels[street],
-            street.direction,
-            street.name,
-            street.suffix,
-            list_name_variants(street.name),
-            *round_position(points[median_low(points)]),
-        )
-
-
-def round_position(point: AddressPoint) -> tuple[float, float]:
-    return round(point.lat, COORDINATE_DECIMALS), round(point.lng, COORDINATE_DECIMALS)
+    def _build_street_row(self, street_key: str) -> tuple[object, ...]:
+        label, points = self._labels[street_key], self._points[street_key]
+        street, middle = parse_street_name(label), points[median_low(points)]
+        parts = (street.direction, street.name, street.suffix)
+        return (street_key, label, *parts, list_name_variants(street.name), middle.lat, middle.lng)
