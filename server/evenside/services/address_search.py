@@ -91,7 +91,11 @@ def search_addresses(context: Context, query_text: str) -> list[AddressCandidate
             return candidates
         # The typed street may lack the number. Its closest one outranks a different street.
         exact_matches = [match for match in matches if match.is_exact(typed)]
-        fallback_matches = exact_matches or ([] if candidates else select_best(matches, typed))
+        if candidates and not exact_matches:
+            return candidates
+        best_matches = exact_matches or select_best(matches, typed)
+        consistent_matches = [match for match in best_matches if not match.count_conflicts(typed)]
+        fallback_matches = consistent_matches or best_matches
         nearest_candidates = list_nearest_numbers(session, fallback_matches, house_number)
         return [*nearest_candidates, *candidates][:MAX_CANDIDATE_COUNT]
 

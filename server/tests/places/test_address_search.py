@@ -102,6 +102,10 @@ def test_search_offers_the_closest_number_on_the_same_side_first(search_addresse
     ]
 
 
+def test_closest_number_keeps_the_typed_direction(search_addresses):
+    assert [item["label"] for item in search_addresses("14 S Ald")] == ["12 S Alder Rd"]
+
+
 @pytest.mark.parametrize("text", ["", "12", "%", "🚗", "12 Zzyzx Rd", "99999999999999999999"])
 def test_search_returns_nothing_without_a_known_street(search_addresses, text):
     assert search_addresses(text) == []

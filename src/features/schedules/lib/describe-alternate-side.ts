@@ -93,7 +93,7 @@ function describeFreeNight(input: AlternateSideInput, nextNight: Night | undefin
   };
 }
 
-function formatNight({ date, startsAt, endsAt }: Night, timeZone: string): string {
+export function formatNight({ date, startsAt, endsAt }: Night, timeZone: string): string {
   return `${formatDate(date, 'medium')}, ${formatTimeRange(startsAt, endsAt, timeZone)}`;
 }
 
