@@ -5,6 +5,7 @@ from typing import TypeVar
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
 from evenside.cities.city import Coordinate
@@ -32,10 +33,17 @@ class LocalProjection:
     def to_degrees(self, geometry: GeometryT) -> GeometryT:
         return shapely.transform(geometry, lambda points: points / self._scale + self._origin)
 
+    def list_positions(self, geometry: BaseGeometry) -> list[Position]:
+        """Return the rounded longitudes and latitudes of `geometry`, which is in metres."""
+        return round_positions(shapely.get_coordinates(geometry) / self._scale + self._origin)
+
 
 def list_positions(geometry: BaseGeometry) -> list[Position]:
-    coordinates = shapely.get_coordinates(geometry).round(COORDINATE_DECIMALS)
-    return [(lng, lat) for lng, lat in coordinates.tolist()]
+    return round_positions(shapely.get_coordinates(geometry))
+
+
+def round_positions(coordinates: NDArray[np.float64]) -> list[Position]:
+    return [(lng, lat) for lng, lat in coordinates.round(COORDINATE_DECIMALS).tolist()]
 
 
 def get_tile(lng: float, lat: float) -> str:

@@ -15,6 +15,10 @@ from evenside.context import get_context
 from evenside.ingest import parking_feeds, resident_feeds
 from evenside.ingest.parking.config import get_parking_config
 from evenside.services.snow_emergencies import declare_snow_emergency, end_snow_emergencies
+from evenside.services.snow_emergency_alerts import (
+    end_snow_emergency_alerts,
+    publish_snow_emergency_alert,
+)
 
 MAX_EMERGENCY_HOURS = 14 * 24
 
@@ -61,12 +65,13 @@ def snow_emergency_group() -> None:
 )
 @with_appcontext
 def declare_emergency(hours: int | None) -> None:
-    """Apply alternate-side parking to the whole city, starting now."""
+    """Apply alternate-side parking to the whole city, starting now, and alert all users."""
     context = get_context()
     now = context.get_time()
     ends_at = now + timedelta(hours=hours or context.city.alternate_side.snow_emergency_hours)
     with context.begin() as session:
         declare_snow_emergency(session, f"operator:{now.isoformat()}", now, ends_at)
+        publish_snow_emergency_alert(context, session, now, ends_at)
     local_end = ends_at.astimezone(context.city.time_zone)
     click.echo(f"Snow emergency declared until {local_end:%Y-%m-%d %H:%M %Z}")
 
@@ -78,6 +83,7 @@ def end_emergency() -> None:
     context = get_context()
     with context.begin() as session:
         ended_count = end_snow_emergencies(session, context.get_time())
+        end_snow_emergency_alerts(context, session)
     click.echo("Snow emergency ended" if ended_count else "No snow emergency is in effect")
 
 

@@ -6,6 +6,7 @@ from collections.abc import Callable, Sequence
 from evenside.context import Context
 from evenside.ingest.feed import Feed, FeedError
 from evenside.models.feed_status import FeedStatus
+from evenside.services.feed_statuses import load_feed_statuses
 
 logger = logging.getLogger(__name__)
 
@@ -14,10 +15,28 @@ def run_ingest(
     context: Context, feeds: Sequence[Feed], report: Callable[[str], None] = logger.info
 ) -> list[Feed]:
     """Load `feeds`, run the rebuild steps of those that loaded, and return those that failed."""
+    previous_statuses = load_feed_statuses(context)
     loaded_feeds = [feed for feed in feeds if load_feed(context, feed, report)]
+    failed_names = {feed.name for feed in feeds if feed not in loaded_feeds}
     for step in dict.fromkeys(step for feed in loaded_feeds for step in feed.rebuild_steps):
-        report(step(context))
-    return [feed for feed in feeds if feed not in loaded_feeds]
+        try:
+            report(step(context))
+        except Exception as error:
+            logger.exception("Rebuild step %s raised an unexpected error", step)
+            message = f"rebuild failed: {type(error).__name__}"
+            for feed in loaded_feeds:
+                if step in feed.rebuild_steps:
+                    failed_names.add(feed.name)
+                    revoke_success(context, feed, previous_statuses.get(feed.name), message)
+                    report(f"{feed.name}: {message}, previous data kept")
+    return [feed for feed in feeds if feed.name in failed_names]
+
+
+def revoke_success(context: Context, feed: Feed, previous: FeedStatus | None, error: str) -> None:
+    """Rows that were stored but never published do not make the published data fresh."""
+    last_success_at = previous.last_success_at if previous else None
+    with context.begin() as session:
+        session.merge(FeedStatus(name=feed.name, last_success_at=last_success_at, last_error=error))
 
 
 def load_feed(context: Context, feed: Feed, report: Callable[[str], None]) -> bool:

@@ -6,7 +6,7 @@ from decimal import Decimal
 from shapely import Point
 
 from evenside.cities.city import Coordinate
-from evenside.geometry import LocalProjection, list_positions
+from evenside.geometry import LocalProjection
 from evenside.schemas.zones import ZoneFeature, ZonePolygon, ZoneProperties
 
 GARAGE_RADIUS_METERS = 25
@@ -22,11 +22,11 @@ def build_garage_feature(
     notes: Sequence[str] = (),
 ) -> ZoneFeature:
     projection = LocalProjection(Coordinate(lat=lat, lng=lng))
-    outline = projection.to_degrees(Point(0, 0).buffer(GARAGE_RADIUS_METERS, quad_segs=2))
+    outline = Point(0, 0).buffer(GARAGE_RADIUS_METERS, quad_segs=2).reverse()
     return ZoneFeature(
         type="Feature",
         id=zone_id,
-        geometry=ZonePolygon(type="Polygon", coordinates=[list_positions(outline.reverse())]),
+        geometry=ZonePolygon(type="Polygon", coordinates=[projection.list_positions(outline)]),
         properties=ZoneProperties(
             kind="garage",
             name=name,

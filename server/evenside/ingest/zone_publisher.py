@@ -7,7 +7,6 @@ from datetime import datetime
 from itertools import islice
 from typing import Any
 
-from shapely import LineString, Polygon
 from sqlalchemy import ARRAY, Text, any_, delete, literal, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -78,11 +77,9 @@ def hash_content(feature_json: str) -> int:
 
 def build_row(feature: ZoneFeature, feature_json: str, now: datetime) -> dict[str, Any]:
     properties = feature.properties
-    polygon = Polygon(feature.geometry.coordinates[0])
-    if properties.curb_line is None:
-        midpoint = polygon.centroid
-    else:
-        midpoint = LineString(properties.curb_line).interpolate(0.5, normalized=True)
+    ring = feature.geometry.coordinates[0]
+    center_lng, center_lat = ((min(axis) + max(axis)) / 2 for axis in zip(*ring, strict=True))
+    ring_wkt = ",".join(f"{lng} {lat}" for lng, lat in ring)
     return {
         "id": feature.id,
         "kind": properties.kind,
@@ -92,8 +89,8 @@ def build_row(feature: ZoneFeature, feature_json: str, now: datetime) -> dict[st
         "rule_ids": properties.rule_ids,
         "rate_per_hour": properties.rate_per_hour,
         "is_alt_side_exempt": properties.is_alt_side_exempt,
-        "geometry": f"SRID=4326;{polygon.wkt}",
-        "tile": get_tile(midpoint.x, midpoint.y),
+        "geometry": f"SRID=4326;POLYGON(({ring_wkt}))",
+        "tile": get_tile(center_lng, center_lat),
         "feature_json": feature_json,
         "content_hash": hash_content(feature_json),
         "source_updated_at": now,

@@ -59,14 +59,15 @@ class Schedule(BaseModel, frozen=True):
     date_parity: Parity | None = None
     excludes_holidays: bool = False
 
-    def list_week_minutes(self) -> set[int]:
-        """Return the covered minutes since Monday 00:00, ignoring the date conditions."""
-        return {
-            (weekday * MINUTES_PER_DAY + minute) % MINUTES_PER_WEEK
-            for period in self.periods
-            for weekday in period.weekdays
-            for minute in range(period.start_minute, period.end_minute)
-        }
+    def get_week_mask(self) -> int:
+        """Return one bit per covered minute since Monday 00:00, ignoring the date conditions."""
+        mask = 0
+        for period in self.periods:
+            day_mask = (1 << period.end_minute) - (1 << period.start_minute)
+            for weekday in period.weekdays:
+                mask |= day_mask << weekday * MINUTES_PER_DAY
+        # A period that starts on Sunday can end on Monday.
+        return (mask | mask >> MINUTES_PER_WEEK) % (1 << MINUTES_PER_WEEK)
 
 
 ALWAYS = Schedule()

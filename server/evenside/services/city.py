@@ -6,12 +6,12 @@ from sqlalchemy import func, select
 from evenside.context import Context
 from evenside.ingest import parking_feeds
 from evenside.ingest.registry import list_feeds
-from evenside.models.feed_status import FeedStatus
 from evenside.models.zone import Zone
 from evenside.rules.alternate_side import list_enforced_nights
 from evenside.rules.schedule_text import format_hours, format_season
 from evenside.rules.windows import Window
 from evenside.schemas.city import AlternateSide, CityResponse, DataSource
+from evenside.services.feed_statuses import load_feed_statuses
 from evenside.services.parking_rules import WINDOW_DAY_COUNT
 from evenside.services.snow_emergencies import list_snow_emergencies
 
@@ -24,10 +24,9 @@ def describe_city(context: Context, today: date) -> CityResponse:
                 Zone.retired_at.is_(None)
             )
         ).one()
-        success_times = {
-            status.name: status.last_success_at for status in session.scalars(select(FeedStatus))
-        }
         snow_emergencies = list_snow_emergencies(session)
+    statuses = load_feed_statuses(context)
+    success_times = {name: status.last_success_at for name, status in statuses.items()}
     parking_times = [success_times.get(feed.name) for feed in parking_feeds.list_feeds(city)]
     return CityResponse(
         name=city.name,

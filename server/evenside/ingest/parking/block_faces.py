@@ -3,16 +3,16 @@
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
+from typing import cast
 
-import numpy as np
 import shapely
 from shapely import LineString
 from shapely.ops import substring
 
 from evenside.geometry import Position
 from evenside.ingest.parking.address_parity import resolve_left_parities
+from evenside.ingest.parking.medians import is_median_side
 from evenside.ingest.parking.rows import AddressRange, StreetSegment
-from evenside.ingest.parking.street_names import remove_carriageway_suffix
 from evenside.ingest.parking.street_network import StreetNetwork, StreetSide
 from evenside.rules.schedule import Parity, get_opposite_parity, get_parity
 
@@ -23,7 +23,6 @@ CURB_INSET_METERS = 1.0
 INTERSECTION_CLEARANCE_METERS = 2.5
 MID_BLOCK_GAP_METERS = 1.0
 MIN_FACE_LENGTH_METERS = 10.0
-MAX_MEDIAN_WIDTH_METERS = 50.0
 SIMPLIFY_TOLERANCE_METERS = 0.5
 
 
@@ -76,7 +75,9 @@ def build_block_faces(network: StreetNetwork) -> Iterator[BlockFace]:
         end = line.length - get_clearance(segment, segments_by_node[segment.coordinates[-1]])
         if not segment.has_parking or end - start < MIN_FACE_LENGTH_METERS:
             continue
-        trimmed_line = LineString(substring(line, start, end).simplify(SIMPLIFY_TOLERANCE_METERS))
+        trimmed_line = cast(
+            LineString, substring(line, start, end).simplify(SIMPLIFY_TOLERANCE_METERS)
+        )
         curb_lines = {
             side: curb_line
             for side in (StreetSide(index, is_left=True), StreetSide(index, is_left=False))
@@ -116,26 +117,3 @@ def build_curb_line(line: LineString, segment: StreetSegment, is_left: bool) -> 
         parts = shapely.get_parts(shapely.line_merge(offset_line, directed=True))
         offset_line = max(parts, key=lambda part: part.length, default=LineString())
     return offset_line if offset_line.length >= MIN_FACE_LENGTH_METERS / 2 else None
-
-
-def is_median_side(network: StreetNetwork, side: StreetSide) -> bool:
-    """Return whether the other carriageway of a divided road runs along this side."""
-    segment, line = network.segments[side.segment_index], network.lines[side.segment_index]
-    if not is_carriageway(segment):
-        return False
-    before, middle, after = shapely.get_coordinates(
-        shapely.line_interpolate_point(line, [0.45, 0.5, 0.55], normalized=True)
-    )
-    east, north = (after - before) / np.hypot(*(after - before))
-    normal = np.array([-north, east]) * (1 if side.is_left else -1)
-    ray = LineString([middle, middle + normal * MAX_MEDIAN_WIDTH_METERS])
-    name = remove_carriageway_suffix(segment.name)
-    return any(
-        is_carriageway(other) and remove_carriageway_suffix(other.name) == name
-        for index in network.find_segment_indexes(ray) - {side.segment_index}
-        for other in [network.segments[index]]
-    )
-
-
-def is_carriageway(segment: StreetSegment) -> bool:
-    return segment.is_one_way or segment.name != remove_carriageway_suffix(segment.name)

@@ -7,7 +7,7 @@ from decimal import Decimal
 from shapely import Polygon
 from shapely.geometry.base import BaseGeometry
 
-from evenside.geometry import LocalProjection, list_positions
+from evenside.geometry import LocalProjection
 from evenside.ingest.parking.block_faces import BlockFace
 from evenside.ingest.parking.street_names import format_cross_streets, format_zone_name
 from evenside.rules.rule import Rule, get_rule_id
@@ -31,10 +31,9 @@ def build_curb_feature(zone: CurbZone, projection: LocalProjection) -> ZoneFeatu
     area: BaseGeometry = face.curb_line.buffer(
         ZONE_HALF_WIDTH_METERS, cap_style="flat", join_style="mitre"
     )
-    outline = area if isinstance(area, Polygon) else area.convex_hull
-    assert isinstance(outline, Polygon)
+    outline = area.exterior if isinstance(area, Polygon) else area.convex_hull
     # GeoJSON exterior rings run counterclockwise, and those of a buffer run clockwise.
-    ring = list_positions(projection.to_degrees(outline.exterior))[::-1]
+    ring = projection.list_positions(outline)[::-1]
     time_limits = [rule.time_limit_min for rule in zone.rules if rule.time_limit_min]
     return ZoneFeature(
         type="Feature",
@@ -51,7 +50,7 @@ def build_curb_feature(zone: CurbZone, projection: LocalProjection) -> ZoneFeatu
             enforcement_hours=format_enforcement_hours(zone.rules),
             side_rule="none" if zone.is_alt_side_exempt else "odd_even",
             rule_ids=sorted({get_rule_id(rule) for rule in zone.rules}),
-            curb_line=list_positions(projection.to_degrees(face.curb_line)),
+            curb_line=projection.list_positions(face.curb_line),
             notes=zone.notes,
             may_have_meter=zone.may_have_meter,
             is_alt_side_exempt=zone.is_alt_side_exempt,

@@ -1,12 +1,13 @@
 """Display names from the upper-case names of the centerline layer."""
 
 import re
+from functools import lru_cache
 
-CARRIAGEWAY_SUFFIX = re.compile(r"\s*\((?:[NSEW]B|[NSEW])\)")
+CARRIAGEWAY_SUFFIX = re.compile(r"\s*\(([NSEW]B?|NORTH|SOUTH|EAST|WEST)\)")
 DISTANCE_PREFIX = re.compile(r"^\d+\s*(?:FT|')?\s+[NSEW]{1,2}\s+(?:OF\s+)?")
 DIRECTION_PREFIX = re.compile(r"^[NSEW] (?=\S+ \S)")
 COMMON_STREET_TYPE = re.compile(r" (?:ST|AVE|RD|DR|BLVD)$")
-DEAD_END = re.compile(r"^(?:[NSEW]{1,2} |DEAD )?END\b|^CUL.DE.SAC")
+NOT_A_STREET = re.compile(r"\b(?:END|CUL.DE.SAC|FT|RAMP|MERGE LANE|TURN LANE)\b")
 UPPER_CASE_WORDS = {"NE", "NW", "SE", "SW", "US", "USH", "STH", "CTH", "RR", "UW", "II", "III"}
 
 
@@ -15,6 +16,7 @@ def remove_carriageway_suffix(name: str) -> str:
     return CARRIAGEWAY_SUFFIX.sub("", name).strip()
 
 
+@lru_cache(maxsize=4096)
 def format_street_name(name: str) -> str:
     """Return "W Mifflin St" for "W MIFFLIN ST"."""
     return re.sub(r"[A-Z0-9]+(?:'S\b)?", format_word, remove_carriageway_suffix(name.upper()))
@@ -44,9 +46,10 @@ def format_cross_streets(from_street: str, to_street: str) -> str:
     return f"Near {names[0]}" if names else ""
 
 
+@lru_cache(maxsize=4096)
 def shorten_cross_street(description: str) -> str:
     """`description` can be a street, a phrase such as "233 FT SW OF N BEDFORD ST", or "S END"."""
     name = DISTANCE_PREFIX.sub("", remove_carriageway_suffix(description.upper()))
-    if DEAD_END.search(name):
+    if NOT_A_STREET.search(name):
         return ""
     return format_street_name(COMMON_STREET_TYPE.sub("", DIRECTION_PREFIX.sub("", name)))

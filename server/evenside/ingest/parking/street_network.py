@@ -64,7 +64,7 @@ class StreetNetwork:
             np.minimum(half_widths, MAX_HALF_WIDTH_METERS) + MAX_CURB_DISTANCE_METERS
         )[self._segment_indexes]
         edge_points = np.stack([self._starts, points[1:][is_edge]], axis=1)
-        self._edges = STRtree(shapely.linestrings(edge_points))
+        self._edges = STRtree(np.asarray(shapely.linestrings(edge_points)))
 
     def find_segment_indexes(self, line: LineString) -> set[int]:
         """Return the segments that `line`, in metres, intersects."""

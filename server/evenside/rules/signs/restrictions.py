@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from evenside.rules.rule import Rule
-from evenside.rules.schedule import ALWAYS, MINUTES_PER_WEEK, Schedule, Season
+from evenside.rules.schedule import ALWAYS, Schedule, Season
 from evenside.rules.signs.clauses import Clause, find_clauses
 
 
@@ -38,9 +38,8 @@ def parse_sign(code: str, text: str, permit_area: str | None, football_season: S
 def is_implied(clause: Clause, others: Sequence[Clause]) -> bool:
     """Return whether `others` are at least as strict as `clause` whenever it applies."""
     stricter_schedules = [other.schedule for other in others if is_as_strict(other, clause)]
-    return clause.schedule.list_week_minutes() <= list_covered_minutes(
-        stricter_schedules, clause.schedule
-    )
+    covered_mask = combine_week_masks(stricter_schedules, clause.schedule)
+    return clause.schedule.get_week_mask() & ~covered_mask == 0
 
 
 def is_as_strict(clause: Clause, other: Clause) -> bool:
@@ -49,16 +48,17 @@ def is_as_strict(clause: Clause, other: Clause) -> bool:
     )
 
 
-def list_covered_minutes(schedules: Sequence[Schedule], dates: Schedule) -> set[int]:
-    """Return the week's minutes covered by those `schedules` that hold on all dates of `dates`."""
-    return {
-        minute
-        for schedule in schedules
-        if schedule.season in (None, dates.season)
-        and schedule.date_parity in (None, dates.date_parity)
-        and schedule.excludes_holidays <= dates.excludes_holidays
-        for minute in schedule.list_week_minutes()
-    }
+def combine_week_masks(schedules: Sequence[Schedule], dates: Schedule) -> int:
+    """Return the union of those `schedules` that hold on all the dates of `dates`."""
+    mask = 0
+    for schedule in schedules:
+        if (
+            schedule.season in (None, dates.season)
+            and schedule.date_parity in (None, dates.date_parity)
+            and schedule.excludes_holidays <= dates.excludes_holidays
+        ):
+            mask |= schedule.get_week_mask()
+    return mask
 
 
 def select_closures(clauses: Sequence[Clause]) -> list[Clause]:
@@ -66,8 +66,8 @@ def select_closures(clauses: Sequence[Clause]) -> list[Clause]:
     bans = [clause for clause in clauses if clause.kind == "no_parking"]
     if all_day_bans := [ban for ban in bans if ban.schedule == ALWAYS]:
         return all_day_bans
-    covered_minutes = list_covered_minutes([ban.schedule for ban in bans], ALWAYS)
-    return bans if len(covered_minutes) == MINUTES_PER_WEEK else []
+    covered_mask = combine_week_masks([ban.schedule for ban in bans], ALWAYS)
+    return bans if covered_mask == ALWAYS.get_week_mask() else []
 
 
 def build_rule(clause: Clause, permit_area: str | None) -> Rule:
