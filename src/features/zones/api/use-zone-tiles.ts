@@ -7,11 +7,11 @@ import {
 
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import { useApi } from '@/api/use-api';
-import { type Bounds, intersectsBounds } from '@/lib/geometry';
+import type { Bounds } from '@/lib/geometry';
 import { memoizeByReference } from '@/lib/memoize-by-reference';
 
 import type { Zone, ZoneFeature } from '../lib/zone';
-import { getTileExtent, ZoneTile } from '../lib/zone-tile';
+import { getTileKeysInBounds, ZoneTile } from '../lib/zone-tile';
 import { useCity } from './use-city';
 import { buildVersionedOptions } from './versioned-query';
 
@@ -21,11 +21,6 @@ interface TileData {
 }
 
 const getZoneTile = memoizeByReference(({ features }: TileData) => new ZoneTile(features));
-
-/** Returns each of the city's tile keys with the bounds that its zones can reach. */
-export const getTileExtents = memoizeByReference((tileKeys: string[]) =>
-  tileKeys.map((key) => ({ key, bounds: getTileExtent(key) })),
-);
 
 function buildTileQuery(api: ApiClient, tile: string, dataVersion: string | undefined) {
   return queryOptions({
@@ -60,10 +55,7 @@ export function useZoneTiles(tileKeys: readonly string[]) {
 
 export function useZoneTilesInBounds(bounds: Bounds | null) {
   const { data: city } = useCity();
-  const extents = city && bounds ? getTileExtents(city.tiles) : [];
-  return useZoneTiles(
-    extents.filter((tile) => bounds && intersectsBounds(tile.bounds, bounds)).map(({ key }) => key),
-  );
+  return useZoneTiles(city && bounds ? getTileKeysInBounds(city.tiles, bounds) : []);
 }
 
 export function findCachedZone(queryClient: QueryClient, zoneId: string): Zone | undefined {

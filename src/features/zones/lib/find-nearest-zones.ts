@@ -1,7 +1,9 @@
 import { getDistanceToBounds, type Point } from '@/lib/geometry';
 
-import { getDistanceToCurb, getDistanceToZone, type NearbyZone } from './zone';
+import { getDistanceToCurb, getDistanceToZone, type NearbyZone, type Zone } from './zone';
 import type { ZoneGroup, ZoneTile } from './zone-tile';
+
+const TAP_TOLERANCE_DP = 44;
 
 export interface NearestZonesQuery {
   origin: Point;
@@ -55,4 +57,14 @@ export function findNearestZones(
   }
   truncateResults();
   return results;
+}
+
+/** A curb's line is too thin to hit, so a tap selects the nearest zone within a thumb's width. */
+export function findTappedZone(
+  tiles: readonly ZoneTile[],
+  origin: Point,
+  metersPerDp: number,
+): Zone | undefined {
+  const maxDistanceMeters = TAP_TOLERANCE_DP * metersPerDp;
+  return findNearestZones(tiles, { origin, maxDistanceMeters, maxCount: 1 })[0]?.zone;
 }

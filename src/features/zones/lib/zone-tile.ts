@@ -4,8 +4,10 @@ import {
   getBoundsAround,
   getBoundsCenter,
   getBoundsSize,
+  intersectsBounds,
 } from '@/lib/geometry';
 import { getTileBounds } from '@/lib/geometry-tiles';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
 
 import { parseZone, type Zone, type ZoneFeature } from './zone';
 
@@ -51,7 +53,7 @@ export class ZoneTile {
 }
 
 /** Returns bounds that enclose the zones of a tile that has not been loaded. */
-export function getTileExtent(tileKey: string): Bounds {
+function getTileExtent(tileKey: string): Bounds {
   const bounds = getTileBounds(tileKey);
   const { widthMeters, heightMeters } = getBoundsSize(bounds);
   return getBoundsAround(
@@ -59,4 +61,19 @@ export function getTileExtent(tileKey: string): Bounds {
     widthMeters / 2 + TILE_OVERHANG_METERS,
     heightMeters / 2 + TILE_OVERHANG_METERS,
   );
+}
+
+/** Returns each of the city's tile keys with the bounds that its zones can reach. */
+export const getTileExtents = memoizeByReference((tileKeys: string[]) =>
+  tileKeys.map((key) => ({ key, bounds: getTileExtent(key) })),
+);
+
+export function getTileKeysInBounds(tileKeys: string[], bounds: Bounds): string[] {
+  return getTileExtents(tileKeys)
+    .filter((tile) => intersectsBounds(tile.bounds, bounds))
+    .map(({ key }) => key);
+}
+
+export function isInCity(tileKeys: string[], bounds: Bounds): boolean {
+  return getTileKeysInBounds(tileKeys, bounds).length > 0;
 }

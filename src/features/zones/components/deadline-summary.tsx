@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/banner';
+import { Text } from '@/components/text';
+
+import type { CityDeadlineContext } from '../hooks/use-deadline-context';
+import { findPermit } from '../lib/apply-permits';
+import { buildTimeline } from '../lib/build-timeline';
+import { describeDeadline } from '../lib/describe-deadline';
+import { getZoneRules, type ParkingDeadline } from '../lib/get-parking-deadline';
+import type { Zone } from '../lib/zone';
+import { DeadlineTimeline } from './deadline-timeline';
+
+interface DeadlineSummaryProps {
+  zone: Zone;
+  deadline: ParkingDeadline;
+  context: CityDeadlineContext;
+}
+
+export function DeadlineSummary({ zone, deadline, context }: DeadlineSummaryProps) {
+  const { overline, headline, reason, tone } = describeDeadline(deadline, context);
+  const rules = getZoneRules(zone, context.ruleSet);
+  const [permit] = rules.flatMap((rule) => findPermit(rule, context.permits, context.now) ?? []);
+
+  return (
+    <>
+      <View accessible style={styles.texts}>
+        <Text variant="overline">{overline}</Text>
+        <Text variant="display" color={tone}>
+          {headline}
+        </Text>
+        <Text variant="small" color="caption">
+          {reason}
+        </Text>
+      </View>
+      {rules
+        .filter((rule) => rule.kind === 'unparsed')
+        .map((rule) => (
+          <Banner key={rule.id} tone="warning" title="The sign says" message={rule.description} />
+        ))}
+      {zone.kind === 'curb' && !zone.isRetired && (
+        <DeadlineTimeline segments={buildTimeline(zone, context)} timeZone={context.timeZone} />
+      )}
+      {permit && (
+        <Banner
+          tone="success"
+          icon="card-outline"
+          title="Your permit applies"
+          message={`This time is for ${permit.vehicleName ?? 'the car with the permit'}. Other cars follow the posted rules.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { gap: 2 } });

@@ -1,0 +1,87 @@
+import { useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { FavoriteButton } from '@/features/favorites/components/favorite-button';
+import { useLocation } from '@/features/map/hooks/use-location';
+import { AvailabilityChip } from '@/features/reports/components/availability-chip';
+import { ZoneReports } from '@/features/reports/components/zone-reports';
+import { joinDetails } from '@/lib/text';
+import { useDistanceFormatter } from '@/lib/use-distance-formatter';
+
+import type { City } from '../api/use-city';
+import type { CityDeadlineContext } from '../hooks/use-deadline-context';
+import { formatZoneLocation } from '../lib/describe-zone';
+import { getParkingDeadline, getZoneRules } from '../lib/get-parking-deadline';
+import { getDistanceToZone, type Zone } from '../lib/zone';
+import { DataStatusBanner } from './data-status-banner';
+import { DeadlineSummary } from './deadline-summary';
+import { OppositeSide } from './opposite-side';
+import { PostedRules } from './posted-rules';
+import { ZoneActions } from './zone-actions';
+import { ZoneAttributes } from './zone-attributes';
+import { ZoneDetailLayout } from './zone-detail-layout';
+import { ZoneMap } from './zone-map';
+
+interface ZoneDetailProps {
+  zone: Zone;
+  city: City;
+  context: CityDeadlineContext;
+  onSelectZone(zoneId: string): void;
+}
+
+export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const { position } = useLocation();
+  const formatDistance = useDistanceFormatter();
+  const deadline = getParkingDeadline(zone, context);
+  const isClosed = deadline.status === 'closed';
+
+  function selectZone(zoneId: string) {
+    onSelectZone(zoneId);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <ZoneDetailLayout
+      scrollRef={scrollRef}
+      map={<ZoneMap zone={zone} onSelectZone={selectZone} />}
+      action={<FavoriteButton zone={zone} />}
+      footer={<ZoneActions zone={zone} isClosed={isClosed} />}
+    >
+      <Row align="flex-start">
+        <View style={styles.titles}>
+          <Text variant="cardTitle" role="heading">
+            {zone.name}
+          </Text>
+          <Text variant="caption">
+            {joinDetails(
+              formatZoneLocation(zone),
+              position && formatDistance(getDistanceToZone(position, zone)),
+            )}
+          </Text>
+        </View>
+        <AvailabilityChip zoneId={zone.id} isClosed={isClosed} />
+      </Row>
+      <DeadlineSummary zone={zone} deadline={deadline} context={context} />
+      <DataStatusBanner />
+      {!zone.isRetired && (
+        <ZoneAttributes
+          zone={zone}
+          deadline={deadline}
+          context={context}
+          seasonText={city.alternateSide.seasonText}
+        />
+      )}
+      <OppositeSide zoneId={zone.oppositeZoneId} onSelectZone={selectZone} />
+      <ZoneReports zone={zone} />
+      <PostedRules rules={getZoneRules(zone, context.ruleSet)} notes={zone.notes} />
+      <Text variant="caption" align="center">
+        {city.isSampleData && 'Sample data. '}Posted signs always apply.
+      </Text>
+    </ZoneDetailLayout>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { flex: 1 } });

@@ -1,0 +1,97 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PinMarker } from '@/features/map/components/pin-marker';
+import { useLocation } from '@/features/map/hooks/use-location';
+import { buildViewport, MAX_SHAPE_COUNT, selectNearestInView } from '@/features/map/lib/viewport';
+import { getBoundsAround, getBoundsCenter, getBoundsSize, type Point } from '@/lib/geometry';
+import type { MapHandle } from '@/services/map';
+import { useServices } from '@/services/services';
+
+import { useBuildCurbLine } from '../hooks/use-build-curb-line';
+import { useCurbs } from '../hooks/use-curbs';
+import { findTappedZone } from '../lib/find-nearest-zones';
+import type { Zone } from '../lib/zone';
+
+export const ZONE_MAP_HEIGHT = 200;
+/** The height of the map that the sheet's rounded corners cover. */
+export const SHEET_OVERLAP = 24;
+const MIN_METERS_PER_DP = 0.7;
+const ZONE_MARGIN_DP = 44;
+const SELECTED_LINE_WIDTH = 8;
+
+interface ZoneMapProps {
+  zone: Zone;
+  onSelectZone(zoneId: string): void;
+}
+
+/** A still map that frames `zone`. Tapping another curb selects it. */
+export function ZoneMap({ zone, onSelectZone }: ZoneMapProps) {
+  const { MapView } = useServices().map;
+  const mapRef = useRef<MapHandle>(null);
+  const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const { position } = useLocation();
+
+  const viewport = useMemo(() => {
+    const { widthMeters, heightMeters } = getBoundsSize(zone.bounds);
+    const metersPerDp = Math.max(
+      MIN_METERS_PER_DP,
+      widthMeters / (width - 2 * ZONE_MARGIN_DP),
+      heightMeters / (ZONE_MAP_HEIGHT - ZONE_MARGIN_DP),
+    );
+    const bounds = getBoundsAround(getBoundsCenter(zone.bounds), (width * metersPerDp) / 2, 0);
+    return buildViewport(bounds, width);
+  }, [zone.bounds, width]);
+  const { center, widthMeters, metersPerDp } = viewport;
+  useEffect(() => mapRef.current?.moveCamera({ center, widthMeters }), [center, widthMeters]);
+
+  const { curbs, tiles } = useCurbs(viewport.outerBounds);
+  const buildLine = useBuildCurbLine(metersPerDp);
+  const lines = useMemo(
+    () =>
+      selectNearestInView(curbs, (curb) => curb.zone.center, viewport, MAX_SHAPE_COUNT).map(
+        (curb) =>
+          curb.zone.id === zone.id
+            ? { ...buildLine(curb), isSelected: true, width: SELECTED_LINE_WIDTH }
+            : buildLine(curb),
+      ),
+    [curbs, viewport, buildLine, zone.id],
+  );
+  const hasLine = lines.some(({ id }) => id === zone.id);
+
+  function selectZone(point: Point) {
+    const tappedZone = findTappedZone(tiles, point, metersPerDp);
+    if (tappedZone) {
+      onSelectZone(tappedZone.id);
+    }
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      accessibilityLabel={`Map of ${zone.name}`}
+      initialCamera={{ center, widthMeters }}
+      isInteractive={false}
+      padding={{ top, bottom: SHEET_OVERLAP }}
+      lines={lines}
+      markers={
+        hasLine
+          ? []
+          : [
+              {
+                id: zone.id,
+                point: zone.center,
+                label: zone.name,
+                content: <PinMarker />,
+                anchor: 'bottom',
+              },
+            ]
+      }
+      userPosition={position}
+      onPress={selectZone}
+      style={{ height: top + ZONE_MAP_HEIGHT + SHEET_OVERLAP }}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import type { Bounds } from '@/lib/geometry';
+
+import { useZoneTilesInBounds } from '../api/use-zone-tiles';
+import { createDeadlineCache } from '../lib/create-deadline-cache';
+import { getCurbsInBounds } from '../lib/get-curbs';
+import { useDeadlineContext } from './use-deadline-context';
+
+/** Returns the curbs in `bounds`; none until the rules can tell which of them are closed. */
+export function useCurbs(bounds: Bounds | null) {
+  const tileState = useZoneTilesInBounds(bounds);
+  const { tiles } = tileState;
+  const context = useDeadlineContext();
+  const getGroupDeadline = useMemo(() => context && createDeadlineCache(context), [context]);
+  const curbs = useMemo(
+    () => (bounds && getGroupDeadline ? getCurbsInBounds(tiles, bounds, getGroupDeadline) : []),
+    [tiles, bounds, getGroupDeadline],
+  );
+  return { ...tileState, curbs };
+}
