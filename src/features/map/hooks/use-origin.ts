@@ -1,3 +1,4 @@
+import { usePlaces } from '@/features/places/api/use-places';
 import { useCity } from '@/features/zones/api/use-city';
 import type { Point } from '@/lib/geometry';
 
@@ -22,9 +23,12 @@ const ORIGIN_LABELS: Record<OriginKind, string> = {
 /** Returns the origins that exist, in order of preference: position, Home, Work, city center. */
 export function useOrigins(): Origin[] {
   const { position } = useLocation();
+  const { home, work } = usePlaces();
   const { data: city } = useCity();
   const candidates: [OriginKind, Point | null | undefined][] = [
     ['position', position],
+    ['home', home],
+    ['work', work],
     ['center', city?.center],
   ];
   return candidates.flatMap(([kind, point]) =>
