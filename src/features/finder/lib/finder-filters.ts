@@ -1,7 +1,12 @@
 import type { DeadlineZone, ParkingDeadline } from '@/features/zones/lib/get-parking-deadline';
+import { METERS_PER_MILE } from '@/lib/format-distance';
 import { MINUTE_MS } from '@/lib/time-units';
 
 export const MAX_RATE_PER_HOUR = 10;
+export const DISTANCE_STEPS_METERS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.8, 1, 1.5, 2, 3, 4, 5].map(
+  (miles) => miles * METERS_PER_MILE,
+);
+export const STAY_STEPS_MINUTES = [15, 30, 60, 90, 120, 180, 240, 480, 600, null];
 
 export interface FinderFilters {
   maxRatePerHour: number;
@@ -9,6 +14,12 @@ export interface FinderFilters {
   /** Null accepts only zones without a time limit. */
   minStayMinutes: number | null;
 }
+
+export const DEFAULT_FILTERS: FinderFilters = {
+  maxRatePerHour: MAX_RATE_PER_HOUR,
+  maxDistanceMeters: 0.5 * METERS_PER_MILE,
+  minStayMinutes: 15,
+};
 
 /** Compares the posted rate, also while meters are off. Unknown rates need the top of the range. */
 function matchesRate({ ratePerHour }: DeadlineZone, { maxRatePerHour }: FinderFilters): boolean {

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { AvailabilityChip } from '@/features/reports/components/availability-chip';
+import { type CityClock, describeDeadline } from '@/features/zones/lib/describe-deadline';
+import { formatTimeLimit, formatZoneSide } from '@/features/zones/lib/describe-zone';
+import { formatMoney } from '@/lib/format-number';
+import { formatShortDayTime } from '@/lib/format-time';
+import { joinDetails } from '@/lib/text';
+import { useDistanceFormatter } from '@/lib/use-distance-formatter';
+import { spacing } from '@/theme/metrics';
+
+import type { FinderResult } from '../lib/find-parking';
+
+interface FinderRowProps extends FinderResult {
+  clock: CityClock;
+}
+
+export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowProps) {
+  const navigation = useNavigation();
+  const formatDistance = useDistanceFormatter();
+  const { ratePerHour, freeUntil } = deadline.price;
+
+  return (
+    <Card
+      testID="finder-result"
+      onPress={() => navigation.navigate('ZoneDetail', { zoneId: zone.id })}
+      style={styles.card}
+    >
+      <Row align="flex-start" gap="md">
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{zone.name}</Text>
+          <Text variant="caption">
+            {joinDetails(
+              formatZoneSide(zone),
+              deadline.hasPermit ? 'Your permit applies' : formatTimeLimit(zone),
+              freeUntil !== null &&
+                `Free until ${formatShortDayTime(freeUntil, clock.now, clock.timeZone)}`,
+            )}
+          </Text>
+        </View>
+        <View>
+          {ratePerHour === null ? (
+            <Text variant="label" align="right">
+              Rate not listed
+            </Text>
+          ) : (
+            <Text variant="bodyStrong" align="right">
+              {ratePerHour === 0 ? 'Free' : formatMoney(ratePerHour)}
+              {ratePerHour > 0 && <Text variant="caption"> / hr</Text>}
+            </Text>
+          )}
+          <Text variant="caption" align="right">
+            {formatDistance(distanceMeters)}
+          </Text>
+        </View>
+      </Row>
+      <Row isWrapping>
+        <AvailabilityChip zoneId={zone.id} />
+        <Text variant="label" color="secondary">
+          {describeDeadline(deadline, clock).summary}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: 14 },
+  texts: { flex: 1 },
+});
