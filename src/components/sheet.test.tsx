@@ -1,0 +1,42 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { renderComponent } from '../../dev/testing/render-component';
+import { Button } from './button';
+import { Sheet } from './sheet';
+
+async function renderOpenSheet() {
+  const onClose = jest.fn();
+  await renderComponent(function Subject() {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        <Sheet isOpen={isOpen} title="Report" onClose={onClose} />
+      </>
+    );
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+  await screen.findByRole('heading', { name: 'Report' });
+  return onClose;
+}
+
+test('the close button calls onClose', async () => {
+  const onClose = await renderOpenSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('the Android back button calls onClose and consumes the event', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = await renderOpenSheet();
+  const [, onBackPress] = addEventListener.mock.lastCall;
+
+  const isConsumed = await act(async () => onBackPress());
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(isConsumed).toBe(true);
+});
