@@ -261,6 +261,17 @@ describe('photos', () => {
     expect(phone.photos.remove).not.toHaveBeenCalled();
   });
 
+  test('a write behind a slow upload reports that it is queued after 8 seconds', async () => {
+    phone.photos.upload.mockReturnValue(new Promise(() => {}));
+    void phone.reconnect();
+    await jest.advanceTimersByTimeAsync(0);
+
+    const outcome = submitReport();
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(await outcome).toEqual({ status: 'queued' });
+  });
+
   test('signing out removes the local file', async () => {
     await phone.dataLayer.signOut();
 

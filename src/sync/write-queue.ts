@@ -11,6 +11,8 @@ import type { QueuedWrite, WriteRequest } from './queued-write';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
+// Earlier writes, such as photo uploads, must not keep a form waiting.
+const MAX_OUTCOME_WAIT_MS = 8000;
 
 export type WriteOutcome<Data = unknown> = { status: 'synced'; data: Data } | { status: 'queued' };
 
@@ -48,6 +50,12 @@ export function createWriteQueue(options: WriteQueueOptions) {
 
   const getWrites = () => store.getWrites(session.getState().accountId);
 
+  function takeWaiter(writeId: string): Waiter | undefined {
+    const waiter = waitersByWriteId.get(writeId);
+    waitersByWriteId.delete(writeId);
+    return waiter;
+  }
+
   function removeWrite(accountId: string, writeId: string) {
     return store.updateWrites(accountId, (writes) => writes.filter(({ id }) => id !== writeId));
   }
@@ -62,15 +70,16 @@ export function createWriteQueue(options: WriteQueueOptions) {
   }
 
   async function handleRejection(accountId: string, write: QueuedWrite, error: ApiError) {
-    const waiter = waitersByWriteId.get(write.id);
-    if (waiter || write.expiry) {
+    const waiter = takeWaiter(write.id);
+    if (waiter) {
+      await removeWrite(accountId, write.id).finally(() => waiter.reject(error));
+    } else if (write.expiry) {
       await removeWrite(accountId, write.id);
+      onNotice(`${write.expiry.rejectionNotice} ${error.message}`);
     } else {
       const rejection = { code: error.code, message: error.message, fields: error.fields };
       await store.updateWrites(accountId, (writes) => rejectWrite(writes, write, rejection));
     }
-    if (waiter) waiter.reject(error);
-    else if (write.expiry) onNotice(`${write.expiry.rejectionNotice} ${error.message}`);
   }
 
   /** Throws when the write should be retried. */
@@ -85,7 +94,7 @@ export function createWriteQueue(options: WriteQueueOptions) {
     }
     if (session.getState().accountId === accountId) await onAcknowledged(accountId, write, data);
     await removeWrite(accountId, write.id);
-    waitersByWriteId.get(write.id)?.resolve({ status: 'synced', data });
+    takeWaiter(write.id)?.resolve({ status: 'synced', data });
   }
 
   async function deliverNextWrite(): Promise<boolean> {
@@ -114,8 +123,6 @@ export function createWriteQueue(options: WriteQueueOptions) {
     } catch (error) {
       if (!(error instanceof ApiError)) console.warn('Write replay failed; retrying later', error);
     }
-    waitersByWriteId.forEach((waiter) => waiter.resolve({ status: 'queued' }));
-    waitersByWriteId.clear();
     scheduleRetry();
   }
 
@@ -148,7 +155,12 @@ export function createWriteQueue(options: WriteQueueOptions) {
       }
       return nextWrites;
     });
-    void replayPendingWrites();
+    const stopWaiting = () => takeWaiter(write.id)?.resolve({ status: 'queued' });
+    const waitTimer = setTimeout(stopWaiting, MAX_OUTCOME_WAIT_MS);
+    void replayPendingWrites().then(() => {
+      clearTimeout(waitTimer);
+      stopWaiting();
+    });
     return outcome as Promise<WriteOutcome<Data>>;
   }
 

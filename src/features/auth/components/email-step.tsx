@@ -5,10 +5,10 @@ import { ApiError, getErrorMessage } from '@/api/api-error';
 import { useSession } from '@/api/use-session';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { TextField } from '@/components/text-field';
 import { createFormValidator, getFieldProps } from '@/lib/form-validation';
 
 import { type SentCode, useRequestCode } from '../api/use-email-sign-in';
+import { EmailField } from './email-field';
 import { ProviderButtons } from './provider-buttons';
 import { SignInStep } from './sign-in-step';
 
@@ -37,6 +37,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     validate: validateEmailForm,
     onSubmit: ({ email }) => requestCode(email.trim(), { onSuccess: onCodeSent }),
   });
+  const { value, error: emailError, onChangeText } = getFieldProps(form, 'email');
   const isRateLimited = error instanceof ApiError && error.status === 429;
 
   return (
@@ -44,23 +45,15 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
       title={isExpired ? 'Sign in again' : 'Sign in'}
       subtitle={
         isExpired
-          ? 'Your session ended. Everything you entered is still here.'
-          : 'New or returning, we’ll email you a code. No password needed.'
+          ? 'Your session ended. Sign in to pick up right where you left off.'
+          : 'No password needed. If you’re new here, this creates your account.'
       }
     >
-      <TextField
-        label="Email"
-        icon="mail-outline"
-        placeholder="name@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
+      <EmailField
+        value={value}
+        error={emailError}
+        onChangeText={onChangeText}
         onSubmitEditing={() => !isPending && form.handleSubmit()}
-        {...getFieldProps(form, 'email')}
-        // An error on blur would move the provider buttons in the middle of a press.
-        onBlur={undefined}
       />
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       <Button label="Email me a code" isLoading={isPending} onPress={form.handleSubmit} />

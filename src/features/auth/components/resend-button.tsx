@@ -1,7 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/button';
+import { Text } from '@/components/text';
 import { formatCountdown } from '@/lib/format-duration';
 import { SECOND_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
+import { sizes } from '@/theme/metrics';
 
 interface ResendButtonProps {
   resendAt: number;
@@ -9,18 +13,20 @@ interface ResendButtonProps {
   onPress(): void;
 }
 
-export function ResendButton({ resendAt, isLoading, onPress }: ResendButtonProps) {
+export function ResendButton({ resendAt, ...buttonProps }: ResendButtonProps) {
   const remainingMs = resendAt - useNow(SECOND_MS);
+  if (remainingMs <= 0) {
+    return <Button label="Send a new code" variant="text" isCompact {...buttonProps} />;
+  }
   return (
-    <Button
-      label={
-        remainingMs > 0 ? `Send a new code in ${formatCountdown(remainingMs)}` : 'Send a new code'
-      }
-      variant="text"
-      isCompact
-      isDisabled={remainingMs > 0}
-      isLoading={isLoading}
-      onPress={onPress}
-    />
+    <View style={styles.countdown}>
+      <Text variant="label" color="caption" align="center" isTabular>
+        Send a new code in {formatCountdown(remainingMs)}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
