@@ -125,7 +125,12 @@ export function createCollectionActions<Row extends object, Input extends object
     },
 
     /** Gives up a rejected change: a new row disappears, and an edited one reverts. */
-    discard: (id: string) => writeQueue.discardRecord(path, id),
+    async discard(id: string) {
+      await writeQueue.discardRecord(path, id);
+      // A rejection often means that another phone changed or deleted the row.
+      const queryKey = getAccountQueryKey(dataLayer.session.getState().accountId, path);
+      void dataLayer.queryClient.invalidateQueries({ queryKey });
+    },
 
     /** Uploads to `path/:rowId/:field`; the response joins the row's `field` list. */
     async addFile(rowId: string, field: keyof Row & string, file: { id: string; path: string }) {

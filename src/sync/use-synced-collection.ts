@@ -13,7 +13,7 @@ export function useSyncedCollection<Row extends object, Input extends object>(
 ) {
   const dataLayer = useDataLayer();
   const writes = useQueuedWrites(collection.path);
-  const { data, isLoading, error, refetch } = useAccountQuery({
+  const { data, dataUpdatedAt, isLoading, error, refetch } = useAccountQuery({
     queryKey: [collection.path],
     queryFn: () => fetchAllRows<Row>(dataLayer.backend, collection.path),
   });
@@ -35,6 +35,7 @@ export function useSyncedCollection<Row extends object, Input extends object>(
     isLoading: hasNothingToShow && isLoading,
     /** A failed refresh is not an error while there are rows to show. */
     error: hasNothingToShow ? error : null,
+    dataUpdatedAt,
     refetch,
     ...actions,
   };

@@ -23,7 +23,9 @@ function AccountControls() {
   );
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 beforeEach(async () => {
   jest.useFakeTimers();
