@@ -28,11 +28,23 @@ const FILTER_OPTIONS: ChipOption<AlertFilter>[] = [
   { value: 'city', label: 'City' },
 ];
 
-const EMPTY_TITLES: Record<AlertFilter, string> = {
-  all: 'No alerts right now',
-  emergency: 'No emergencies right now',
-  weather: 'No weather alerts right now',
-  city: 'No city notices right now',
+const EMPTY_TEXTS: Record<AlertFilter, { title: string; message: string }> = {
+  all: {
+    title: 'No alerts right now',
+    message: 'Weather warnings, snow emergencies and street closures show up here.',
+  },
+  emergency: {
+    title: 'No emergencies right now',
+    message: 'Severe weather and snow emergencies show up here and on the map.',
+  },
+  weather: {
+    title: 'No weather alerts right now',
+    message: 'Watches, warnings and advisories show up here.',
+  },
+  city: {
+    title: 'No city notices right now',
+    message: 'Street closures, plowing and pickup changes show up here.',
+  },
 };
 
 export function AlertsScreen() {
@@ -66,12 +78,7 @@ export function AlertsScreen() {
         action={{ label: 'Check again', onPress: refetch }}
       />
     ) : (
-      <EmptyState
-        icon="shield-checkmark-outline"
-        tone="success"
-        title={EMPTY_TITLES[filter]}
-        message="Weather warnings, snow emergencies and street closures show up here."
-      />
+      <EmptyState icon="shield-checkmark-outline" tone="success" {...EMPTY_TEXTS[filter]} />
     );
   }
 

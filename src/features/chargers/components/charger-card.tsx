@@ -33,13 +33,7 @@ export function ChargerCard({ charger }: { charger: Charger }) {
         />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{charger.name}</Text>
-          <Text variant="caption">
-            {joinDetails(
-              charger.address,
-              charger.network,
-              charger.portCount ? formatCount(charger.portCount, 'port') : null,
-            )}
-          </Text>
+          <Text variant="caption">{joinDetails(charger.address, charger.network)}</Text>
         </View>
         {origin && (
           <Text variant="label" weight="semibold" isTabular>
@@ -50,6 +44,9 @@ export function ChargerCard({ charger }: { charger: Charger }) {
       <Row isWrapping>
         <StatusChip label={formatPower(powerKw)} tone={powerKw === null ? 'neutral' : 'accent'} />
         {!!plugNames && <StatusChip label={plugNames} tone="neutral" />}
+        {!!charger.portCount && (
+          <StatusChip label={formatCount(charger.portCount, 'port')} tone="neutral" />
+        )}
         <ChargerStatusChips charger={charger} />
       </Row>
     </Card>

@@ -12,7 +12,6 @@ import { PinPicker } from '@/features/map/components/pin-picker';
 import { useOrigin } from '@/features/map/hooks/use-origin';
 import { formatCount } from '@/lib/format-number';
 import { getDistanceMeters } from '@/lib/geometry';
-import { joinDetails } from '@/lib/text';
 import { useDistanceFormatter } from '@/lib/use-distance-formatter';
 
 import { type Charger, CONNECTOR_NAMES, formatPower, getPhoneUrl } from '../lib/charger';
@@ -36,7 +35,7 @@ export function ChargerDetails({ charger }: { charger: Charger }) {
             {charger.name}
           </Text>
           <Text variant="small" color="caption">
-            {joinDetails(charger.address, distance)}
+            {[charger.address, distance].filter(Boolean).join('\n')}
           </Text>
         </View>
         <Row isWrapping>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildCharger } from '../../../../dev/testing/alert-fixtures';
 import { renderApp } from '../../../../dev/testing/render-app';
@@ -21,4 +22,13 @@ test('Charger detail notes a feed that is over 7 days old', async () => {
 
   expect(await screen.findByText('6.6 kW')).toBeTruthy();
   expect(screen.getByText('Official data may be outdated')).toBeTruthy();
+});
+
+test('Navigate hands the position to the maps app', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ path: '/chargers/1', responses });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Navigate' }));
+
+  expect(openURL).toHaveBeenCalledWith(expect.stringContaining('43.074700,-89.384200'));
 });

@@ -1,0 +1,25 @@
+import { expect, openApp, setOffline, test } from './support/app';
+
+test('lists the chargers with a plug, nearest first', async ({ page }) => {
+  await openApp(page, { path: '/chargers', position: { lat: 43.0675, lng: -89.3918 } });
+
+  await page.getByRole('radio', { name: 'NACS (Tesla)' }).click();
+
+  await expect(page.getByText('2 stations · Distances from your location')).toBeVisible();
+  const nearest = await page.getByText('Bedford Street Supercharger').boundingBox();
+  const farthest = await page.getByText('Wilson Street Hotel').boundingBox();
+  expect(nearest?.y).toBeLessThan(farthest?.y ?? 0);
+});
+
+test('keeps the chargers and the plug filter after an offline relaunch', async ({ page }) => {
+  await openApp(page, { path: '/chargers' });
+  await page.getByRole('radio', { name: 'CCS' }).click();
+  await expect(page.getByText('1 station ·')).toBeVisible();
+
+  await setOffline(page, true);
+  await page.reload();
+
+  await expect(page.getByText('1 station ·')).toBeVisible();
+  await page.getByRole('button', { name: 'East Wash Fast Charging' }).click();
+  await expect(page.getByText('$0.48 per kWh')).toBeVisible();
+});
