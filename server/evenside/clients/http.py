@@ -12,7 +12,7 @@ ResultT = TypeVar("ResultT")
 
 CONNECT_TIMEOUT_SECONDS = 5
 READ_TIMEOUT_SECONDS = 30
-# The read timeout applies per packet, so it does not stop a response that trickles.
+# Checked between chunks. The read timeout applies per packet, so a slow response never hits it.
 DOWNLOAD_TIMEOUT_SECONDS = 120
 RETRY_DELAYS_SECONDS = (0.25, 1.0)
 MAX_RESPONSE_BYTES = 64 * 1024 * 1024

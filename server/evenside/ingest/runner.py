@@ -4,54 +4,67 @@ import logging
 from collections.abc import Callable, Sequence
 
 from evenside.context import Context
-from evenside.ingest.feed import Feed, FeedError
+from evenside.ingest.feed import Feed, FeedError, FeedSummary
 from evenside.models.feed_status import FeedStatus
-from evenside.services.feed_statuses import load_feed_statuses
 
 logger = logging.getLogger(__name__)
 
+Reporter = Callable[[str], None]
+
 
 def run_ingest(
-    context: Context, feeds: Sequence[Feed], report: Callable[[str], None] = logger.info
+    context: Context, feeds: Sequence[Feed], report: Reporter = logger.info
 ) -> list[Feed]:
-    """Load `feeds`, run the rebuild steps of those that loaded, and return those that failed."""
-    previous_statuses = load_feed_statuses(context)
-    loaded_feeds = [feed for feed in feeds if load_feed(context, feed, report)]
-    failed_names = {feed.name for feed in feeds if feed not in loaded_feeds}
-    for step in dict.fromkeys(step for feed in loaded_feeds for step in feed.rebuild_steps):
+    """Load `feeds`, run the rebuild steps of those that loaded, and return those that failed.
+
+    A success is recorded only after the feed's rebuild steps, so a feed whose process dies during
+    one is still due at the next start.
+    """
+    summaries = {feed: summary for feed in feeds if (summary := load_feed(context, feed, report))}
+    failed_feeds = {feed for feed in feeds if feed not in summaries}
+    for step in dict.fromkeys(step for feed in summaries for step in feed.rebuild_steps):
         try:
             report(step(context))
         except Exception as error:
             logger.exception("Rebuild step %s raised an unexpected error", step)
-            message = f"rebuild failed: {type(error).__name__}"
-            for feed in loaded_feeds:
+            for feed in summaries:
                 if step in feed.rebuild_steps:
-                    failed_names.add(feed.name)
-                    revoke_success(context, feed, previous_statuses.get(feed.name), message)
-                    report(f"{feed.name}: {message}, previous data kept")
-    return [feed for feed in feeds if feed.name in failed_names]
+                    failed_feeds.add(feed)
+                    record_failure(context, feed, f"rebuild raised {type(error).__name__}", report)
+    for feed, summary in summaries.items():
+        if feed not in failed_feeds:
+            record_success(context, feed, summary)
+    return [feed for feed in feeds if feed in failed_feeds]
 
 
-def revoke_success(context: Context, feed: Feed, previous: FeedStatus | None, error: str) -> None:
-    """Rows that were stored but never published do not make the published data fresh."""
-    last_success_at = previous.last_success_at if previous else None
-    with context.begin() as session:
-        session.merge(FeedStatus(name=feed.name, last_success_at=last_success_at, last_error=error))
-
-
-def load_feed(context: Context, feed: Feed, report: Callable[[str], None]) -> bool:
-    status = FeedStatus(name=feed.name, last_attempt_at=context.get_time(), last_error=None)
+def load_feed(context: Context, feed: Feed, report: Reporter) -> FeedSummary | None:
     try:
         summary = feed.load(context)
     except Exception as error:
         if not isinstance(error, FeedError):
             logger.exception("Feed %s raised an unexpected error", feed.name)
-        status.last_error = str(error) or type(error).__name__
-        report(f"{feed.name}: failed, previous data kept: {status.last_error}")
-    else:
-        status.last_success_at = status.last_attempt_at
-        status.row_count = summary.read_count
-        report(f"{feed.name}: {summary.read_count:,} read, {summary.skipped_count:,} skipped")
+        record_failure(context, feed, str(error) or type(error).__name__, report)
+        return None
+    report(f"{feed.name}: {summary.read_count:,} read, {summary.skipped_count:,} skipped")
+    return summary
+
+
+def record_failure(context: Context, feed: Feed, error: str, report: Reporter) -> None:
+    with context.begin() as session:
+        session.merge(
+            FeedStatus(name=feed.name, last_attempt_at=context.get_time(), last_error=error)
+        )
+    report(f"{feed.name}: failed, previous data kept: {error}")
+
+
+def record_success(context: Context, feed: Feed, summary: FeedSummary) -> None:
+    now = context.get_time()
+    status = FeedStatus(
+        name=feed.name,
+        last_attempt_at=now,
+        last_success_at=now,
+        last_error=None,
+        row_count=summary.read_count,
+    )
     with context.begin() as session:
         session.merge(status)
-    return status.last_error is None
