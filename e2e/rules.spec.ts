@@ -17,7 +17,7 @@ test('Home shows its pickups and the sweeping of both sides', async ({ page }) =
 
   await expect(page.getByText('Wed, Jan 13 · out by 6:30 AM')).toBeVisible();
   await expect(page.getByText('Wed, Jan 13 · every 2 weeks')).toBeVisible();
-  await expect(page.getByText('Odd side (yours): Thu, Jan 14')).toBeVisible();
+  await expect(page.getByText('Odd side: Thu, Jan 14')).toBeVisible();
   await expect(page.getByText('Even side: Fri, Jan 15')).toBeVisible();
 });
 
@@ -36,7 +36,7 @@ test.describe('on a phone in another time zone', () => {
 test('a snow emergency extends the rule to Work without a refresh', async ({ page }) => {
   await openApp(page, HOME_RULES);
   await page.getByRole('radio', { name: 'Work' }).click();
-  await expect(page.getByRole('heading', { name: 'Either side tonight' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No side rule tonight' })).toBeVisible();
 
   await callApi('POST', '/dev/alerts/snow-emergency');
 

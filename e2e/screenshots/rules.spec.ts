@@ -28,7 +28,7 @@ test('home, work, snow emergency and offline', async ({ page }) => {
 
 test('guest', async ({ page }) => {
   await openApp(page, { path: '/rules' });
-  await captureWhenVisible(page, 'rules-guest', 'Where do you live?');
+  await captureWhenVisible(page, 'rules-guest', 'Add home');
 });
 
 test('holiday week', async ({ page }) => {

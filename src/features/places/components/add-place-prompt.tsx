@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/empty-state';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
 
 import { PLACE_ICONS, type PlaceKind } from '../lib/place';
 
@@ -15,13 +17,24 @@ const PROMPTS: Record<PlaceKind, { title: string; message: string }> = {
   },
 };
 
-export function AddPlacePrompt({ kind }: { kind: PlaceKind }) {
+interface AddPlacePromptProps {
+  kind: PlaceKind;
+  /** Shows one row, for a screen that has other content. */
+  isCompact?: boolean;
+}
+
+export function AddPlacePrompt({ kind, isCompact }: AddPlacePromptProps) {
   const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon={PLACE_ICONS[kind]}
-      {...PROMPTS[kind]}
-      action={{ label: `Add ${kind}`, onPress: () => navigation.navigate('PlaceForm', { kind }) }}
-    />
+  const { title, message } = PROMPTS[kind];
+  const icon = PLACE_ICONS[kind];
+  const label = `Add ${kind}`;
+  const onPress = () => navigation.navigate('PlaceForm', { kind });
+
+  return isCompact ? (
+    <ListGroup>
+      <ListRow icon={icon} title={label} titleColor="accent" subtitle={message} onPress={onPress} />
+    </ListGroup>
+  ) : (
+    <EmptyState icon={icon} title={title} message={message} action={{ label, onPress }} />
   );
 }

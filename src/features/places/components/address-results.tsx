@@ -41,7 +41,7 @@ export function AddressResults({ text, search, onSelect, onDropPin }: AddressRes
             title={candidate.label}
             subtitle={joinDetails(
               city && `${city.name}, ${city.state}`,
-              candidate.isExact ? null : 'Similar to what you typed',
+              candidate.isExact ? null : 'Close match',
             )}
             onPress={() => onSelect(candidate)}
           />

@@ -8,6 +8,6 @@ export function describeAreas({ areas, zoneIds }: PlaceRow): string | null {
   if (zoneIds.length === 0) return 'No city street with parking is nearby';
   return joinDetails(
     areas.side && `${capitalizeFirst(areas.side)} side`,
-    areas.isAltSideExempt ? 'Snow emergency zone' : 'Alternate-side area',
+    areas.isAltSideExempt ? 'Exempt area' : 'Alternate-side area',
   );
 }

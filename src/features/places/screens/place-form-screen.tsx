@@ -40,7 +40,7 @@ export function PlaceFormScreen({ route }: StackScreenProps<'PlaceForm'>) {
               <ListRow
                 icon={PLACE_ICONS[kind]}
                 title={form.draftName ?? ''}
-                subtitle="Tap the map or drag the pin to your side of the street."
+                subtitle="Tap the map to move the pin."
               />
             </ListGroup>
             <PinPicker

@@ -1,5 +1,5 @@
+import { getErrorMessage } from '@/api/api-error';
 import { Banner } from '@/components/banner';
-import { ErrorState } from '@/components/error-state';
 import { SkeletonList } from '@/components/skeleton';
 import type { City } from '@/features/zones/api/use-city';
 import { getZonedDate } from '@/lib/zoned-time';
@@ -33,7 +33,12 @@ export function PlaceRules({ city, cityFetchedAt, placeSchedules, now, onRetry }
       return <Banner message="Pickup and sweeping days appear once this address has synced." />;
     }
     return error ? (
-      <ErrorState title="Couldn’t load your schedules" error={error} onRetry={onRetry} />
+      <Banner
+        tone="danger"
+        title="Couldn’t load your schedules"
+        message={getErrorMessage(error)}
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
     ) : (
       <SkeletonList />
     );

@@ -62,7 +62,7 @@ test('states that the exempt area has no nightly rule', () => {
   const areas = buildAreas({ isAltSideExempt: true });
 
   expect(describeAt('2027-01-11T19:00', { areas })).toMatchObject({
-    overline: 'Snow emergency zone',
+    overline: 'Exempt area',
     night: null,
   });
 });

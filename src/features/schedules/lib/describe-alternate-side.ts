@@ -64,7 +64,7 @@ export function describeAlternateSide(input: AlternateSideInput): AlternateSideS
 function describeFreeNight(input: AlternateSideInput, nextNight: Night | undefined) {
   const { city, cityFetchedAt, areas, now } = input;
   const { seasonText, hoursText } = city.alternateSide;
-  const headline = 'Either side tonight';
+  const headline = 'No side rule tonight';
   if (nextNight) {
     return {
       overline: 'Starts soon',
@@ -81,7 +81,7 @@ function describeFreeNight(input: AlternateSideInput, nextNight: Night | undefin
   }
   if (areas?.isAltSideExempt) {
     return {
-      overline: 'Snow emergency zone',
+      overline: 'Exempt area',
       headline,
       detail: 'Alternate-side parking applies here only when the city declares a snow emergency.',
     };

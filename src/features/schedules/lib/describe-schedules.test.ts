@@ -39,7 +39,7 @@ test('names both sides of the block and skips a sweep that has ended', () => {
   ];
 
   expect(getRow('sweeping', schedules)?.subtitle.split('\n')).toEqual([
-    'Odd side (yours): Thu, Jan 14 · 8 AM–noon',
+    'Odd side: Thu, Jan 14 · 8 AM–noon',
     'Even side: Mon, Jan 18 · 8 AM–noon',
   ]);
 });

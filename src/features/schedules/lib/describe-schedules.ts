@@ -37,9 +37,7 @@ export function buildScheduleRows({
 }: ScheduleRowsInput): ScheduleRow[] {
   const alternateSideRow: ScheduleRow = {
     kind: 'alt_side',
-    subtitle: areas?.isAltSideExempt
-      ? 'Only in a snow emergency'
-      : `Every night, ${city.alternateSide.seasonText}`,
+    subtitle: describeSeason(city.alternateSide.seasonText, areas),
     hasSchedule: true,
   };
   if (!areas || !schedules) return [alternateSideRow];
@@ -52,7 +50,7 @@ export function buildScheduleRows({
   const rows = (['garbage', 'recycling', 'sweeping'] as const).map((kind) => {
     const lines = schedules
       .filter((schedule) => schedule.kind === kind)
-      .map((schedule) => describeSchedule(schedule, areas, now, city.timeZone));
+      .map((schedule) => describeSchedule(schedule, now, city.timeZone));
     return {
       kind,
       subtitle: lines.join('\n') || missingTexts[kind],
@@ -62,9 +60,13 @@ export function buildScheduleRows({
   return [alternateSideRow, ...rows];
 }
 
-function describeSchedule(schedule: Schedule, areas: PlaceAreas, now: number, timeZone: string) {
-  const sideName = schedule.side && `${capitalizeFirst(schedule.side)} side`;
-  const prefix = sideName ? `${sideName}${schedule.side === areas.side ? ' (yours)' : ''}: ` : '';
+function describeSeason(seasonText: string, areas: ScheduleRowsInput['areas']): string {
+  if (!areas) return `Every night, ${seasonText}\nDowntown: snow emergencies only`;
+  return areas.isAltSideExempt ? 'Only in a snow emergency' : `Every night, ${seasonText}`;
+}
+
+function describeSchedule(schedule: Schedule, now: number, timeZone: string) {
+  const prefix = schedule.side ? `${capitalizeFirst(schedule.side)} side: ` : '';
   const next = findNextOccurrence(schedule, now);
   if (!next) return prefix + schedule.rule;
 

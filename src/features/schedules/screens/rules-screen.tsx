@@ -43,7 +43,7 @@ export function RulesScreen() {
 
   function renderPlace() {
     if (placeSchedules) return <BlockSection place={placeSchedules.place} />;
-    if (!placesQuery.error) return <AddPlacePrompt kind={kind} />;
+    if (!placesQuery.error) return <AddPlacePrompt kind={kind} isCompact />;
     const title = 'Couldn’t load your home and work';
     return <ErrorState title={title} error={placesQuery.error} onRetry={refreshAll} />;
   }
