@@ -91,7 +91,7 @@ test('a file that is not an image is refused and the draft stays', async ({ page
   await pickFromLibrary(page, [Buffer.from('%PDF-1.7')]);
 
   await expect(page.getByText('That file isn’t a photo we can read.')).toBeVisible();
-  await expect(page.getByLabel('Location')).toHaveValue('300 W Mifflin St');
+  await expect(page.getByRole('textbox', { name: 'Location' })).toHaveValue('300 W Mifflin St');
 });
 
 test('a sixth photo is left out with a message', async ({ page }) => {

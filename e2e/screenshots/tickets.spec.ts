@@ -125,7 +125,7 @@ for (const name of ['tickets', 'vehicles']) {
     await expect(getButton(page, 'Retry')).toBeVisible();
     await captureScreen(page, `${name}-error`);
     await page.route(url, (route) => route.continue());
-    await getButton(page, 'Retry').click();
+    await page.reload();
     await expect(page.getByText(`No ${name}`)).toBeVisible();
     await captureScreen(page, `${name}-empty`);
   });

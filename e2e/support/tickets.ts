@@ -22,7 +22,7 @@ export async function createTicket(email: string, fields: object = {}) {
 export async function fillTicket(page: Page, amount = '$25') {
   await page.getByLabel('Ticket number').fill('48213377');
   await page.getByLabel('Amount').fill(amount);
-  await page.getByLabel('Location').fill('300 W Mifflin St');
+  await page.getByRole('textbox', { name: 'Location' }).fill('300 W Mifflin St');
 }
 
 export async function fillVehicle(page: Page) {
