@@ -30,6 +30,16 @@ def build_bodies(vehicle_id):
             "status": "paid",
             "notes": "Sign was covered",
         },
+        "/meter-sessions": {
+            "kind": "meter",
+            "vehicleId": vehicle_id,
+            "zoneId": ZONE_ID,
+            "startedAt": "2027-01-11T19:00:00Z",
+            "expiresAt": "2027-01-11T20:00:00Z",
+            "endedAt": "2027-01-11T19:50:00Z",
+            "reminderLeadMin": 10,
+            **POSITION,
+        },
         "/favorites": {"zoneId": ZONE_ID, "label": "Library"},
         "/places": {"kind": "home", "label": "301 W Mifflin St", **POSITION},
         "/reports": {

@@ -1,0 +1,68 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useSession } from '@/api/use-session';
+import { Banner } from '@/components/banner';
+import { useServices } from '@/services/services';
+
+import { useNotificationPreferences } from '../api/use-notification-preferences';
+import {
+  buildPermissionQuery,
+  useNotificationPermission,
+} from '../hooks/use-notification-permission';
+import { useRequestNotificationPermission } from '../hooks/use-request-notification-permission';
+import type { NotificationCategory } from '../lib/notification-preferences';
+
+/** Says why a reminder would not arrive on time, and renders nothing when it would. */
+export function ReminderStatus({ category }: { category?: NotificationCategory }) {
+  const { push } = useServices();
+  const { isSignedIn } = useSession();
+  const queryClient = useQueryClient();
+  const permission = useNotificationPermission();
+  const requestPermission = useRequestNotificationPermission();
+  const { getPreference, updatePreference } = useNotificationPreferences();
+
+  async function openSettings(page: 'notifications' | 'exactAlarms') {
+    await push.openSettings(page);
+    await queryClient.invalidateQueries(buildPermissionQuery(push));
+  }
+
+  if (!isSignedIn || !permission) return null;
+  if (permission.status !== 'granted') {
+    return (
+      <Banner
+        tone="warning"
+        icon="notifications-off"
+        title="Notifications are off"
+        message="Evenside can’t remind you until you allow them."
+        action={
+          permission.status === 'denied'
+            ? { label: 'Open settings', onPress: () => openSettings('notifications') }
+            : { label: 'Allow', onPress: requestPermission }
+        }
+      />
+    );
+  }
+  if (category && !getPreference(category).enabled) {
+    return (
+      <Banner
+        tone="warning"
+        icon="notifications-off"
+        title="These reminders are off"
+        message="You turned them off in Notifications."
+        action={{ label: 'Turn on', onPress: () => updatePreference(category, { enabled: true }) }}
+      />
+    );
+  }
+  if (!permission.canScheduleExactAlarms) {
+    return (
+      <Banner
+        tone="warning"
+        icon="alarm"
+        title="Reminders may be late"
+        message="Allow “Alarms & reminders” for Evenside so they arrive on time."
+        action={{ label: 'Open settings', onPress: () => openSettings('exactAlarms') }}
+      />
+    );
+  }
+  return null;
+}
