@@ -19,7 +19,7 @@ class RedactingJsonFormatter(JsonFormatter):
     def formatException(self, ei: Any) -> str:  # noqa: N802
         """Keep the stack and the exception type. The message can quote a user's input."""
         exception_type, _, stack = ei
-        return "".join(traceback.format_tb(stack)) + exception_type.__qualname__
+        return f"{''.join(traceback.format_tb(stack))}{exception_type.__qualname__}"
 
 
 def configure_logging() -> None:

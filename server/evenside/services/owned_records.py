@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from evenside.errors import ConflictError, NotFoundError
@@ -51,9 +51,13 @@ def get_owned_record(
 
 
 def list_owned_records(
-    session: Session, model: type[RecordT], user_id: UUID, query: PageQuery
+    session: Session,
+    model: type[RecordT],
+    user_id: UUID,
+    query: PageQuery,
+    *conditions: ColumnElement[bool],
 ) -> Page[RecordT]:
-    statement = select(model).where(model.user_id == user_id).order_by(model.id)
+    statement = select(model).where(model.user_id == user_id, *conditions).order_by(model.id)
     if query.cursor is not None:
         statement = statement.where(model.id > query.cursor)
     records = session.scalars(statement.limit(query.limit + 1)).all()
