@@ -4,8 +4,11 @@ export function memoizeByReference<Input extends object, Output>(
 ): (input: Input) => Output {
   const outputs = new WeakMap<Input, Output>();
   return (input) => {
-    const output = outputs.get(input) ?? compute(input);
-    outputs.set(input, output);
+    let output = outputs.get(input);
+    if (output === undefined) {
+      output = compute(input);
+      outputs.set(input, output);
+    }
     return output;
   };
 }

@@ -71,4 +71,4 @@ export interface MapService {
 }
 
 /** The width that a selected line's casing adds to the line. */
-export const CASING_WIDTH = 5;
+export const CASING_WIDTH = 4;

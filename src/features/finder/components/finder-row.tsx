@@ -5,8 +5,10 @@ import { Card } from '@/components/card';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { AvailabilityChip } from '@/features/reports/components/availability-chip';
+import { GarageCountAge } from '@/features/zones/components/garage-count-age';
 import { type CityClock, describeDeadline } from '@/features/zones/lib/describe-deadline';
 import { formatTimeLimit, formatZoneSide } from '@/features/zones/lib/describe-zone';
+import { mayHaveUnlistedLimit } from '@/features/zones/lib/get-parking-deadline';
 import { formatMoney } from '@/lib/format-number';
 import { formatShortDayTime } from '@/lib/format-time';
 import { joinDetails } from '@/lib/text';
@@ -36,7 +38,9 @@ export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowPr
           <Text variant="caption">
             {joinDetails(
               formatZoneSide(zone),
-              deadline.hasPermit ? 'Your permit applies' : formatTimeLimit(zone),
+              deadline.hasPermit
+                ? 'Your permit applies'
+                : formatTimeLimit(zone, mayHaveUnlistedLimit(deadline)),
               freeUntil !== null &&
                 `Free until ${formatShortDayTime(freeUntil, clock.now, clock.timeZone)}`,
             )}
@@ -60,9 +64,13 @@ export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowPr
       </Row>
       <Row isWrapping>
         <AvailabilityChip zoneId={zone.id} />
-        <Text variant="label" color="secondary">
-          {describeDeadline(deadline, clock).summary}
-        </Text>
+        {zone.kind === 'garage' ? (
+          <GarageCountAge zoneId={zone.id} now={clock.now} />
+        ) : (
+          <Text variant="label" color="secondary">
+            {describeDeadline(deadline, clock).summary}
+          </Text>
+        )}
       </Row>
     </Card>
   );

@@ -74,6 +74,10 @@ test.each([
   expect(findIds({ a: residential, b: {} }, { minStayMinutes })).toEqual(expected);
 });
 
+test('an unlimited stay excludes a curb that may have a meter', () => {
+  expect(findIds({ a: { mayHaveMeter: true }, b: {} }, { minStayMinutes: null })).toEqual(['b']);
+});
+
 test('a permit makes a residential limit count as unlimited', () => {
   const permits = [{ zoneCode: '3', expiresAt: Infinity }];
 

@@ -1,4 +1,3 @@
-import { createDeadlineCache } from '@/features/zones/lib/create-deadline-cache';
 import { findNearestZones } from '@/features/zones/lib/find-nearest-zones';
 import {
   type DeadlineContext,
@@ -6,10 +5,11 @@ import {
   type ParkingDeadline,
 } from '@/features/zones/lib/get-parking-deadline';
 import type { NearbyZone } from '@/features/zones/lib/zone';
+import { getDeadlineCache } from '@/features/zones/lib/zone-profile';
 import type { ZoneTile } from '@/features/zones/lib/zone-tile';
 import type { Point } from '@/lib/geometry';
 
-import { type FinderFilters, matchesFilters } from './finder-filters';
+import { type FinderFilters, matchesRate, matchesStay } from './finder-filters';
 
 export interface FinderQuery {
   origin: Point;
@@ -27,12 +27,13 @@ export function findParking(
   { origin, filters, maxCount }: FinderQuery,
   context: DeadlineContext,
 ): FinderResult[] {
-  const getGroupDeadline = createDeadlineCache(context);
+  const getDeadline = getDeadlineCache(context);
   return findNearestZones(tiles, {
     origin,
     maxCount,
     maxDistanceMeters: filters.maxDistanceMeters,
-    matchesGroup: (group) =>
-      matchesFilters(group.zones[0], getGroupDeadline(group), filters, context.now),
+    matchesProfile: (profile) =>
+      matchesRate(profile, filters) &&
+      matchesStay(profile, getDeadline(profile), filters, context.now),
   }).map((result) => ({ ...result, deadline: getParkingDeadline(result.zone, context) }));
 }

@@ -1,4 +1,8 @@
-import type { DeadlineZone, ParkingDeadline } from '@/features/zones/lib/get-parking-deadline';
+import {
+  type DeadlineZone,
+  mayHaveUnlistedLimit,
+  type ParkingDeadline,
+} from '@/features/zones/lib/get-parking-deadline';
 import { METERS_PER_MILE } from '@/lib/format-distance';
 import { MINUTE_MS } from '@/lib/time-units';
 
@@ -22,36 +26,30 @@ export const DEFAULT_FILTERS: FinderFilters = {
 };
 
 /** Compares the posted rate, also while meters are off. Unknown rates need the top of the range. */
-function matchesRate({ ratePerHour }: DeadlineZone, { maxRatePerHour }: FinderFilters): boolean {
+export function matchesRate(
+  { ratePerHour }: DeadlineZone,
+  { maxRatePerHour }: FinderFilters,
+): boolean {
   return (ratePerHour ?? MAX_RATE_PER_HOUR) <= maxRatePerHour;
 }
 
-function matchesStay(
+/** A zone that is closed at `now` never matches. */
+export function matchesStay(
   zone: DeadlineZone,
-  { restriction, hasPermit }: ParkingDeadline,
+  deadline: ParkingDeadline,
   { minStayMinutes }: FinderFilters,
   now: number,
 ): boolean {
+  const { status, restriction, hasPermit } = deadline;
+  if (status === 'closed') {
+    return false;
+  }
   // A permit can lift one limit of a zone and leave another, such as a meter's.
   const isLimitLifted = hasPermit && restriction?.kind !== 'time_limit';
   const timeLimitMin = isLimitLifted ? null : zone.timeLimitMin;
   if (minStayMinutes === null) {
-    return timeLimitMin === null;
+    return timeLimitMin === null && !mayHaveUnlistedLimit(deadline);
   }
   const minutesUntilRestriction = ((restriction?.startsAt ?? Infinity) - now) / MINUTE_MS;
   return Math.min(timeLimitMin ?? Infinity, minutesUntilRestriction) >= minStayMinutes;
-}
-
-/** Tests every filter but the distance. A zone that is closed at `now` never matches. */
-export function matchesFilters(
-  zone: DeadlineZone,
-  deadline: ParkingDeadline,
-  filters: FinderFilters,
-  now: number,
-): boolean {
-  return (
-    deadline.status !== 'closed' &&
-    matchesRate(zone, filters) &&
-    matchesStay(zone, deadline, filters, now)
-  );
 }

@@ -14,7 +14,7 @@ export function MapCard({ city, content }: { city: City; content: MapContent }) 
   return (
     <ListGroup>
       <TonightRow city={city} point={detailLevel === 'blocks' ? viewport.center : null} />
-      <MapLegend layer={layer === 'heatmap' || detailLevel === 'city' ? 'heatmap' : 'parking'} />
+      <MapLegend layer={layer === 'heatmap' || detailLevel !== 'blocks' ? 'heatmap' : 'parking'} />
     </ListGroup>
   );
 }

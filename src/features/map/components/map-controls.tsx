@@ -7,6 +7,7 @@ import { Row } from '@/components/row';
 import { PLACE_ICONS } from '@/features/places/lib/place';
 import { ReportSheet } from '@/features/reports/components/report-sheet';
 import type { Point } from '@/lib/geometry';
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 
 import { useOrigins } from '../hooks/use-origin';
 import { useRequestPosition } from '../hooks/use-request-position';
@@ -21,55 +22,53 @@ export function MapControls({ mapCenter, onMoveCamera }: MapControlsProps) {
   const requestPosition = useRequestPosition();
   const [isReporting, setIsReporting] = useState(false);
 
+  const ReportButton = useIsCompactWidth() ? IconButton : Button;
+
   async function recenter() {
     const center = (await requestPosition()) ?? origins[0]?.point;
     if (center) {
-      mapCenter: Point;
       onMoveCamera(center);
     }
   }
 
   return (
-    <>
-      <Row justify="flex-end" style={styles.row}>
-        <IconButton
-          icon="locate-outline"
-          label="Center on my location"
-          variant="floating"
-          onPress={recenter}
-        />
-      </Row>
-      <Row style={styles.row}>
-        {origins.map(
-          ({ kind, point, label }) =>
-            (kind === 'home' || kind === 'work') && (
-              <IconButton
-                key={kind}
-                icon={PLACE_ICONS[kind]}
-                label={`Show ${label}`}
-                variant="floating"
-                onPress={() => onMoveCamera(point)}
-              />
-            ),
-        )}
-        <Button
-          label="Report here"
-          icon="megaphone-outline"
-          variant="floating"
-          onPress={() => setIsReporting(true)}
-          style={styles.report}
-        />
-      </Row>
+    <Row style={styles.row}>
+      {origins.map(
+        ({ kind, point, label }) =>
+          (kind === 'home' || kind === 'work') && (
+            <IconButton
+              key={kind}
+              icon={PLACE_ICONS[kind]}
+              size={20}
+              label={`Show ${label}`}
+              variant="floating"
+              onPress={() => onMoveCamera(point)}
+            />
+          ),
+      )}
+      <ReportButton
+        label="Report here"
+        icon="megaphone-outline"
+        variant="floating"
+        onPress={() => setIsReporting(true)}
+        style={styles.report}
+      />
+      <IconButton
+        icon="locate-outline"
+        label="Center on my location"
+        variant="floating"
+        onPress={recenter}
+      />
       <ReportSheet
         mapCenter={mapCenter}
         isOpen={isReporting}
         onClose={() => setIsReporting(false)}
       />
-    </>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { pointerEvents: 'box-none' },
-  report: { marginLeft: 'auto', flexShrink: 1 },
+  report: { marginLeft: 'auto' },
 });

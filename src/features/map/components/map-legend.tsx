@@ -16,7 +16,7 @@ const LABELS: Record<'parking' | 'heatmap', [CurbState, string][]> = {
   ],
   heatmap: [
     ['open', 'Open'],
-    ['limited', 'Filling up'],
+    ['limited', 'Limited'],
     ['full', 'Busy'],
   ],
 };
@@ -53,15 +53,15 @@ export function MapLegend({ layer }: { layer: keyof typeof LABELS }) {
           <Text {...textProps}>{label}</Text>
         </Row>
       ))}
-      {layer === 'heatmap' && <Text {...textProps}>No color: no reports</Text>}
+      {layer === 'heatmap' && <Text {...textProps}>Blank: no reports</Text>}
     </Row>
   );
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  legend: { paddingHorizontal: spacing.lg, paddingVertical: 10, rowGap: 2 },
-  line: { width: 13, height: 4, borderRadius: radii.pill },
+  legend: { paddingHorizontal: spacing.md, paddingVertical: 10, columnGap: 2, rowGap: 2 },
+  line: { width: 10, height: 4, borderRadius: radii.pill },
   disc: { width: 11, height: 11, borderRadius: radii.pill },
-  dots: { flexDirection: 'row', gap: 2 },
-  dot: { width: 3, height: 3, borderRadius: radii.pill },
+  dots: { flexDirection: 'row', gap: 1.5 },
+  dot: { width: 2.5, height: 2.5, borderRadius: radii.pill },
 }));

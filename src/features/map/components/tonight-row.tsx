@@ -10,6 +10,7 @@ import { useNearbyZones } from '@/features/zones/api/use-nearby-zones';
 import type { Point } from '@/lib/geometry';
 import { joinDetails } from '@/lib/text';
 import { MINUTE_MS } from '@/lib/time-units';
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 import { useNow } from '@/lib/use-now';
 
 interface TonightRowProps {
@@ -32,9 +33,12 @@ export function TonightRow({ city, point }: TonightRowProps) {
   const curbs = useNearbyZones(point).zones.filter(({ zone }) => zone.kind === 'curb');
   const isExempt = curbs.length > 0 && curbs.every(({ zone }) => zone.isAltSideExempt);
 
+  const isCompact = useIsCompactWidth();
+  const icon = night?.isSnowEmergency ? 'snow' : 'moon';
+
   return (
     <ListRow
-      icon={night?.isSnowEmergency ? 'snow' : 'moon'}
+      icon={isCompact ? undefined : icon}
       tone={night?.isSnowEmergency ? 'danger' : 'accent'}
       title={night ? `Tonight: park on the ${night.side} side` : headline}
       subtitle={

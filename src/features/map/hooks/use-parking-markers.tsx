@@ -30,8 +30,8 @@ export function useGarageMarkers({ tiles }: MapContent): LayerMarker[] {
       garages.set(zoneId, { name: garageName, center: { lat, lng } });
     }
   }
-  for (const { zones } of tiles.flatMap(({ groups }) => groups)) {
-    if (zones[0].kind === 'garage') {
+  for (const { profile, zones } of tiles.flatMap(({ groups }) => groups)) {
+    if (profile.kind === 'garage') {
       zones.forEach((zone) => garages.set(zone.id, zone));
     }
   }

@@ -10,7 +10,7 @@ const MAX_BLOCK_METERS_PER_DP = 3.5;
 
 /**
  * - `blocks`: every curb has a line.
- * - `areas`: rated curbs have a line, and each area a label with its rate.
+ * - `areas`: availability cells, and a label with the rate of each area.
  * - `city`: availability cells only, which need no tiles.
  */
 export type DetailLevel = 'blocks' | 'areas' | 'city';

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { useToast } from '@/components/toast';
 import { openDirections } from '@/lib/open-directions';
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 
 import type { Zone } from '../lib/zone';
 
@@ -16,6 +18,7 @@ interface ZoneActionsProps {
 export function ZoneActions({ zone, isClosed }: ZoneActionsProps) {
   const navigation = useNavigation();
   const showToast = useToast();
+  const isCompact = useIsCompactWidth();
   const isFree = zone.ratePerHour === 0;
 
   function navigateToZone() {
@@ -25,14 +28,22 @@ export function ZoneActions({ zone, isClosed }: ZoneActionsProps) {
   }
 
   return (
-    <Row isWrapping>
-      <Button
-        label="Navigate"
-        icon="navigate-outline"
-        variant="outlined"
-        onPress={navigateToZone}
-        style={styles.secondary}
-      />
+    <Row>
+      {isCompact ? (
+        <IconButton
+          label="Navigate"
+          icon="navigate-outline"
+          variant="floating"
+          onPress={navigateToZone}
+        />
+      ) : (
+        <Button
+          label="Navigate"
+          icon="navigate-outline"
+          variant="outlined"
+          onPress={navigateToZone}
+        />
+      )}
       <Button
         label={isFree ? 'Park here' : 'Start meter timer'}
         icon={isFree ? 'car-outline' : 'timer-outline'}
@@ -50,4 +61,4 @@ export function ZoneActions({ zone, isClosed }: ZoneActionsProps) {
   );
 }
 
-const styles = StyleSheet.create({ secondary: { flexGrow: 1 }, primary: { flexGrow: 3 } });
+const styles = StyleSheet.create({ primary: { flex: 1 } });

@@ -32,7 +32,7 @@ export function ZoneAttributes({ zone, deadline, context, seasonText }: ZoneAttr
       <AttributeTile
         icon="hourglass-outline"
         label="Time limit"
-        {...describeTimeLimit(zone, context.maxParkingHours)}
+        {...describeTimeLimit(zone, deadline, context.maxParkingHours)}
       />
       {hasStreetSchedule && (
         <AttributeTile

@@ -17,6 +17,7 @@ import { getParkingDeadline, getZoneRules } from '../lib/get-parking-deadline';
 import { getDistanceToZone, type Zone } from '../lib/zone';
 import { DataStatusBanner } from './data-status-banner';
 import { DeadlineSummary } from './deadline-summary';
+import { GarageCountAge } from './garage-count-age';
 import { OppositeSide } from './opposite-side';
 import { PostedRules } from './posted-rules';
 import { ZoneActions } from './zone-actions';
@@ -36,7 +37,9 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
   const { position } = useLocation();
   const formatDistance = useDistanceFormatter();
   const deadline = getParkingDeadline(zone, context);
-  const isClosed = deadline.status === 'closed';
+  const { status, restriction } = deadline;
+  const isClosed = status === 'closed';
+  const isAlwaysClosed = isClosed && restriction?.kind === 'closure' && restriction.endsAt === null;
 
   function selectZone(zoneId: string) {
     onSelectZone(zoneId);
@@ -61,12 +64,13 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
               position && formatDistance(getDistanceToZone(position, zone)),
             )}
           </Text>
+          {zone.kind === 'garage' && <GarageCountAge zoneId={zone.id} now={context.now} />}
         </View>
         <AvailabilityChip zoneId={zone.id} isClosed={isClosed} />
       </Row>
       <DeadlineSummary zone={zone} deadline={deadline} context={context} />
       <DataStatusBanner />
-      {!zone.isRetired && (
+      {!zone.isRetired && !isAlwaysClosed && (
         <ZoneAttributes
           zone={zone}
           deadline={deadline}

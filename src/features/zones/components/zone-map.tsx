@@ -19,7 +19,7 @@ export const ZONE_MAP_HEIGHT = 200;
 export const SHEET_OVERLAP = 24;
 const MIN_METERS_PER_DP = 0.7;
 const ZONE_MARGIN_DP = 44;
-const SELECTED_LINE_WIDTH = 8;
+const SELECTED_EXTRA_WIDTH = 2.5;
 
 interface ZoneMapProps {
   zone: Zone;
@@ -51,12 +51,13 @@ export function ZoneMap({ zone, onSelectZone }: ZoneMapProps) {
   const buildLine = useBuildCurbLine(metersPerDp);
   const lines = useMemo(
     () =>
-      selectNearestInView(curbs, (curb) => curb.zone.center, viewport, MAX_SHAPE_COUNT).map(
-        (curb) =>
-          curb.zone.id === zone.id
-            ? { ...buildLine(curb), isSelected: true, width: SELECTED_LINE_WIDTH }
-            : buildLine(curb),
-      ),
+      selectNearestInView(curbs, (curb) => curb.zone.center, viewport, MAX_SHAPE_COUNT)
+        .map(buildLine)
+        .map((line) =>
+          line.id === zone.id
+            ? { ...line, isSelected: !line.isDotted, width: line.width + SELECTED_EXTRA_WIDTH }
+            : line,
+        ),
     [curbs, viewport, buildLine, zone.id],
   );
   const hasLine = lines.some(({ id }) => id === zone.id);

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import type { Bounds } from '@/lib/geometry';
 
 import { useZoneTilesInBounds } from '../api/use-zone-tiles';
-import { createDeadlineCache } from '../lib/create-deadline-cache';
 import { getCurbsInBounds } from '../lib/get-curbs';
 import { useDeadlineContext } from './use-deadline-context';
 
@@ -12,10 +11,9 @@ export function useCurbs(bounds: Bounds | null) {
   const tileState = useZoneTilesInBounds(bounds);
   const { tiles } = tileState;
   const context = useDeadlineContext();
-  const getGroupDeadline = useMemo(() => context && createDeadlineCache(context), [context]);
   const curbs = useMemo(
-    () => (bounds && getGroupDeadline ? getCurbsInBounds(tiles, bounds, getGroupDeadline) : []),
-    [tiles, bounds, getGroupDeadline],
+    () => (bounds && context ? getCurbsInBounds(tiles, bounds, context) : []),
+    [tiles, bounds, context],
   );
   return { ...tileState, curbs };
 }

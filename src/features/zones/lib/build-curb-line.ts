@@ -8,6 +8,7 @@ import type { Zone } from './zone';
 const CURB_OFFSET_METERS = 5.5;
 /** Leaves room for the street's name between its two lines. */
 const MIN_SCREEN_OFFSET_DP = 8;
+const CORNER_GAP_DP = 3;
 const MAX_TRIM_FRACTION = 0.3;
 const LINE_WIDTHS = { open: 4.5, limited: 4.5, full: 4.5, unknown: 3, closed: 2.5 };
 
@@ -21,8 +22,8 @@ function moveToward(start: Point, end: Point, meters: number): Point {
   };
 }
 
-/** Shifts `line` to its right by `meters` and shortens both ends alike, so corners stay open. */
-export function shiftLine(line: readonly Point[], meters: number): Point[] {
+/** Shifts `line` to its right by `meters`, and shortens each end by `trimMeters`. */
+export function shiftLine(line: readonly Point[], meters: number, trimMeters: number): Point[] {
   return line.map((point, index) => {
     const previous = line[index - 1] ?? point;
     const next = line[index + 1] ?? point;
@@ -30,23 +31,22 @@ export function shiftLine(line: readonly Point[], meters: number): Point[] {
     const heading = Math.atan2(next.lat - previous.lat, eastward);
     const isEndpoint = previous === point || next === point;
     const trimmed = isEndpoint
-      ? moveToward(point, next === point ? previous : next, meters)
+      ? moveToward(point, next === point ? previous : next, trimMeters)
       : point;
     return offsetPoint(trimmed, meters * Math.sin(heading), -meters * Math.cos(heading));
   });
 }
 
-const shiftedLines = new WeakMap<Zone, { shiftMeters: number; points: Point[] }>();
+const shiftedLines = new WeakMap<Zone, { scale: number; points: Point[] }>();
 
 /** Returns the same array while the zoom holds, so that the native line is not sent again. */
 function getShiftedLine(zone: Zone, metersPerDp: number): Point[] {
-  const shiftMeters = Math.max(
-    Math.round(MIN_SCREEN_OFFSET_DP * metersPerDp - CURB_OFFSET_METERS),
-    0,
-  );
+  const scale = Math.round(metersPerDp * 10) / 10;
   let cached = shiftedLines.get(zone);
-  if (cached?.shiftMeters !== shiftMeters) {
-    cached = { shiftMeters, points: shiftLine(zone.curbLine ?? [], shiftMeters) };
+  if (cached?.scale !== scale) {
+    const shiftMeters = Math.max(MIN_SCREEN_OFFSET_DP * scale - CURB_OFFSET_METERS, 0);
+    const points = shiftLine(zone.curbLine ?? [], shiftMeters, shiftMeters + CORNER_GAP_DP * scale);
+    cached = { scale, points };
     shiftedLines.set(zone, cached);
   }
   return cached.points;

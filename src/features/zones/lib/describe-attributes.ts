@@ -7,7 +7,7 @@ import type { Tone } from '@/theme/palettes';
 
 import type { CityClock } from './describe-deadline';
 import { formatRate } from './describe-zone';
-import type { ParkingDeadline } from './get-parking-deadline';
+import { mayHaveUnlistedLimit, type ParkingDeadline } from './get-parking-deadline';
 import { containsInstant, findNextWindow, type Rule, type TimeWindow } from './rule-set';
 import type { Zone } from './zone';
 
@@ -51,12 +51,19 @@ export function describeRate(
   };
 }
 
-export function describeTimeLimit(zone: Zone, maxParkingHours: number): AttributeText {
+export function describeTimeLimit(
+  zone: Zone,
+  deadline: ParkingDeadline,
+  maxParkingHours: number,
+): AttributeText {
   if (zone.timeLimitMin !== null) {
     return { value: formatDuration(zone.timeLimitMin, 'long'), detail: zone.enforcementHours };
   }
-  if (zone.mayHaveMeter) {
-    return { value: 'Not listed', detail: 'A meter may set one' };
+  if (mayHaveUnlistedLimit(deadline)) {
+    return {
+      value: 'Not listed',
+      detail: `${zone.mayHaveMeter ? 'A meter' : 'The sign'} may set one`,
+    };
   }
   return {
     value: 'No limit',
@@ -95,14 +102,15 @@ export function describeAlternateSide(
   );
   if (!nextWindow) {
     return zone.isAltSideExempt
-      ? { value: 'Exempt', detail: 'Except in a snow emergency' }
+      ? { value: 'Exempt', detail: 'On ordinary nights' }
       : { value: 'Not in effect', detail: `Applies ${seasonText}` };
   }
   const detail = formatWindow(nextWindow, timeZone);
   if (containsInstant(nextWindow, now)) {
     return { value: 'Closed now', detail, tone: 'danger' };
   }
-  return nextWindow.startsAt - now < DAY_MS
+  // While tonight's hours are running, the next window is less than a day away but is tomorrow's.
+  return nextWindow.endsAt - now <= DAY_MS
     ? { value: 'Closed tonight', detail, tone: 'warning' }
     : { value: 'OK tonight', detail: `Closed ${detail}` };
 }

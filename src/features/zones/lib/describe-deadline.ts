@@ -25,10 +25,21 @@ export interface DeadlineText {
   tone: Tone;
 }
 
-function getClosureName(rule: Rule): string {
-  const name =
-    rule.kind === 'alt_side' && !rule.isSnowEmergency ? 'Alternate-side parking' : rule.description;
-  return `${name}${rule.isPartial ? ' on part of this block' : ''}${rule.isTowAway ? ' (tow-away zone)' : ''}`;
+function getClosureName({ description, isPartial }: Rule): string {
+  return isPartial ? `${description} on part of this block` : description;
+}
+
+/** Completes "Then …", in the sign's own words. */
+function getClosurePhrase(rule: Rule): string {
+  if (rule.kind === 'alt_side') {
+    return `this side is closed for ${rule.isSnowEmergency ? 'the snow emergency' : 'alternate-side parking'}`;
+  }
+  const name = getClosureName(rule);
+  return name.charAt(0).toLowerCase() + name.slice(1);
+}
+
+function getTowWarning(restriction: Restriction): string {
+  return restriction.kind === 'closure' && restriction.rule.isTowAway ? ' Cars get towed.' : '';
 }
 
 /** Returns a short name, such as "Street sweeping" or "2 hr limit". */
@@ -50,15 +61,15 @@ function describeReason(restriction: Restriction, { now, timeZone }: CityClock):
   if (restriction.kind === 'city_maximum') {
     return `The city allows ${restriction.hours} hours in one spot.`;
   }
-  const { startsAt, endsAt } = restriction;
+  const { rule, startsAt, endsAt } = restriction;
   if (endsAt === null) {
-    return `Then this side closes: ${getRestrictionName(restriction)}.`;
+    return `Then ${getClosurePhrase(rule)}.`;
   }
   const endText =
     endsAt - startsAt <= 12 * HOUR_MS
       ? formatShortTime(endsAt, timeZone)
       : formatShortDayTime(endsAt, now, timeZone);
-  return `Then this side closes until ${endText}: ${getRestrictionName(restriction)}.`;
+  return `Then ${getClosurePhrase(rule)} until ${endText}.`;
 }
 
 function describeNextRestriction(restriction: Restriction | null, clock: CityClock): string {
@@ -66,7 +77,7 @@ function describeNextRestriction(restriction: Restriction | null, clock: CityClo
     return 'No other restriction is listed for the next two days.';
   }
   const startText = formatDayTime(restriction.startsAt, clock.now, clock.timeZone);
-  return `Move by ${startText} at the latest: ${getRestrictionName(restriction)}.`;
+  return `Move by ${startText} at the latest: ${getRestrictionName(restriction)}.${getTowWarning(restriction)}`;
 }
 
 export function describeDeadline(deadline: ParkingDeadline, clock: CityClock): DeadlineText {
@@ -77,7 +88,7 @@ export function describeDeadline(deadline: ParkingDeadline, clock: CityClock): D
     return {
       overline: 'You can park until',
       headline: formatDayTime(restriction.startsAt, now, timeZone),
-      reason: describeReason(restriction, clock),
+      reason: describeReason(restriction, clock) + getTowWarning(restriction),
       summary: `Park until ${formatShortDayTime(restriction.startsAt, now, timeZone)}`,
       tone: restriction.startsAt - now < SHORT_STAY_MS ? 'warning' : 'success',
     };
@@ -87,7 +98,7 @@ export function describeDeadline(deadline: ParkingDeadline, clock: CityClock): D
     return {
       overline: endsAt === null ? 'This side is closed' : 'No parking until',
       headline: endsAt === null ? 'No parking' : formatDayTime(endsAt, now, timeZone),
-      reason: `${getRestrictionName(restriction)}.`,
+      reason: `${getRestrictionName(restriction)}.${getTowWarning(restriction)}`,
       summary:
         endsAt === null ? 'No parking' : `Reopens ${formatShortDayTime(endsAt, now, timeZone)}`,
       tone: 'danger',

@@ -26,12 +26,12 @@ export function formatRate(ratePerHour: number | null): string {
 }
 
 /** Returns "2 hr limit" or "No time limit". A curb that may have a meter may also have its limit. */
-export function formatTimeLimit({
-  timeLimitMin,
-  mayHaveMeter,
-}: Pick<Zone, 'timeLimitMin' | 'mayHaveMeter'>): string {
+export function formatTimeLimit(
+  { timeLimitMin, mayHaveMeter }: Pick<Zone, 'timeLimitMin' | 'mayHaveMeter'>,
+  isUncertain = mayHaveMeter,
+): string {
   if (timeLimitMin === null) {
-    return mayHaveMeter ? 'Limit not listed' : 'No time limit';
+    return isUncertain ? 'Limit not listed' : 'No time limit';
   }
   return `${formatDuration(timeLimitMin)} limit`;
 }

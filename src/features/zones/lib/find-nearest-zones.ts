@@ -1,6 +1,7 @@
-import { getDistanceToBounds, type Point } from '@/lib/geometry';
+import { getBoundsAround, getDistanceToBounds, intersectsBounds, type Point } from '@/lib/geometry';
 
 import { getDistanceToCurb, getDistanceToZone, type NearbyZone, type Zone } from './zone';
+import type { ZoneProfile } from './zone-profile';
 import type { ZoneGroup, ZoneTile } from './zone-tile';
 
 const TAP_TOLERANCE_DP = 44;
@@ -9,16 +10,19 @@ export interface NearestZonesQuery {
   origin: Point;
   maxDistanceMeters: number;
   maxCount: number;
-  matchesGroup?: (group: ZoneGroup) => boolean;
+  /** Called at most once for each profile, and only when one of its zones is in range. */
+  matchesProfile?: (profile: ZoneProfile) => boolean;
 }
 
 /** Returns the nearest `maxCount` matching zones. Tiles that cannot hold one are never scanned. */
 export function findNearestZones(
   tiles: readonly ZoneTile[],
-  { origin, maxDistanceMeters, maxCount, matchesGroup = () => true }: NearestZonesQuery,
+  { origin, maxDistanceMeters, maxCount, matchesProfile = () => true }: NearestZonesQuery,
 ): NearbyZone[] {
   const results: NearbyZone[] = [];
+  const matchesByProfile = new Map<ZoneProfile, boolean>();
   let cutoffMeters = maxDistanceMeters;
+  let cutoffBounds = getBoundsAround(origin, cutoffMeters);
 
   function compareResults(first: NearbyZone, second: NearbyZone): number {
     return (
@@ -30,6 +34,30 @@ export function findNearestZones(
   function truncateResults() {
     results.sort(compareResults).splice(maxCount);
     cutoffMeters = results[maxCount - 1]?.distanceMeters ?? maxDistanceMeters;
+    cutoffBounds = getBoundsAround(origin, cutoffMeters);
+  }
+
+  function scanGroup({ profile, zones }: ZoneGroup) {
+    if (matchesByProfile.get(profile) === false) {
+      return;
+    }
+    for (const zone of zones) {
+      if (!intersectsBounds(zone.bounds, cutoffBounds)) {
+        continue;
+      }
+      const isMatch = matchesByProfile.get(profile) ?? matchesProfile(profile);
+      matchesByProfile.set(profile, isMatch);
+      if (!isMatch) {
+        return;
+      }
+      const distanceMeters = getDistanceToZone(origin, zone);
+      if (distanceMeters <= cutoffMeters) {
+        results.push({ zone, distanceMeters });
+      }
+      if (results.length >= 2 * maxCount) {
+        truncateResults();
+      }
+    }
   }
 
   const nearestTiles = tiles
@@ -40,20 +68,7 @@ export function findNearestZones(
     if (tileDistanceMeters > cutoffMeters) {
       break;
     }
-    for (const group of tile.groups.filter(matchesGroup)) {
-      for (const zone of group.zones) {
-        if (getDistanceToBounds(origin, zone.bounds) > cutoffMeters) {
-          continue;
-        }
-        const distanceMeters = getDistanceToZone(origin, zone);
-        if (distanceMeters <= cutoffMeters) {
-          results.push({ zone, distanceMeters });
-        }
-        if (results.length >= 2 * maxCount) {
-          truncateResults();
-        }
-      }
-    }
+    tile.groups.forEach(scanGroup);
   }
   truncateResults();
   return results;

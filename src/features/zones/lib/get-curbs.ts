@@ -1,7 +1,8 @@
 import { type Bounds, intersectsBounds } from '@/lib/geometry';
 
-import type { GetGroupDeadline } from './create-deadline-cache';
+import type { DeadlineContext } from './get-parking-deadline';
 import type { Zone } from './zone';
+import { getDeadlineCache } from './zone-profile';
 import type { ZoneTile } from './zone-tile';
 
 export interface Curb {
@@ -12,13 +13,14 @@ export interface Curb {
 export function getCurbsInBounds(
   tiles: readonly ZoneTile[],
   bounds: Bounds,
-  getGroupDeadline: GetGroupDeadline,
+  context: DeadlineContext,
 ): Curb[] {
+  const getDeadline = getDeadlineCache(context);
   return tiles
     .flatMap((tile) => tile.groups)
     .flatMap((group) =>
       group.zones
         .filter((zone) => zone.kind === 'curb' && intersectsBounds(zone.bounds, bounds))
-        .map((zone) => ({ zone, isClosed: getGroupDeadline(group).status === 'closed' })),
+        .map((zone) => ({ zone, isClosed: getDeadline(group.profile).status === 'closed' })),
     );
 }

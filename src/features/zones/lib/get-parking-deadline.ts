@@ -59,6 +59,11 @@ export interface ParkingDeadline {
   hasPermit: boolean;
 }
 
+/** True when a sign or a meter may set a limit that the data lacks. */
+export function mayHaveUnlistedLimit({ status }: ParkingDeadline): boolean {
+  return status === 'check_sign' || status === 'check_meter';
+}
+
 /** Returns the rules of `zone` that `ruleSet` has, as they are posted. */
 export function getZoneRules(zone: Pick<Zone, 'ruleIds'>, ruleSet: RuleSet): Rule[] {
   return zone.ruleIds.map((id) => ruleSet.rulesById.get(id)).filter((rule) => rule !== undefined);

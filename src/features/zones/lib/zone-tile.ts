@@ -10,32 +10,28 @@ import { getTileBounds } from '@/lib/geometry-tiles';
 import { memoizeByReference } from '@/lib/memoize-by-reference';
 
 import { parseZone, type Zone, type ZoneFeature } from './zone';
+import { getZoneProfile, type ZoneProfile } from './zone-profile';
 
 /** A zone belongs to the tile of its midpoint, so its ends can reach into the next tile. */
 const TILE_OVERHANG_METERS = 300;
 
-/** Zones with the same rules, rate and time limit, and therefore the same deadline. */
 export interface ZoneGroup {
-  key: string;
-  zones: [Zone, ...Zone[]];
-}
-
-function getGroupKey({ kind, ratePerHour, timeLimitMin, mayHaveMeter, ruleIds }: Zone): string {
-  return [kind, ratePerHour, timeLimitMin, mayHaveMeter, ...ruleIds].join('|');
+  profile: ZoneProfile;
+  zones: Zone[];
 }
 
 function groupZones(zones: readonly Zone[]): ZoneGroup[] {
-  const groupsByKey = new Map<string, ZoneGroup>();
+  const zonesByProfile = new Map<ZoneProfile, Zone[]>();
   for (const zone of zones) {
-    const key = getGroupKey(zone);
-    const group = groupsByKey.get(key);
-    if (group) {
-      group.zones.push(zone);
-    } else {
-      groupsByKey.set(key, { key, zones: [zone] });
-    }
+    const profile = getZoneProfile(zone);
+    const groupedZones = zonesByProfile.get(profile) ?? [];
+    groupedZones.push(zone);
+    zonesByProfile.set(profile, groupedZones);
   }
-  return [...groupsByKey.values()];
+  return Array.from(zonesByProfile, ([profile, groupedZones]) => ({
+    profile,
+    zones: groupedZones,
+  }));
 }
 
 /** A class, because TanStack Query compares instances by reference and plain objects in depth. */
