@@ -1,0 +1,54 @@
+import { type ApiClient, unwrapResponse } from '@/api/client';
+import type { PushService } from '@/services/push';
+
+import { registerPushToken } from '../api/push-token';
+
+interface DeliveryOptions {
+  api: ApiClient;
+  push: PushService;
+  userId: string;
+}
+
+const latestRuns = new WeakMap<PushService, Promise<number>>();
+
+/**
+ * Shows the alert notifications that are due, and resolves with their count. Calls run one after
+ * another, because a live event and a return to the foreground often coincide.
+ */
+export function deliverDueNotifications(options: DeliveryOptions): Promise<number> {
+  const startRun = () => collectAndShowNotifications(options);
+  const run = latestRuns.get(options.push)?.then(startRun, startRun) ?? startRun();
+  latestRuns.set(options.push, run);
+  return run;
+}
+
+async function collectAndShowNotifications({ api, push, userId }: DeliveryOptions) {
+  // They stay due, so the active ones arrive once the user allows notifications.
+  if ((await push.getPermission()).status !== 'granted') return 0;
+
+  const { token } = await push.register();
+  const params = { path: { token } };
+  const result = await api.GET('/push-tokens/{token}/notifications', { params });
+  if (result.response.status === 404) {
+    await registerPushToken(api, push);
+    return 0;
+  }
+  const { items } = await unwrapResponse(Promise.resolve(result));
+
+  for (const { alertId, deliveryIds, title, body } of items) {
+    // The id is stable, so a repeat after a lost acknowledgement replaces the first notification.
+    await push.send(userId, {
+      id: `alert-${deliveryIds[0]}`,
+      title,
+      body,
+      url: alertId ? `evenside://alerts/${alertId}` : 'evenside://alerts',
+    });
+  }
+  if (items.length > 0) {
+    const deliveryIds = items.flatMap((item) => item.deliveryIds);
+    await unwrapResponse(
+      api.POST('/push-tokens/{token}/acknowledgements', { params, body: { deliveryIds } }),
+    );
+  }
+  return items.length;
+}
