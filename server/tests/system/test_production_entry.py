@@ -91,3 +91,12 @@ def test_log_holds_no_token_code_email_address_or_coordinate(api, user):
     log = api.log_path.read_text()
     secrets = [user.headers["Authorization"][-20:], "pat@", "493 817", "Coolidge", "43.10922"]
     assert [secret for secret in secrets if secret in log] == []
+
+
+def test_fake_receipt_is_refused(api, user):
+    body = {"receipt": f"fake/{user.id}/2099-01-01T00:00:00Z"}
+
+    response = api.send("POST", "/premium/receipts", json=body, headers=user.headers)
+
+    assert (response.status_code, response.json()["code"]) == (422, "receipt_invalid")
+    assert api.send("GET", "/me", headers=user.headers).json()["isPremium"] is False
