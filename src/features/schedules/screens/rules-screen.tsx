@@ -83,7 +83,7 @@ export function RulesScreen() {
       onRefresh={refreshAll}
     >
       {isSignedIn && (
-        <FilterChips
+        <FilterChips<PlaceKind>
           label="Place"
           options={PLACE_OPTIONS}
           value={kind}
