@@ -3,12 +3,16 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, Text, func, select
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from evenside.models.base import OwnedRecord
 
 TicketStatus = Literal["unpaid", "paid", "contested", "dismissed"]
+
+
+def build_photo_url(ticket_id: UUID, photo_id: UUID) -> str:
+    return f"/tickets/{ticket_id}/photos/{photo_id}"
 
 
 class TicketPhoto(OwnedRecord):
@@ -22,7 +26,7 @@ class TicketPhoto(OwnedRecord):
 
     @property
     def url(self) -> str:
-        return f"/tickets/{self.ticket_id}/photos/{self.id}"
+        return build_photo_url(self.ticket_id, self.id)
 
 
 class Ticket(OwnedRecord):
@@ -45,6 +49,21 @@ class Ticket(OwnedRecord):
     paid_on: Mapped[date | None]
     notes: Mapped[str]
 
-    photos: Mapped[list[TicketPhoto]] = relationship(
-        order_by=TicketPhoto.position, lazy="selectin", viewonly=True
-    )
+    @declared_attr
+    @classmethod
+    def photo_ids(cls) -> Mapped[list[UUID]]:
+        """In upload order. An array column, because a list of TicketPhoto rows loads slowly."""
+        statement = (
+            select(TicketPhoto.id)
+            .where(TicketPhoto.ticket_id == cls.id)
+            .order_by(TicketPhoto.position)
+            .correlate_except(TicketPhoto)
+        )
+        return column_property(func.array(statement.scalar_subquery()), expire_on_flush=False)
+
+    @property
+    def photos(self) -> list[dict[str, object]]:
+        return [
+            {"id": photo_id, "url": build_photo_url(self.id, photo_id)}
+            for photo_id in self.photo_ids
+        ]

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from evenside.context import Context
@@ -27,7 +28,7 @@ def create_photo(
         ticket = get_owned_record(session, Ticket, user_id, ticket_id)
         if find_owned_record(session, TicketPhoto, user_id, photo_id) is not None:
             return get_ticket_photo(session, user_id, ticket_id, photo_id)
-        if len(ticket.photos) >= MAX_PHOTO_COUNT:
+        if len(ticket.photo_ids) >= MAX_PHOTO_COUNT:
             raise ConflictError(
                 f"A ticket holds up to {MAX_PHOTO_COUNT} photos. Remove one to add another.",
                 code="limit_reached",
@@ -36,13 +37,18 @@ def create_photo(
             id=photo_id,
             user_id=user_id,
             ticket_id=ticket_id,
-            position=ticket.photos[-1].position + 1 if ticket.photos else 0,
+            position=get_next_position(session, ticket_id),
             created_at=context.get_time(),
         )
         # Files precede the commit, so that no row exists without them.
         write_photo_files(context, photo, encode_photo(upload))
         session.add(photo)
         return photo
+
+
+def get_next_position(session: Session, ticket_id: UUID) -> int:
+    statement = select(func.max(TicketPhoto.position)).where(TicketPhoto.ticket_id == ticket_id)
+    return (session.scalar(statement) or 0) + 1
 
 
 def read_photo(

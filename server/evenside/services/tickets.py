@@ -26,7 +26,7 @@ def list_tickets(context: Context, user_id: UUID, query: PageQuery) -> Page[Tick
 
 
 def create_ticket(context: Context, user_id: UUID, body: TicketCreate) -> Ticket:
-    ticket = Ticket(user_id=user_id, created_at=context.get_time(), photos=[], **dict(body))
+    ticket = Ticket(user_id=user_id, created_at=context.get_time(), photo_ids=[], **dict(body))
     ticket.paid_on = resolve_paid_on(context, body, stored_paid_on=None)
     with context.begin() as session:
         lock_user(session, user_id)
