@@ -1,14 +1,17 @@
 import { TextInput } from 'react-native';
 
 import { systemClock } from '@/services/clock';
+import { houseAdService } from '@/services/house-ads';
 import type { Services } from '@/services/services';
 
+import { createFakeBillingService } from '../fakes/billing';
 import { createFakeLocationService } from '../fakes/location';
 import { setOffline } from './airplane-mode';
 import { createBrowserMapService } from './map/map-service';
 import { popupOAuthBrowser } from './oauth-browser';
 import { browserPhotoService } from './photos/photo-service';
 import { readPreviewSettings, updatePreviewSettings } from './preview-settings';
+import { createBrowserPushService } from './push';
 import { downloadShareService } from './share';
 import { browserTokenStorage } from './token-storage';
 
@@ -24,18 +27,24 @@ export function createStandIns() {
     });
   });
 
+  const billing = createFakeBillingService();
+  const push = createBrowserPushService();
+
   const services: Services = {
     apiUrl,
+    ads: houseAdService,
+    billing,
     clock: systemClock,
     location,
     map: createBrowserMapService(apiUrl),
     oauthBrowser: popupOAuthBrowser,
     photos: browserPhotoService,
+    push,
     share: downloadShareService,
     tokenStorage: browserTokenStorage,
     SheetTextInput: TextInput,
   };
-  return { services, controls: { location, setOffline } };
+  return { services, controls: { billing, location, push, setOffline } };
 }
 
 export type PreviewControls = ReturnType<typeof createStandIns>['controls'];

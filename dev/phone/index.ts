@@ -9,6 +9,8 @@ import { registerApp } from '@/register-app';
 import { createNativeServices } from '@/services/native/create-services';
 import { createMapService } from '@/services/native/map';
 
+import { createFakeBillingService } from '../fakes/billing';
+
 const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const services = createNativeServices(`http://${metroHost}:8000`);
 
@@ -17,5 +19,6 @@ const canUseGoogleMaps = Platform.OS !== 'ios' || Constants.expoConfig?.extra?.h
 
 registerApp({
   ...services,
+  billing: createFakeBillingService(),
   map: canUseGoogleMaps ? services.map : createMapService(PROVIDER_DEFAULT),
 });

@@ -4,12 +4,16 @@ import { Linking, TextInput } from 'react-native';
 
 import { App } from '@/app';
 import { saveDevicePreferences } from '@/lib/device-preferences-storage';
+import { systemClock } from '@/services/clock';
+import { houseAdService } from '@/services/house-ads';
 import type { Services } from '@/services/services';
 
+import { createFakeBillingService } from '../fakes/billing';
 import { createFakeLocationService } from '../fakes/location';
 import { fakeMapService } from '../fakes/map';
 import { createFakeOAuthBrowser } from '../fakes/oauth-browser';
 import { createFakePhotoService } from '../fakes/photos';
+import { createFakePushService } from '../fakes/push';
 import { createFakeShareService } from '../fakes/share';
 import { createMemoryTokenStorage, createUnsignedToken } from '../fakes/token-storage';
 import { type FakeResponses, installFakeApi } from './fake-api';
@@ -31,11 +35,14 @@ export function createFakeServices(isSignedIn = false) {
   const token = isSignedIn ? createUnsignedToken(TEST_ACCOUNT_ID) : null;
   return {
     apiUrl: 'http://127.0.0.1:8000',
-    clock: { now: () => Date.now() },
+    ads: houseAdService,
+    billing: createFakeBillingService(),
+    clock: systemClock,
     location: createFakeLocationService(),
     map: fakeMapService,
     oauthBrowser: createFakeOAuthBrowser(),
     photos: createFakePhotoService(),
+    push: createFakePushService({ clock: systemClock }),
     share: createFakeShareService(),
     tokenStorage: createMemoryTokenStorage(token),
     SheetTextInput: TextInput,

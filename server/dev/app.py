@@ -11,6 +11,7 @@ from dev.feeds.adapter import FeedAdapter, FeedSource, create_feed_session
 from dev.feeds.registry import build_responders
 from dev.identity_providers import build_local_identity_providers
 from dev.push_gateway import FakePushGateway
+from dev.receipt_verifier import FakeReceiptVerifier
 from dev.routes import alerts, basemap, inbox, logins, oidc
 from dev.settings import DevelopmentSettings
 from evenside.app import create_app
@@ -30,6 +31,7 @@ def build_dependencies(settings: DevelopmentSettings, clock: Clock) -> Dependenc
         feed_session=feed_session,
         identity_providers=build_local_identity_providers(settings),
         push_gateway=FakePushGateway(),
+        receipt_verifier=FakeReceiptVerifier(),
         is_sample_data=settings.is_sample_data,
     )
 

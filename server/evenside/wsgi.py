@@ -5,6 +5,7 @@ import requests
 from evenside.app import create_app
 from evenside.clients.identity_providers import build_identity_providers
 from evenside.clients.push_gateway import LiveConnectionGateway
+from evenside.clients.receipt_verifier import RejectingReceiptVerifier
 from evenside.clock import get_system_time
 from evenside.dependencies import Dependencies
 from evenside.settings import load_settings
@@ -19,6 +20,7 @@ app = create_app(
         feed_session=requests.Session(),
         identity_providers=build_identity_providers(settings),
         push_gateway=LiveConnectionGateway(),
+        receipt_verifier=RejectingReceiptVerifier(),
         is_sample_data=False,
     ),
 )
