@@ -166,3 +166,23 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     });
   });
 }
+
+test('a ticket shows the timer that ran on its date', async ({ page }) => {
+  await openApp(page, { path: '/tickets', email: 'driver@example.test' });
+
+  await getButton(page, '100 S Carroll St').click();
+
+  await expect(page.getByText('Your timer that day')).toBeVisible();
+});
+
+test('a double tap zooms the photo', async ({ page }) => {
+  await openApp(page, { path: '/ticket-form', email });
+  await takePhoto(page);
+  await getButton(page, 'View photo 1').click();
+  const image = page.getByRole('dialog').locator('img');
+  await expectImageWidth(page.getByRole('dialog'), 1200);
+
+  await image.dblclick();
+
+  await expect.poll(async () => (await image.boundingBox())?.width).toBe(895);
+});

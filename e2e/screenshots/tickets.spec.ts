@@ -24,6 +24,7 @@ test('tickets of a driver', async ({ page }) => {
 
   await getButton(page, '100 S Carroll St').click();
   await expectImageWidth(getButton(page, 'View photo 1'), 240);
+  await expect(page.getByText('Your timer that day')).toBeVisible();
   await captureScreen(page, 'ticket-contested');
   await getButton(page, 'Back').click();
   await getButton(page, '2500 Coolidge St').click();

@@ -14,7 +14,7 @@ export type TicketInput = Omit<Ticket, 'id' | 'photos'>;
 export const ticketCollection: Collection<Ticket, TicketInput> = {
   path: '/tickets',
   buildRow: (input) => ({ ...input, photos: [] }),
-  affectedResources: ['/history'],
+  affectedResources: ['/history', '/meter-sessions'],
 };
 
 /** The account's tickets in the order of `compareTickets`. */

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/api-error';
 import { Button } from '@/components/button';
@@ -9,8 +10,6 @@ import { playConfirmHaptic } from '@/lib/haptics';
 
 import { type Ticket, type TicketInput, useTickets } from '../api/use-tickets';
 import { getTicketInput } from '../lib/ticket-form';
-
-const growStyle = { flexGrow: 1 };
 
 export function PaymentActions({ ticket, today }: { ticket: Ticket; today: string }) {
   const { update } = useTickets();
@@ -51,11 +50,13 @@ export function PaymentActions({ ticket, today }: { ticket: Ticket; today: strin
           label="Pay on city site"
           icon="open-outline"
           variant="outlined"
-          style={growStyle}
+          style={styles.button}
           onPress={() => openPaymentSite(paymentUrl)}
         />
       )}
-      <Button label="Mark paid" icon="checkmark" style={growStyle} onPress={markPaid} />
+      <Button label="Mark paid" icon="checkmark" style={styles.button} onPress={markPaid} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { IconButton } from '@/components/icon-button';
@@ -39,7 +40,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           isDisabled={index === 0}
           onPress={() => setRequestedIndex(index - 1)}
         />
-        <Text variant="caption" align="center" style={{ flex: 1 }}>
+        <Text variant="caption" align="center" style={styles.hint}>
           {isOnline || 'uri' in photo
             ? 'Pinch or double-tap to zoom'
             : 'Offline — the full photo may not load'}
@@ -55,3 +56,5 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
     </FullScreenModal>
   );
 }
+
+const styles = StyleSheet.create({ hint: { flex: 1 } });

@@ -8,6 +8,7 @@ import { TileGrid } from '@/components/tile-grid';
 import { useVehicles } from '@/features/vehicles/api/use-vehicles';
 import { formatDate } from '@/lib/format-date';
 import { formatMoney } from '@/lib/format-number';
+import { joinDetails } from '@/lib/text';
 import { SyncBadge } from '@/sync/components/sync-badge';
 import type { Synced } from '@/sync/overlay-writes';
 
@@ -29,19 +30,18 @@ export function TicketSummary({ ticket, today }: { ticket: Synced<Ticket>; today
         <Text variant="subhead" color={isOverdue(ticket, today) ? 'danger' : 'text'}>
           {describeTicketDate(ticket, today)}
         </Text>
-        <Text variant="small" color="caption">
-          {ticket.location}
+      </View>
+      <View>
+        <Text variant="small" color="secondary">
+          {joinDetails(ticket.location, vehicle && `${vehicle.nickname} (${vehicle.plate})`)}
+        </Text>
+        {/* Selectable, because the city's payment site asks for the number. */}
+        <Text variant="small" color="caption" selectable>
+          Ticket no. {ticket.number}
         </Text>
       </View>
       <SyncBadge sync={ticket.sync} />
       <TileGrid>
-        <AttributeTile icon="barcode-outline" label="Number" value={ticket.number} />
-        <AttributeTile
-          icon="car-outline"
-          label="Vehicle"
-          value={vehicle?.nickname ?? 'None'}
-          detail={vehicle && `${vehicle.plateState} ${vehicle.plate}`}
-        />
         <AttributeTile
           icon="calendar-outline"
           label="Issued"

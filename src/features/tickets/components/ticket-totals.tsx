@@ -5,6 +5,10 @@ import { formatCount, formatShortMoney } from '@/lib/format-number';
 import type { Ticket } from '../api/use-tickets';
 import { getTicketTotals } from '../lib/tickets';
 
+/** Cents would not fit the tile of a narrow phone from $1,000 on. */
+const formatTotal = (amount: number) =>
+  formatShortMoney(amount < 1000 ? amount : Math.round(amount));
+
 export function TicketTotals({ tickets, today }: { tickets: Ticket[]; today: string }) {
   const { unpaidCount, unpaidAmount, paidThisYearAmount } = getTicketTotals(tickets, today);
   return (
@@ -12,7 +16,7 @@ export function TicketTotals({ tickets, today }: { tickets: Ticket[]; today: str
       <StatTile
         icon={unpaidCount > 0 ? 'alert-circle' : 'receipt'}
         tone={unpaidCount > 0 ? 'danger' : 'neutral'}
-        value={formatShortMoney(unpaidAmount)}
+        value={formatTotal(unpaidAmount)}
         label={
           unpaidCount > 0 ? `Unpaid · ${formatCount(unpaidCount, 'ticket')}` : 'Nothing unpaid'
         }
@@ -20,7 +24,7 @@ export function TicketTotals({ tickets, today }: { tickets: Ticket[]; today: str
       <StatTile
         icon="checkmark-circle"
         tone="success"
-        value={formatShortMoney(paidThisYearAmount)}
+        value={formatTotal(paidThisYearAmount)}
         label="Paid this year"
       />
     </TileGrid>

@@ -24,6 +24,9 @@ export const isOpenTicket = ({ status }: Ticket) => status === 'unpaid' || statu
 export const isOverdue = (ticket: Ticket, today: string) =>
   ticket.status === 'unpaid' && ticket.dueOn < today;
 
+export const hasDueReminder = (ticket: Pick<Ticket, 'status' | 'dueOn'>, today: string) =>
+  ticket.status === 'unpaid' && ticket.dueOn >= today;
+
 /** Unpaid and then contested tickets by due date, followed by the rest, newest first. */
 export function compareTickets(first: Ticket, second: Ticket): number {
   return (

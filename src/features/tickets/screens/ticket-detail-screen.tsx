@@ -6,6 +6,7 @@ import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
+import { ReminderStatus } from '@/features/reminders/components/reminder-status';
 import { DeleteRecordButton } from '@/features/vehicles/components/delete-record-button';
 import { MissingRecordScreen } from '@/features/vehicles/components/missing-record-screen';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
@@ -16,9 +17,10 @@ import { RejectedWriteNotice } from '@/sync/components/rejected-write-notice';
 import { useTickets } from '../api/use-tickets';
 import { PaymentActions } from '../components/payment-actions';
 import { PhotoGrid } from '../components/photo-grid';
+import { TicketSessions } from '../components/ticket-sessions';
 import { TicketSummary } from '../components/ticket-summary';
 import { useTicketPhotos } from '../hooks/use-ticket-photos';
-import { isOpenTicket, isOverdue } from '../lib/tickets';
+import { hasDueReminder, isOpenTicket, isOverdue } from '../lib/tickets';
 
 export function TicketDetailScreen({ navigation, route }: StackScreenProps<'TicketDetail'>) {
   const { ticketId } = route.params;
@@ -50,6 +52,8 @@ export function TicketDetailScreen({ navigation, route }: StackScreenProps<'Tick
           message="Late fees may have been added. The city’s site has the current amount."
         />
       )}
+      {hasDueReminder(ticket, today) && <ReminderStatus category="tickets" />}
+      <TicketSessions ticket={ticket} />
       <SectionLabel>Photos</SectionLabel>
       {photos.length > 0 ? (
         <PhotoGrid photos={photos} />

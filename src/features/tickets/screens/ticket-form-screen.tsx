@@ -48,14 +48,13 @@ function TicketForm({ ticketId }: { ticketId?: string }) {
         <TextField
           label="Amount"
           prefix="$"
-          placeholder="0.00"
           inputMode="decimal"
           mask={amountMask}
           {...getFieldProps(form, 'amount')}
         />
         <TextField
           label="Location"
-          placeholder="300 W Mifflin St"
+          placeholder="Street or address"
           autoCapitalize="words"
           {...getFieldProps(form, 'location')}
         />

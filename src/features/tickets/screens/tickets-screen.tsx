@@ -5,6 +5,7 @@ import { Fab } from '@/components/fab';
 import { FilterChips } from '@/components/filter-chips';
 import { ListScreen } from '@/components/list-screen';
 import { GuestPrompt } from '@/features/auth/components/guest-prompt';
+import { ReminderStatus } from '@/features/reminders/components/reminder-status';
 import { useVehicles } from '@/features/vehicles/api/use-vehicles';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { useToday } from '@/features/zones/hooks/use-today';
@@ -14,7 +15,7 @@ import { CollectionPlaceholder } from '@/sync/components/collection-placeholder'
 import { type TicketStatus, useTickets } from '../api/use-tickets';
 import { TicketRow } from '../components/ticket-row';
 import { TicketTotals } from '../components/ticket-totals';
-import { ticketStatuses, ticketStatusOptions } from '../lib/tickets';
+import { hasDueReminder, ticketStatuses, ticketStatusOptions } from '../lib/tickets';
 
 const BENEFIT = 'Keep its photos in one place, and get a reminder before it’s due.';
 const filterOptions = [{ value: null, label: 'All' }, ...ticketStatusOptions];
@@ -55,6 +56,9 @@ export function TicketsScreen({ navigation }: StackScreenProps<'Tickets'>) {
           <DataStatusBanner fetchedAt={tickets.dataUpdatedAt} sourceUpdatedAt={null} />
           {hasTickets && (
             <>
+              {tickets.rows.some((ticket) => hasDueReminder(ticket, today)) && (
+                <ReminderStatus category="tickets" />
+              )}
               <TicketTotals tickets={tickets.rows} today={today} />
               <FilterChips<TicketStatus | null>
                 label="Status"

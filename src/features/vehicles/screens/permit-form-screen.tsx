@@ -83,7 +83,7 @@ function PermitForm({ vehicle, permit }: { vehicle: Vehicle; permit?: Synced<Per
         </Field>
         <TextField
           label={isStreet ? 'Permit area' : 'Lot or zone'}
-          placeholder={isStreet ? 'Area 3' : 'Lot 17'}
+          placeholder={isStreet ? 'The area number on your permit' : 'As printed on your permit'}
           autoCapitalize="words"
           autoCorrect={false}
           {...getFieldProps(form, 'zoneCode')}

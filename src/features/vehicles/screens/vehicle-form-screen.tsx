@@ -58,14 +58,13 @@ function VehicleForm({ vehicle }: { vehicle?: Synced<Vehicle> }) {
       <Card>
         <TextField
           label="Nickname"
-          placeholder="Blue Outback"
+          placeholder="What you call it"
           autoCapitalize="words"
           {...getFieldProps(form, 'nickname')}
         />
         <Row gap="md" align="flex-start">
           <TextField
             label="License plate"
-            placeholder="ABC-1234"
             autoCapitalize="characters"
             autoCorrect={false}
             style={styles.plate}

@@ -1,7 +1,9 @@
+import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
 import { Fab } from '@/components/fab';
 import { Screen } from '@/components/screen';
 import { GuestPrompt } from '@/features/auth/components/guest-prompt';
+import { ReminderStatus } from '@/features/reminders/components/reminder-status';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { useToday } from '@/features/zones/hooks/use-today';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -25,9 +27,20 @@ export function VehiclesScreen({ navigation }: StackScreenProps<'Vehicles'>) {
     <Screen
       title="Vehicles & permits"
       onRefresh={() => Promise.all([vehicles.refetch(), permits.refetch()])}
-      fab={hasVehicles && <Fab {...addAction} />}
+      // A vehicle can be added offline even when the list has never loaded.
+      fab={(hasVehicles || !!vehicles.error) && <Fab {...addAction} />}
     >
       <DataStatusBanner fetchedAt={vehicles.dataUpdatedAt} sourceUpdatedAt={null} />
+      {permits.rows.some(({ expiresOn }) => expiresOn >= today) && (
+        <ReminderStatus category="permits" />
+      )}
+      {hasVehicles && permits.error && (
+        <Banner
+          tone="danger"
+          message="Couldn’t load your permits."
+          action={{ label: 'Retry', onPress: () => permits.refetch() }}
+        />
+      )}
       {vehicles.rows.map((vehicle) => (
         <VehicleCard
           key={vehicle.id}
