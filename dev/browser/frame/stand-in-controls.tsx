@@ -4,6 +4,7 @@ import { DEFAULT_POSITION } from '../../fakes/location';
 import { readPreviewSettings } from '../preview-settings';
 import { browserTokenStorage } from '../token-storage';
 import { ControlGroup } from './control-group';
+import { NotificationLog } from './notification-log';
 
 const EAST_SIDE_POSITION = { lat: 43.08045, lng: -89.37815 };
 const CHICAGO_POSITION = { lat: 41.8781, lng: -87.6298 };
@@ -17,7 +18,7 @@ function postDevRoute(path: string, body: object = {}): Promise<Response> {
 }
 
 export function StandInControls({ appWindow }: { appWindow: Window }) {
-  const { location, setOffline } = appWindow.evenside;
+  const { billing, location, push, setOffline } = appWindow.evenside;
 
   async function signIn(email: string) {
     const response = await postDevRoute('token', { email });
@@ -68,6 +69,15 @@ export function StandInControls({ appWindow }: { appWindow: Window }) {
           'All clear': () => postDevRoute('alerts/all-clear'),
         }}
       />
+      <ControlGroup
+        title="Purchase result"
+        initialLabel="Approve"
+        actions={{
+          Approve: () => billing.setPurchaseStatus('purchased'),
+          Decline: () => billing.setPurchaseStatus('declined'),
+        }}
+      />
+      <NotificationLog push={push} />
     </>
   );
 }
