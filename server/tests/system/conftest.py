@@ -1,8 +1,8 @@
 import pytest
 
 from dev.clock import FrozenClock
+from dev.processes import ApiProcess, build_production_environment
 from evenside.clock import get_system_time
-from tests.system.processes import ApiProcess, build_production_environment
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ import requests
 import websocket
 from sqlalchemy import text
 
-from tests.system.processes import TIMEOUT_SECONDS, wait_until
+from dev.processes import TIMEOUT_SECONDS, wait_until
 
 TICKET = {
     "number": "48210420",

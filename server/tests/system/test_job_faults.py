@@ -9,11 +9,11 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import text
 
+from dev.processes import SERVER_DIRECTORY
 from evenside.database import try_advisory_lock
 from evenside.ingest.alert_feeds import list_feeds as list_alert_feeds
 from evenside.ingest.runner import run_ingest
 from evenside.jobs.job import Job, run_job
-from tests.system.processes import SERVER_DIRECTORY
 
 CURB_COUNT_QUERY = "SELECT count(*) FROM zones WHERE kind = 'curb'"
 

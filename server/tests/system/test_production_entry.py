@@ -4,7 +4,7 @@ import sys
 
 import pytest
 
-from tests.system.processes import SERVER_DIRECTORY, build_production_environment
+from dev.processes import SERVER_DIRECTORY, build_production_environment
 
 
 def run_production_python(code, environment):
