@@ -81,3 +81,13 @@ test('Share calendar exports the schedules of Home', async ({ page }) => {
   const content = await readFile(await (await download).path(), 'utf8');
   expect(content).toContain('SUMMARY:Garbage pickup\r\nDTSTART;VALUE=DATE:20270113');
 });
+
+test('a reminder switch is saved to the account', async ({ page }) => {
+  await openApp(page, HOME_RULES);
+
+  await page.getByRole('switch', { name: 'Garbage reminder', checked: true }).click();
+
+  await expect
+    .poll(async () => (await callApi('GET', '/notification-preferences', HOME_RULES)).items)
+    .toContainEqual(expect.objectContaining({ category: 'garbage', enabled: false }));
+});

@@ -8,8 +8,9 @@ from typing import Literal
 from dateutil.rrule import WEEKLY, rrule
 from pydantic import BaseModel
 
-WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday")
-WEEKDAY_CODES = tuple(name[:3].lower() for name in WEEKDAY_NAMES)
+from evenside.rules.schedule_text import WEEKDAY_NAMES
+
+WEEKDAY_CODES = ("mon", "tue", "wed", "thu", "fri")
 AREA_CODE_PATTERN = re.compile(rf"({'|'.join(WEEKDAY_CODES)})([a-z])", re.IGNORECASE | re.ASCII)
 MAX_MOVE = timedelta(days=7)
 

@@ -20,6 +20,7 @@ from evenside.rules.collection import (
     list_pickups,
     parse_collection_area,
 )
+from evenside.rules.rule import Rule
 from evenside.rules.schedule_text import format_hours, format_schedule, format_season
 from evenside.rules.windows import expand_schedule, merge_windows
 from evenside.schemas.schedules import (
@@ -118,12 +119,12 @@ def list_sweeping_schedules(
     source_updated_at = get_last_success_time(session, SWEEPING.name)
     schedules = []
     for zone in sorted(zones, key=lambda zone: area_codes.index(zone.id)):
-        signs = dict.fromkeys(
-            rule.schedule
-            for rule_id, rule in rules.items()
-            if rule_id in zone.rule_ids and rule.kind == "sweeping"
-        )
-        if not signs:
+        zone_rules = [rule for rule_id, rule in rules.items() if rule_id in zone.rule_ids]
+        signs = dict.fromkeys(rule.schedule for rule in zone_rules if rule.kind == "sweeping")
+        rule_texts = list(map(format_schedule, signs))
+        if any(map(is_unknown_sweeping, zone_rules)):
+            rule_texts.append("Check the sign")
+        if not rule_texts:
             continue
         windows = merge_windows(
             window for sign in signs for window in expand_schedule(sign, today, DAY_COUNT, city)
@@ -135,7 +136,7 @@ def list_sweeping_schedules(
                 area_code=zone.id,
                 area_name=zone.name,
                 side=zone.side,
-                rule="; ".join(map(format_schedule, signs)),
+                rule="; ".join(rule_texts),
                 occurrences=[
                     ScheduleOccurrence(
                         date=window.starts_at.astimezone(city.time_zone).date(),
@@ -148,6 +149,11 @@ def list_sweeping_schedules(
             )
         )
     return schedules
+
+
+def is_unknown_sweeping(rule: Rule) -> bool:
+    """True for a sweeping sign that did not parse, and for a sweeping feed that never loaded."""
+    return rule.kind == "unparsed" and "sweeping" in rule.description.lower()
 
 
 def get_last_success_time(session: Session, feed_name: str) -> datetime | None:

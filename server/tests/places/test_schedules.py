@@ -101,6 +101,14 @@ def test_each_side_of_a_block_has_its_own_sweeping_schedule(
     ]
 
 
+def test_unknown_sweeping_is_not_reported_as_no_sweeping(ingest_feeds, get_schedules):
+    ingest_feeds("centerlines")
+
+    [sweeping] = get_schedules("e-dayton-st-800-R")
+
+    assert (sweeping["rule"], sweeping["dates"]) == ("Check the sign", [])
+
+
 def test_calendar_has_all_day_pickups(export_events):
     event = export_events("wedB")[0]
 

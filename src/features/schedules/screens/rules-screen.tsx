@@ -67,7 +67,8 @@ export function RulesScreen() {
         />
         {renderPlace()}
         <Text variant="caption" align="center">
-          {city.isSampleData && 'Sample data. '}Posted signs always apply.
+          {city.isSampleData && 'Sample data. '}Reminders arrive the evening before. Posted signs
+          always apply.
         </Text>
       </>
     );
