@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { ListGroup } from '@/components/list-group';
@@ -36,12 +36,11 @@ export function FavoriteRow({ favorite, onEdit, onDiscard }: FavoriteRowProps) {
   const summary = isRetired ? 'No longer in the city’s data' : deadline?.text.summary;
 
   return (
-    <>
+    <View style={styles.container}>
       <ListGroup>
         <ListRow
           title={name}
           subtitle={location}
-          icon={zone?.kind === 'garage' ? 'business' : 'heart'}
           onPress={() => navigation.navigate('ZoneDetail', { zoneId })}
           action={
             <IconButton
@@ -67,8 +66,11 @@ export function FavoriteRow({ favorite, onEdit, onDiscard }: FavoriteRowProps) {
         </ListRow>
       </ListGroup>
       <RejectedWriteNotice sync={sync} onEdit={onEdit} onDiscard={onDiscard} />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ status: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  status: { marginTop: spacing.sm },
+});

@@ -1,7 +1,9 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Button } from '@/components/button';
 import { IconTile } from '@/components/icon-tile';
+import { InlineAction } from '@/components/inline-action';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { PinPicker } from '@/features/map/components/pin-picker';
@@ -16,7 +18,7 @@ const PIN_PICKER_HEIGHT = 180;
 function describeLocation({ point, permission, zone, isLoading, hasZoneData }: ReportLocation) {
   if (!point) {
     const cause = permission === 'granted' ? 'We can’t find you yet.' : 'Location is off.';
-    return { title: 'Place the pin', detail: `${cause} Tap the block or drag the pin to it.` };
+    return { title: 'Place the pin', detail: `${cause} Tap the block you’re on.` };
   }
   if (zone) return { title: zone.name, detail: formatZoneLocation(zone) };
   if (isLoading) return { title: 'Finding your block…', detail: 'This takes a moment.' };
@@ -34,6 +36,7 @@ interface ReportLocationCardProps {
 export function ReportLocationCard({ location, hasError }: ReportLocationCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const mapGesture = useMemo(() => Gesture.Native().disallowInterruption(true), []);
   const { zone, alternativeZone, pinPoint } = location;
   const { title, detail } = describeLocation(location);
   const lines = zone?.curbLine
@@ -43,28 +46,28 @@ export function ReportLocationCard({ location, hasError }: ReportLocationCardPro
   return (
     <View style={styles.container}>
       {pinPoint && (
-        <PinPicker
-          point={pinPoint}
-          onChange={location.movePin}
-          lines={lines}
-          height={PIN_PICKER_HEIGHT}
-        />
-      )}
-      <Row isWrapping style={[styles.card, hasError && styles.invalidCard]}>
-        <Row gap="md" style={styles.block}>
-          <IconTile icon="location" tone={hasError ? 'danger' : 'accent'} />
-          <View role={hasError ? 'alert' : 'status'} style={styles.texts}>
-            <Text variant="bodyStrong" color={hasError ? 'danger' : 'text'}>
-              {title}
-            </Text>
-            <Text variant="caption">{detail}</Text>
+        // A drag on the map must not scroll or dismiss the sheet around it.
+        <GestureDetector gesture={mapGesture}>
+          <View collapsable={false}>
+            <PinPicker
+              point={pinPoint}
+              onChange={location.movePin}
+              lines={lines}
+              height={PIN_PICKER_HEIGHT}
+            />
           </View>
-        </Row>
+        </GestureDetector>
+      )}
+      <Row gap="md" style={[styles.card, hasError && styles.invalidCard]}>
+        <IconTile icon="location" tone={hasError ? 'danger' : 'accent'} />
+        <View role={hasError ? 'alert' : 'status'} style={styles.texts}>
+          <Text variant="bodyStrong" color={hasError ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          <Text variant="caption">{detail}</Text>
+        </View>
         {alternativeZone && (
-          <Button
-            variant="text"
-            isCompact
-            icon="swap-horizontal"
+          <InlineAction
             label={zone?.kind === 'garage' ? 'On the street' : 'Other side'}
             onPress={() => location.selectZone(alternativeZone.id)}
           />
@@ -84,6 +87,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.tile,
   },
   invalidCard: { borderColor: colors.danger },
-  block: { flexGrow: 1, flexBasis: 190 },
   texts: { flex: 1 },
 }));

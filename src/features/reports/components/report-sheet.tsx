@@ -26,7 +26,7 @@ export function ReportSheet({ onClose, ...options }: ReportSheetProps) {
       isOpen={options.isOpen}
       onClose={dismissForm}
       title="How’s parking here?"
-      subtitle="Drivers see the block, never your name or exact spot."
+      subtitle="Your name and exact spot stay private."
       footer={
         <>
           {submitError !== null && <Banner tone="danger" message={submitError} />}
