@@ -63,3 +63,19 @@ test('ended', async ({ page }) => {
   await expect(page.getByText('This alert has ended')).toBeVisible();
   await captureScreen(page, 'alert-detail-ended');
 });
+
+test('map banner', async ({ page }) => {
+  await callApi('POST', '/dev/alerts/snow-emergency');
+  await openApp(page);
+  await expect(page.getByRole('button', { name: 'Snow emergency' })).toBeVisible();
+  await captureScreen(page, 'alerts-map-banner');
+});
+
+test('notifications denied', async ({ page }) => {
+  await openApp(page, { path: '/alerts', email: 'driver@example.test' });
+  await expect(page.getByText('Winter Weather Advisory')).toBeVisible();
+  await page.evaluate(() => window.evenside.push.setPermission({ status: 'denied' }));
+  await setTime('2027-01-11T20:15:00Z', page);
+  await expect(page.getByText('you could miss an alert')).toBeVisible();
+  await captureScreen(page, 'alerts-denied');
+});

@@ -1,6 +1,8 @@
 import { useAlertUpdates } from '../api/use-alerts';
+import { useAlertPush } from './use-alert-push';
 
-/** Keeps alerts current on every screen. Mount it once. */
+/** Keeps alerts current and delivers their notifications on every screen. Mount it once. */
 export function useAlertEffects(): void {
   useAlertUpdates();
+  useAlertPush();
 }

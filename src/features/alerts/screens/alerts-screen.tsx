@@ -8,6 +8,7 @@ import { type ChipOption, FilterChips } from '@/components/filter-chips';
 import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
 import { SkeletonList } from '@/components/skeleton';
+import { AdSlot } from '@/features/ads/components/ad-slot';
 import { useCity } from '@/features/zones/api/use-city';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { formatAge } from '@/lib/format-time';
@@ -17,8 +18,9 @@ import { useNow } from '@/lib/use-now';
 
 import { useAlerts } from '../api/use-alerts';
 import { AlertCard } from '../components/alert-card';
+import { AlertPushStatus } from '../components/alert-push-status';
 import { useMarkAlertsRead } from '../hooks/use-unread-alert-count';
-import { type AlertFilter, getCheckTime, matchesFilter } from '../lib/alert';
+import { type AlertFilter, getCheckTime, isEmergency, matchesFilter } from '../lib/alert';
 import { describeOverdueChecks } from '../lib/describe-alert';
 
 const FILTER_OPTIONS: ChipOption<AlertFilter>[] = [
@@ -109,8 +111,10 @@ export function AlertsScreen() {
           {!!overdueMessage && (
             <Banner tone="warning" title="Newer alerts may be missing" message={overdueMessage} />
           )}
+          <AlertPushStatus />
         </>
       }
+      listFooter={alerts && !alerts.some(isEmergency) && <AdSlot placement="alerts" />}
       data={visibleAlerts}
       keyExtractor={(alert) => alert.id}
       renderItem={({ item }) => <AlertCard alert={item} />}
