@@ -17,6 +17,7 @@ const COLLECTION_PATHS = [
   '/tickets',
   '/places',
   '/meter-sessions',
+  '/notification-preferences',
 ];
 
 const defaultResponses: FakeResponses = {

@@ -15,7 +15,7 @@ import {
   type PickerValueProps,
 } from './picker-field';
 
-function TimeDialog({ title, initialValue, onConfirm, onCancel }: PickerDialogProps) {
+export function TimeDialog({ title, initialValue, onConfirm, onCancel }: PickerDialogProps) {
   const [time, setTime] = useState(parseTimeOfDay(initialValue));
   const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
   const [isTyping, setIsTyping] = useState(false);

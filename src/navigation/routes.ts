@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Map: undefined;
   Rules: undefined;
-  Park: { zoneId?: string } | undefined;
+  Park: { zoneId?: string; sessionId?: string; isAnotherCar?: boolean } | undefined;
   Alerts: undefined;
   Account: undefined;
 };
