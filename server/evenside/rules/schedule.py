@@ -57,6 +57,8 @@ class Schedule(BaseModel, frozen=True):
     periods: tuple[Period, ...] = (Period(),)
     season: Season | None = None
     date_parity: Parity | None = None
+    # (2, 4) keeps the second and fourth occurrence of each weekday in a month.
+    weekday_ordinals: tuple[int, ...] | None = None
     excludes_holidays: bool = False
 
     def get_week_mask(self) -> int:

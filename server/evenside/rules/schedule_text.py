@@ -7,6 +7,7 @@ from evenside.rules.schedule import ALWAYS, EVERY_DAY, MINUTES_PER_DAY, Period, 
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 MONTH_NAMES = ("Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec")
+ORDINAL_NAMES = {1: "1st", 2: "2nd", 3: "3rd", 4: "4th", 5: "5th"}
 NOON_MINUTE = 12 * 60
 
 
@@ -17,6 +18,9 @@ def format_schedule(schedule: Schedule) -> str:
     parts = []
     for weekdays, periods in groupby(schedule.periods, key=lambda period: period.weekdays):
         days = format_weekdays(weekdays)
+        if schedule.weekday_ordinals:
+            ordinals = " and ".join(ORDINAL_NAMES[ordinal] for ordinal in schedule.weekday_ordinals)
+            days = f"{ordinals} {days}"
         if schedule.date_parity:
             dates = f"{schedule.date_parity} dates"
             days = dates.capitalize() if weekdays == EVERY_DAY else f"{days} on {dates}"

@@ -4,6 +4,9 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 
+from dateutil.relativedelta import relativedelta
+from dateutil.rrule import weekday
+
 from evenside.cities.city import City
 from evenside.rules.holidays import is_holiday
 from evenside.rules.rule import Rule
@@ -60,7 +63,15 @@ def is_date_scheduled(schedule: Schedule, day: date, city: City) -> bool:
     return (
         (schedule.season is None or schedule.season.contains(day))
         and schedule.date_parity in (None, get_parity(day.day))
+        and (schedule.weekday_ordinals is None or is_nth_weekday(day, schedule.weekday_ordinals))
         and not (schedule.excludes_holidays and is_holiday(day, city.parking_holidays))
+    )
+
+
+def is_nth_weekday(day: date, ordinals: Iterable[int]) -> bool:
+    return any(
+        day + relativedelta(day=1, weekday=weekday(day.weekday(), ordinal)) == day
+        for ordinal in ordinals
     )
 
 

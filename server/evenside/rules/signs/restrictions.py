@@ -55,6 +55,7 @@ def combine_week_masks(schedules: Sequence[Schedule], dates: Schedule) -> int:
         if (
             schedule.season in (None, dates.season)
             and schedule.date_parity in (None, dates.date_parity)
+            and schedule.weekday_ordinals in (None, dates.weekday_ordinals)
             and schedule.excludes_holidays <= dates.excludes_holidays
         ):
             mask |= schedule.get_week_mask()

@@ -44,6 +44,9 @@ def build_schedule(tokens: Sequence[Token], default_days: Sequence[int] = EVERY_
     exclusions = [token for token in tokens if isinstance(token, Exclusion)]
     if max(len(seasons), len(parities), len(exclusions)) > 1:
         raise SignSyntaxError("A clause has more than one season, date parity or exclusion")
+    days = [token for token in tokens if isinstance(token, Days)]
+    if len(days) > 1 and any(token.ordinals for token in days):
+        raise SignSyntaxError("An ordinal could belong to one weekday or to several")
     exclusion = exclusions[0] if exclusions else Exclusion((), has_holidays=False)
     if exclusions and any(isinstance(token, Hours) for token in tokens[tokens.index(exclusion) :]):
         raise SignSyntaxError("Hours after an exclusion could belong to the rule or the exclusion")
@@ -64,6 +67,7 @@ def build_schedule(tokens: Sequence[Token], default_days: Sequence[int] = EVERY_
         ),
         season=seasons[0] if seasons else None,
         date_parity=parities[0] if parities else None,
+        weekday_ordinals=days[0].ordinals if days else None,
         excludes_holidays=exclusion.has_holidays,
     )
 

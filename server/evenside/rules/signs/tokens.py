@@ -44,6 +44,7 @@ class Hours:
 class Days:
     weekdays: tuple[int, ...]
     is_school_days: bool = False
+    ordinals: tuple[int, ...] | None = None
 
 
 @dataclass(frozen=True)
@@ -62,6 +63,8 @@ Token = Keyword | TimeLimit | Hours | Days | Exclusion | DateParity | Season | P
 
 TIME = r"\d{1,2}(?::\d\d)? ?[AP]M?|NOON|MIDNIGHT"
 WEEKDAY = "|".join(WEEKDAY_PATTERNS)
+ORDINAL_PATTERNS = ("1ST|FIRST", "2ND|SECOND", "3RD|THIRD", "4TH|FOURTH", "5TH|FIFTH")
+ORDINAL = "|".join(ORDINAL_PATTERNS)
 MONTH = "|".join(MONTH_NAMES).upper()
 MONTH_DAY = rf"(\d{{1,2}}(?=/)|{MONTH})[/ ]?(\d{{1,2}})"
 RANGE_SEPARATOR = " ?(?:-|TO) ?"
@@ -105,6 +108,15 @@ def parse_weekday(text: str) -> int:
 def parse_days(match: re.Match[str]) -> Days:
     first, last = parse_weekday(match[1]), parse_weekday(match[2] or match[1])
     return Days(tuple((first + offset) % 7 for offset in range((last - first) % 7 + 1)))
+
+
+def parse_monthly_days(match: re.Match[str]) -> Days:
+    ordinals = tuple(
+        ordinal
+        for ordinal, pattern in enumerate(ORDINAL_PATTERNS, start=1)
+        if re.search(pattern, match[1])
+    )
+    return Days((parse_weekday(match[2]),), ordinals=ordinals)
 
 
 def parse_season(match: re.Match[str]) -> Season:
@@ -151,6 +163,9 @@ PARSERS_BY_PATTERN: dict[str, TokenParser] = {
     "WEEKDAYS": build_constant_parser(Days(MONDAY_TO_FRIDAY)),
     "DAILY": build_constant_parser(Days(EVERY_DAY)),
     f"({WEEKDAY})(?:{RANGE_SEPARATOR}({WEEKDAY}))?": parse_days,
+    f"((?:(?:{ORDINAL})(?:,? AND | ?[,&] ?| ))+)({WEEKDAY})(?: OF (?:THE|EACH) MONTH)?": (
+        parse_monthly_days
+    ),
     "ODD(?: NUMBERED CALENDAR DAYS)?": build_constant_parser(DateParity("odd")),
     "EVEN(?: NUMBERED CALENDAR DAYS)?": build_constant_parser(DateParity("even")),
     "AND|OR": build_constant_parser(","),
