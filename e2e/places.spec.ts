@@ -16,7 +16,7 @@ test('a misspelled address with a unit becomes Home and brings its schedule', as
   await selectAddress(page, '611 east miflin street apt 2', '611 E Mifflin St');
   await page.getByRole('button', { name: 'Save as Home' }).click();
 
-  await expect(page.getByText('Odd side: Thu, Jan 14 · 8 AM–noon')).toBeVisible();
+  await expect(page.getByRole('switch', { name: /odd side.*Thu, Jan 14/ })).toBeVisible();
 });
 
 test('a pin is named after the nearest address', async ({ page }) => {

@@ -17,8 +17,8 @@ test('Home shows its pickups and the sweeping of both sides', async ({ page }) =
 
   await expect(page.getByText('Wed, Jan 13 · out by 6:30 AM')).toBeVisible();
   await expect(page.getByText('Wed, Jan 13 · every 2 weeks')).toBeVisible();
-  await expect(page.getByText('Odd side: Thu, Jan 14')).toBeVisible();
-  await expect(page.getByText('Even side: Fri, Jan 15')).toBeVisible();
+  await expect(page.getByRole('switch', { name: /odd side.*Thu, Jan 14/ })).toBeVisible();
+  await expect(page.getByRole('switch', { name: /even side.*Fri, Jan 15/ })).toBeVisible();
 });
 
 test.describe('on a phone in another time zone', () => {

@@ -1,3 +1,5 @@
+from typing import Any
+
 from apiflask import APIBlueprint
 from flask import Response
 
@@ -7,6 +9,13 @@ from evenside.services import schedules
 from evenside.services.schedule_calendar import build_calendar
 
 blueprint = APIBlueprint("schedules", __name__)
+
+CALENDAR_RESPONSES: dict[int | str, Any] = {
+    200: {
+        "description": "An iCalendar file",
+        "content": {"text/calendar": {"schema": {"type": "string"}}},
+    }
+}
 
 
 @blueprint.get("/schedules")
@@ -19,14 +28,7 @@ def list_schedules(query: ScheduleQuery) -> ScheduleList:
 
 @blueprint.get("/schedules.ics")
 @blueprint.input(ScheduleQuery, location="query", arg_name="query")
-@blueprint.doc(
-    responses={
-        200: {
-            "description": "An iCalendar file",
-            "content": {"text/calendar": {"schema": {"type": "string"}}},
-        }
-    }
-)
+@blueprint.doc(responses=CALENDAR_RESPONSES)
 def export_schedules(query: ScheduleQuery) -> Response:
     """Export the areas' schedules as an iCalendar file."""
     context = get_context()

@@ -10,21 +10,21 @@ export function ScheduleList({ rows }: { rows: readonly ScheduleRow[] }) {
   return (
     <>
       <ListGroup>
-        {rows.map(({ kind, subtitle, hasSchedule }) => {
-          const rowProps = { ...SCHEDULE_KINDS[kind], subtitle };
+        {rows.map(({ id, kind, title, subtitle, hasSchedule }) => {
+          const rowProps = { ...SCHEDULE_KINDS[kind], title, subtitle };
           return hasSchedule ? (
             <ReminderSwitch
-              key={kind}
+              key={id}
               {...rowProps}
               category={kind}
-              aria-label={`${rowProps.title} reminder. ${subtitle}`}
+              aria-label={`${title} reminder. ${subtitle}`}
             />
           ) : (
-            <ListRow key={kind} {...rowProps} />
+            <ListRow key={id} {...rowProps} />
           );
         })}
       </ListGroup>
-      <ReminderStatus />
+      {rows.some(({ hasSchedule }) => hasSchedule) && <ReminderStatus />}
     </>
   );
 }

@@ -36,7 +36,7 @@ test('states the end of a night in progress', () => {
 
 test.each(['2027-01-31T19:00', '2028-02-29T19:00'])('calls out two odd nights at %s', (time) => {
   expect(describeAt(time, { areas: undefined }).detail).toBe(
-    'The side with odd house numbers. Same side as last night.',
+    'Odd house numbers. Same side as last night.',
   );
 });
 

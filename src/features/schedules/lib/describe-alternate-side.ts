@@ -3,6 +3,7 @@ import type { City } from '@/features/zones/api/use-city';
 import { addDays } from '@/lib/date-only';
 import { formatDate } from '@/lib/format-date';
 import { formatShortTime, formatTimeRange } from '@/lib/format-time';
+import { capitalizeFirst } from '@/lib/text';
 import { DAY_MS } from '@/lib/time-units';
 import { getZonedDate } from '@/lib/zoned-time';
 
@@ -99,7 +100,7 @@ export function formatNight({ date, startsAt, endsAt }: Night, timeZone: string)
 
 /** Returns "822, 824, 826… E Dayton St.": the numbers of `side`, from the place's own onward. */
 function describeNumbers(side: Side, areas: AlternateSideInput['areas']): string {
-  if (!areas?.houseNumber) return `The side with ${side} house numbers.`;
+  if (!areas?.houseNumber) return `${capitalizeFirst(side)} house numbers.`;
   const first = areas.houseNumber + (areas.side === side ? 0 : 1);
   return `${first}, ${first + 2}, ${first + 4}… ${areas.streetName}.`;
 }

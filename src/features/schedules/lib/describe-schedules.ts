@@ -6,7 +6,7 @@ import { formatShortTime, formatTimeRange } from '@/lib/format-time';
 import { capitalizeFirst, joinDetails } from '@/lib/text';
 import { getZonedDate } from '@/lib/zoned-time';
 
-import { findNextOccurrence, type Schedule, type ScheduleKind } from './schedule';
+import { findNextOccurrence, type Schedule, SCHEDULE_KINDS, type ScheduleKind } from './schedule';
 
 const MISSING_COLLECTION_TEXTS: Record<PlaceAreas['collectionStatus'], string> = {
   listed: 'No upcoming dates',
@@ -15,14 +15,17 @@ const MISSING_COLLECTION_TEXTS: Record<PlaceAreas['collectionStatus'], string> =
 };
 
 export interface ScheduleRow {
+  id: string;
   kind: ScheduleKind;
+  title: string;
   subtitle: string;
-  /** False when the place has no such schedule, so a reminder would never fire. */
+  /** False without a place, or when it has no such schedule, so a reminder would never fire. */
   hasSchedule: boolean;
 }
 
 interface ScheduleRowsInput {
   city: Pick<City, 'alternateSide' | 'timeZone'>;
+  /** Undefined without a place, and null until the place has synced. */
   areas: PlaceAreas | null | undefined;
   /** Undefined without a place, or until its schedules have loaded. */
   schedules: readonly Schedule[] | undefined;
@@ -36,9 +39,11 @@ export function buildScheduleRows({
   now,
 }: ScheduleRowsInput): ScheduleRow[] {
   const alternateSideRow: ScheduleRow = {
+    id: 'alt_side',
     kind: 'alt_side',
+    title: SCHEDULE_KINDS.alt_side.title,
     subtitle: describeSeason(city.alternateSide.seasonText, areas),
-    hasSchedule: true,
+    hasSchedule: areas !== undefined,
   };
   if (!areas || !schedules) return [alternateSideRow];
 
@@ -47,15 +52,19 @@ export function buildScheduleRows({
     recycling: MISSING_COLLECTION_TEXTS[areas.collectionStatus],
     sweeping: 'No sweeping signs are listed for this block',
   };
-  const rows = (['garbage', 'recycling', 'sweeping'] as const).map((kind) => {
-    const lines = schedules
-      .filter((schedule) => schedule.kind === kind)
-      .map((schedule) => describeSchedule(schedule, now, city.timeZone));
-    return {
+  const rows = (['garbage', 'recycling', 'sweeping'] as const).flatMap((kind): ScheduleRow[] => {
+    const { title } = SCHEDULE_KINDS[kind];
+    const kindSchedules = schedules.filter((schedule) => schedule.kind === kind);
+    if (kindSchedules.length === 0) {
+      return [{ id: kind, kind, title, subtitle: missingTexts[kind], hasSchedule: false }];
+    }
+    return kindSchedules.map((schedule) => ({
+      id: schedule.id,
       kind,
-      subtitle: lines.join('\n') || missingTexts[kind],
-      hasSchedule: lines.length > 0,
-    };
+      title: schedule.side ? `Sweeping, ${schedule.side} side` : title,
+      subtitle: describeSchedule(schedule, now, city.timeZone),
+      hasSchedule: true,
+    }));
   });
   return [alternateSideRow, ...rows];
 }
@@ -66,13 +75,12 @@ function describeSeason(seasonText: string, areas: ScheduleRowsInput['areas']): 
 }
 
 function describeSchedule(schedule: Schedule, now: number, timeZone: string) {
-  const prefix = schedule.side ? `${capitalizeFirst(schedule.side)} side: ` : '';
   const next = findNextOccurrence(schedule, now);
-  if (!next) return prefix + schedule.rule;
+  if (!next) return schedule.rule;
 
   const day = formatDay(next.date, getZonedDate(now, timeZone));
   if (schedule.kind === 'sweeping') {
-    return prefix + joinDetails(day, formatTimeRange(next.startsAt, next.endsAt, timeZone));
+    return joinDetails(day, formatTimeRange(next.startsAt, next.endsAt, timeZone));
   }
   if (next.holidayMove) {
     return joinDetails(day, `moved from ${formatDate(next.holidayMove.fromDate, 'weekdayLong')}`);
