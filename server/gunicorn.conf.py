@@ -7,6 +7,8 @@ worker_class = "gevent"
 # Each connected phone holds one connection.
 worker_connections = 4000
 graceful_timeout = 10
+# Longer than the usual 60 s of a load balancer, which must be the side that closes a connection.
+keepalive = 75
 
 
 def post_worker_init(worker: Any) -> None:

@@ -22,9 +22,7 @@ def create_database(database_url: str, *, drop_existing: bool = False) -> None:
             if not connection.execute(postgis_query).fetchone():
                 raise SystemExit("PostgreSQL has no PostGIS extension: install PostGIS and retry.")
             if drop_existing:
-                connection.execute(
-                    sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier)
-                )
+                drop_database(database_url)
             database_query = "SELECT 1 FROM pg_database WHERE datname = %s"
             if not connection.execute(database_query, (name,)).fetchone():
                 connection.execute(sql.SQL("CREATE DATABASE {}").format(identifier))
@@ -38,3 +36,9 @@ def create_database(database_url: str, *, drop_existing: bool = False) -> None:
     except psycopg.OperationalError as error:
         cause = str(error).splitlines()[0]
         raise SystemExit(f"Start PostgreSQL or set DATABASE_URL in .env ({cause}).") from None
+
+
+def drop_database(database_url: str) -> None:
+    identifier = sql.Identifier(make_url(database_url).database or "")
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
