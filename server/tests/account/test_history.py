@@ -144,7 +144,7 @@ def test_premium_user_gets_everything(get_history, add_session, premium_user):
 def test_limit_returns_when_premium_lapses(get_history, add_session, premium_user, clock):
     add_session(premium_user, "2026-11-01T15:00Z")
 
-    clock.advance(timedelta(days=1))
+    clock.advance(days=1)
 
     assert get_history(premium_user)["items"] == []
 

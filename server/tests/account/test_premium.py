@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -37,7 +37,7 @@ def test_verified_receipt_sets_premium_until_its_expiry(redeem, get_premium, use
 def test_premium_lapses_at_premium_until(redeem, get_premium, user, clock):
     redeem(user, build_receipt())
 
-    clock.advance(timedelta(days=30))
+    clock.advance(days=30)
 
     assert get_premium(user) == (False, "2027-02-10T20:14:00Z")
 

@@ -1,8 +1,10 @@
 import { useCallback, useMemo } from 'react';
 
 import { unwrapResponse } from '@/api/client';
+import { getAccountQueryKey } from '@/api/query-cache';
 import type { Schema } from '@/api/types';
 import { useAccountQuery } from '@/api/use-account-query';
+import type { DataLayer } from '@/sync/data-layer';
 import { useDataLayer } from '@/sync/use-data-layer';
 import { useQueuedWrites } from '@/sync/use-queued-writes';
 import type { WriteOptions } from '@/sync/write-queue';
@@ -10,6 +12,15 @@ import type { WriteOptions } from '@/sync/write-queue';
 export type Profile = Schema<'ProfileResponse'>;
 
 export const PROFILE_RESOURCE = '/me';
+
+/** Fetches the profile into the cache, or throws ApiError. */
+export function refreshProfile({ api, queryClient, session }: DataLayer): Promise<Profile> {
+  return queryClient.fetchQuery({
+    queryKey: getAccountQueryKey(session.getState().accountId, PROFILE_RESOURCE),
+    queryFn: () => unwrapResponse(api.GET('/me')),
+    staleTime: 0,
+  });
+}
 
 /** `profile` includes unsent changes. It is undefined for a guest, and until the first load. */
 export function useProfile() {

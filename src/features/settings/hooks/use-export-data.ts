@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/api/api-error';
+import { unwrapResponse } from '@/api/client';
+import { useApi } from '@/api/use-api';
+import { useToast } from '@/components/toast';
+import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
+import { useServices } from '@/services/services';
+
+export function useExportData() {
+  const api = useApi();
+  const { share } = useServices();
+  const requireAccount = useRequireAccount();
+  const showToast = useToast();
+
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      if (!(await requireAccount())) return;
+      const content = JSON.stringify(await unwrapResponse(api.GET('/me/export')), null, 2);
+      await share.shareFile({ name: 'evenside-data.json', mimeType: 'application/json', content });
+    },
+    onError: (error) =>
+      showToast({
+        tone: 'danger',
+        title: 'Couldn’t export your data',
+        message: getErrorMessage(error),
+      }),
+  });
+  return { exportData: () => mutate(), isPending };
+}
