@@ -66,6 +66,8 @@ export function createDataLayer(services: DataServices, storage: KeyValueStorage
   async function signOut({ shouldRevokeToken = true } = {}) {
     const { accountId } = session.getState();
     if (accountId === null) return;
+    // The server has already revoked the token, and a request that carried it would open Sign in.
+    if (!shouldRevokeToken) await session.clear();
     await queueStore.updateWrites(accountId, () => []);
     await Promise.all(
       [...signOutCleanups].map((cleanUp) =>

@@ -44,11 +44,10 @@ def list_rows(session: Session, table: Table, user_id: UUID) -> list[dict[str, o
         for column in table.columns
         if column.name != "user_id" and f"{table.name}.{column.name}" not in OMITTED_COLUMNS
     ]
-    result = session.execute(
-        select(*columns)
-        .where(table.c.user_id == user_id)
-        .order_by(table.c.get("created_at"), *table.primary_key)
-    )
+    statement = select(*columns).where(table.c.user_id == user_id)
+    if "created_at" in table.columns:
+        statement = statement.order_by(table.c.created_at)
+    result = session.execute(statement)
     names = list(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result]
 

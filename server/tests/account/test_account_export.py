@@ -7,7 +7,9 @@ TABLES_WITHOUT_RECORDS = {"profiles", "push_deliveries"}
 
 @pytest.fixture
 def response(populated_user, client):
-    return client.get("/me/export", headers=populated_user.headers)
+    response = client.get("/me/export", headers=populated_user.headers)
+    assert response.status_code == 200
+    return response
 
 
 def test_export_has_own_row_of_every_user_table(response, user_tables):

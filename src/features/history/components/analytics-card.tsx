@@ -34,7 +34,7 @@ export function AnalyticsCard({ history }: { history: History }) {
 
   return (
     <>
-      <FilterChips
+      <FilterChips<MetricName>
         label="Chart"
         options={METRIC_OPTIONS}
         value={metricName}

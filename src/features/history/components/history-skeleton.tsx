@@ -9,7 +9,7 @@ const BAR_HEIGHT_RATIOS = [0.4, 0.6, 0.5, 0.8, 1, 0.7];
 
 export function ChartSkeleton({ height }: { height: number }) {
   return (
-    <Row align="flex-end" justify="space-around">
+    <Row accessible role="progressbar" aria-label="Loading" align="flex-end" justify="space-around">
       {BAR_HEIGHT_RATIOS.map((ratio) => (
         <Skeleton key={ratio} width={26} height={height * ratio} />
       ))}

@@ -43,7 +43,9 @@ export function MonthChart({
   const axisWidth = hasAxis ? AXIS_WIDTH : 0;
   const barSpacing = (width - axisWidth) / months.length - BAR_WIDTH;
   const maxValue = Math.max(1, ...months.map(metric.getValue));
-  const { step, sectionCount } = hasAxis ? buildAxis(maxValue) : { step: maxValue, sectionCount: 1 };
+  const { step, sectionCount } = hasAxis
+    ? buildAxis(maxValue)
+    : { step: maxValue, sectionCount: 1 };
 
   function buildBar(month: ChartMonth) {
     const value = metric.getValue(month);

@@ -25,7 +25,11 @@ export function useRestorePurchases() {
       showToast(
         isPremium
           ? { title: 'Premium restored' }
-          : { tone: 'info', title: 'Nothing to restore', message: 'We found no active subscription.' },
+          : {
+              tone: 'info',
+              title: 'Nothing to restore',
+              message: 'We found no active subscription.',
+            },
       );
     },
     onError: (error) =>

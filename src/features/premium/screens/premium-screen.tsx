@@ -33,7 +33,10 @@ export function PremiumScreen() {
       }
     >
       {!isPremium && !!status && (
-        <Banner title="Your Premium has ended" message={`${status}. Your history is still saved.`} />
+        <Banner
+          title="Your Premium has ended"
+          message={`${status}. Your history is still saved.`}
+        />
       )}
       {isPremium ? (
         <PremiumHero title="You have Premium" message={`${status}. Thanks for your support.`} />

@@ -26,7 +26,11 @@ export function DisplaySettings() {
     updatePreferences({ theme });
     if (!profile || profile.theme === theme) return;
     updateProfile({ theme }).catch((error: unknown) =>
-      showToast({ tone: 'danger', title: 'Couldn’t save the theme', message: getErrorMessage(error) }),
+      showToast({
+        tone: 'danger',
+        title: 'Couldn’t save the theme',
+        message: getErrorMessage(error),
+      }),
     );
   }
 

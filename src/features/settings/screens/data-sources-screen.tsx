@@ -1,5 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { Fragment } from 'react';
 
+import { useApi } from '@/api/use-api';
 import { Banner } from '@/components/banner';
 import { ErrorState } from '@/components/error-state';
 import { ListGroup } from '@/components/list-group';
@@ -8,7 +10,7 @@ import { SectionLabel } from '@/components/section-label';
 import { SkeletonList } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { disclaimer } from '@/features/onboarding/lib/disclaimer';
-import { useCity } from '@/features/zones/api/use-city';
+import { buildCityQuery } from '@/features/zones/api/use-city';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { MINUTE_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
@@ -17,7 +19,8 @@ import { DerivedData } from '../components/derived-data';
 import { SourceRow } from '../components/source-row';
 
 export function DataSourcesScreen() {
-  const { data: city, error, refetch } = useCity();
+  // A fetch that changes no zone sends no live event, so cached update times would look old.
+  const { data: city, error, refetch } = useQuery({ ...buildCityQuery(useApi()), staleTime: 0 });
   const now = useNow(MINUTE_MS);
   const sources = city?.sources ?? [];
   const publishers = [...new Set(sources.map(({ publisher }) => publisher))];
