@@ -16,20 +16,26 @@ export function monitorConnectivity(
   probeServer: () => Promise<void>,
 ): () => void {
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let probeDelayMs = MIN_PROBE_DELAY_MS;
+  let onlineSince = 0;
   let isStopped = false;
 
   function scheduleProbe(delayMs: number) {
     clearTimeout(probeTimer);
     if (isStopped || isOnline.getState()) return;
     probeTimer = setTimeout(async () => {
+      if (delayMs > 0) probeDelayMs = Math.min(delayMs * 2, MAX_PROBE_DELAY_MS);
       await probeServer();
-      scheduleProbe(Math.min(Math.max(delayMs * 2, MIN_PROBE_DELAY_MS), MAX_PROBE_DELAY_MS));
+      scheduleProbe(probeDelayMs);
     }, delayMs);
   }
 
   const unsubscribeFromStore = isOnline.subscribe(() => {
     onlineManager.setOnline(isOnline.getState());
-    scheduleProbe(MIN_PROBE_DELAY_MS);
+    // The backoff outlasts a brief online period, as when /health answers but another route fails.
+    if (isOnline.getState()) onlineSince = Date.now();
+    else if (Date.now() - onlineSince > MAX_PROBE_DELAY_MS) probeDelayMs = MIN_PROBE_DELAY_MS;
+    scheduleProbe(probeDelayMs);
   });
 
   // NetInfo's own reachability check would contact a Google address.

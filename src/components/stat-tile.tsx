@@ -20,7 +20,7 @@ export function StatTile({ icon, tone, value, label, onPress }: StatTileProps) {
     <Card onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} tone={tone} />
       <View>
-        <Text variant={value.length > 8 ? 'cardTitle' : 'stat'} weight="bold" style={styles.value}>
+        <Text variant={value.length > 6 ? 'cardTitle' : 'stat'} weight="bold" style={styles.value}>
           {value}
         </Text>
         <Text variant="caption">{label}</Text>

@@ -1,0 +1,32 @@
+import { monitorConnectivity } from './connectivity';
+import { createStore } from './store';
+
+function startMonitor() {
+  jest.useFakeTimers();
+  const isOnline = createStore(true);
+  const probeServer = jest.fn(async () => isOnline.setState(true));
+  monitorConnectivity(isOnline, probeServer);
+  return { isOnline, probeServer };
+}
+
+test('doubles the probe delay when a request fails again right after a probe', async () => {
+  const { isOnline, probeServer } = startMonitor();
+  isOnline.setState(false);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  isOnline.setState(false);
+  await jest.advanceTimersByTimeAsync(1999);
+
+  expect(probeServer).toHaveBeenCalledTimes(1);
+});
+
+test('resets the probe delay after a stable online period', async () => {
+  const { isOnline, probeServer } = startMonitor();
+  isOnline.setState(false);
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  isOnline.setState(false);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(probeServer).toHaveBeenCalledTimes(2);
+});
