@@ -67,7 +67,7 @@ test('ended', async ({ page }) => {
 test('map banner', async ({ page }) => {
   await callApi('POST', '/dev/alerts/snow-emergency');
   await openApp(page);
-  await expect(page.getByRole('button', { name: 'Snow emergency' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Snow emergency Until' })).toBeVisible();
   await captureScreen(page, 'alerts-map-banner');
 });
 
