@@ -2,10 +2,10 @@
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import select
 
+from evenside.cli.profiles import lock_profile
 from evenside.context import get_context
-from evenside.models.profile import Profile, Role
+from evenside.models.profile import Role
 
 
 @click.command("set-role")
@@ -14,15 +14,10 @@ from evenside.models.profile import Profile, Role
 @with_appcontext
 def set_role(email: str, role: Role) -> None:
     """Set the role of the account with EMAIL. It takes effect on the next request."""
-    auth_subject = email.strip().lower()
     with get_context().begin() as session:
-        profile = session.scalar(select(Profile).where(Profile.auth_subject == auth_subject))
-        if profile is None:
-            raise click.ClickException(
-                f"No account has email={auth_subject!r}. The user must sign in once first."
-            )
+        profile = lock_profile(session, email)
         profile.role = role
-    click.echo(f"{auth_subject}: role={role}")
+    click.echo(f"{profile.auth_subject}: role={role}")
 
 
 COMMANDS: tuple[click.Command, ...] = (set_role,)
