@@ -10,12 +10,14 @@ from dev.prepare import prepare_database
 from dev.settings import DevelopmentSettings
 from evenside.clock import get_system_time
 from evenside.context import get_context
+from evenside.garbage_collection import configure_garbage_collection
 from evenside.jobs.scheduler import list_jobs, run_scheduler
 
 logging.basicConfig(level=logging.INFO, format="%(message)s")
 for noisy_logger in ("alembic", "apscheduler", "evenside.api.request_log"):
     logging.getLogger(noisy_logger).setLevel(logging.WARNING)
 
+configure_garbage_collection()
 settings = DevelopmentSettings()
 app = create_development_app(settings, get_system_time)
 

@@ -1,6 +1,7 @@
 """Conversion between longitude and latitude, local metres and map tiles."""
 
 import math
+from collections.abc import Sequence
 from typing import TypeVar
 
 import numpy as np
@@ -29,6 +30,10 @@ class LocalProjection:
 
     def to_meters(self, geometry: GeometryT) -> GeometryT:
         return shapely.transform(geometry, lambda points: (points - self._origin) * self._scale)
+
+    def project_positions(self, positions: Sequence[Position]) -> NDArray[np.float64]:
+        """Return one row of metres per position."""
+        return (np.array(positions, dtype=np.float64) - self._origin) * self._scale
 
     def to_degrees(self, geometry: GeometryT) -> GeometryT:
         return shapely.transform(geometry, lambda points: points / self._scale + self._origin)

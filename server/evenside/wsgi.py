@@ -8,10 +8,12 @@ from evenside.clients.push_gateway import LiveConnectionGateway
 from evenside.clients.receipt_verifier import RejectingReceiptVerifier
 from evenside.clock import get_system_time
 from evenside.dependencies import Dependencies
+from evenside.garbage_collection import configure_garbage_collection
 from evenside.settings import load_settings
 from evenside.structured_logging import configure_logging
 
 configure_logging()
+configure_garbage_collection()
 settings = load_settings()
 app = create_app(
     settings,

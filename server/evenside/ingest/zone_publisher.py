@@ -7,8 +7,8 @@ from datetime import datetime
 from itertools import islice
 from typing import Any
 
+from pydantic_core import to_json
 from sqlalchemy import ARRAY, Text, any_, delete, literal, select, text, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from evenside.geometry import get_tile
@@ -99,9 +99,13 @@ def build_row(feature: ZoneFeature, feature_json: str, now: datetime) -> dict[st
 
 
 def upsert_zones(session: Session, rows: list[dict[str, Any]]) -> None:
+    """Send `rows` as one JSON parameter, which costs far less than a statement for each."""
     if rows:
-        statement = insert(Zone)
-        new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-        session.connection().execute(
-            statement.on_conflict_do_update(index_elements=[Zone.id], set_=new_values), rows
-        )
+        columns = ", ".join(rows[0])
+        new_values = ", ".join(f"excluded.{name}" for name in rows[0])
+        statement = text(f"""
+            INSERT INTO zones ({columns})
+            SELECT {columns} FROM json_populate_recordset(NULL::zones, :rows)
+            ON CONFLICT (id) DO UPDATE SET ({columns}) = ({new_values})
+        """)
+        session.execute(statement, {"rows": to_json(rows).decode()})

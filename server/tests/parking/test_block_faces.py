@@ -134,3 +134,25 @@ def test_format_street_name(name, expected):
 )
 def test_format_cross_streets(from_street, to_street, expected):
     assert format_cross_streets(from_street, to_street) == expected
+
+
+def test_long_block_is_cut_into_parts_that_face_each_other(city):
+    city.add_street(path=((0, 0), (1200, 0)))
+
+    city.ingest()
+
+    assert sorted(city.list_zone_ids()) == ["A-L", "A-R", "A.2-L", "A.2-R", "A.3-L", "A.3-R"]
+    assert city.get_properties("A.2-L")["oppositeZoneId"] == "A.2-R"
+
+
+def test_sign_on_long_block_applies_to_the_parts_that_it_touches(city):
+    city.add_street(path=((0, 0), (1200, 0)))
+    city.add_sweeping("No Parking 8AM-12PM Mondays", path=((700, 5), (1200, 5)))
+
+    city.ingest()
+
+    partial_flags = [
+        [rule["isPartial"] for rule in city.list_rules(zone_id, "sweeping")]
+        for zone_id in ("A-L", "A.2-L", "A.3-L")
+    ]
+    assert partial_flags == [[], [True], [False]]

@@ -86,7 +86,8 @@ class CurbZoneBuilder:
 
     def _build_zone(self, face: BlockFace) -> CurbZone:
         loaded_feeds = self._signs.row_counts.keys()
-        signs = self._signs.by_side.get(face.street_side, [])
+        side_signs = self._signs.by_side.get(face.street_side, [])
+        signs = [placed for placed in side_signs if face.overlaps(placed.stretch)]
         self._joined_row_keys.update(placed.row_key for placed in signs)
         rules, notes = summarize_signs(face, signs)
         rules += [rule for name, rule in RULES_BY_MISSING_FEED.items() if name not in loaded_feeds]

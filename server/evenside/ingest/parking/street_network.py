@@ -46,8 +46,12 @@ class StreetNetwork:
     def __init__(self, segments: Sequence[StreetSegment], projection: LocalProjection) -> None:
         self.segments = segments
         self.projection = projection
-        self.lines = [projection.to_meters(LineString(segment.coordinates)) for segment in segments]
-        points, segment_indexes = shapely.get_coordinates(self.lines, return_index=True)
+        points = projection.project_positions([p for row in segments for p in row.coordinates])
+        segment_indexes = np.arange(len(segments)).repeat(
+            [len(row.coordinates) for row in segments]
+        )
+        lines = shapely.linestrings(points, indices=segment_indexes)
+        self.lines: list[LineString] = np.asarray(lines).tolist()
         vectors = np.diff(points, axis=0)
         lengths = np.hypot(*vectors.T)
         # An edge joins two distinct consecutive points of one segment.
@@ -71,23 +75,22 @@ class StreetNetwork:
         return set(self._segment_indexes[self._edges.query(line, "intersects")].tolist())
 
     def locate_point(self, position: Position) -> list[Stretch]:
-        point = self.projection.to_meters(shapely.Point(position))
-        distances_by_side = self._match_samples(shapely.get_coordinates(point), None)
+        distances_by_side = self._match_samples(self.projection.project_positions([position]), None)
         return [Stretch(side, at, at) for side, (at,) in distances_by_side.items()]
 
     def locate_path(self, path: Sequence[Position]) -> list[Stretch]:
         """Return the stretches that `path` runs along, which can be on several blocks."""
-        line = self.projection.to_meters(LineString(path))
-        if line.length == 0:
+        vertices = self.projection.project_positions(path)
+        vertex_distances = np.append(0, np.hypot(*np.diff(vertices, axis=0).T).cumsum())
+        length = float(vertex_distances[-1])
+        if length == 0:
             return self.locate_point(path[0])
-        sample_count = math.ceil(line.length / SAMPLE_SPACING_METERS)
-        fractions = np.linspace(0, 1, sample_count + 1)
-        points = shapely.get_coordinates(
-            shapely.line_interpolate_point(line, fractions, normalized=True)
-        )
+        sample_count = math.ceil(length / SAMPLE_SPACING_METERS)
+        steps = np.linspace(0, length, sample_count + 1)
+        points = np.column_stack([np.interp(steps, vertex_distances, axis) for axis in vertices.T])
         samples, vectors = (points[1:] + points[:-1]) / 2, np.diff(points, axis=0)
         matches = self._match_samples(samples, vectors) or self._match_samples(samples, None)
-        spacing = line.length / sample_count
+        spacing = length / sample_count
         longest = max(map(len, matches.values()), default=0) * spacing
         return [
             Stretch(side, min(distances) - spacing / 2, max(distances) + spacing / 2)
