@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text, func, select
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func, select
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from evenside.models.base import OwnedRecord
@@ -35,6 +35,8 @@ class Ticket(OwnedRecord):
         CheckConstraint("amount > 0", name="amount_positive"),
         CheckConstraint("due_on >= issued_on", name="due_on_not_before_issued_on"),
         CheckConstraint("(status = 'paid') = (paid_on IS NOT NULL)", name="paid_on_when_paid"),
+        # The meter session list looks tickets up by date.
+        Index(None, "user_id", "issued_on"),
     )
 
     vehicle_id: Mapped[UUID | None] = mapped_column(

@@ -72,6 +72,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
     )
     op.create_index(op.f("ix_tickets_user_id"), "tickets", ["user_id"], unique=False)
+    op.create_index(op.f("ix_tickets_user_id_issued_on"), "tickets", ["user_id", "issued_on"])
     op.create_index(op.f("ix_tickets_vehicle_id"), "tickets", ["vehicle_id"], unique=False)
     op.create_table(
         "ticket_photos",
