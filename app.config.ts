@@ -22,7 +22,12 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      // Lets a meter reminder through a Focus, such as Sleep.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
     android: {
       package: APPLICATION_ID,
       adaptiveIcon: {

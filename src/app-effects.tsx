@@ -1,6 +1,7 @@
 import { useAlertEffects } from '@/features/alerts/hooks/use-alert-effects';
 import { useSessionExpiryRedirect } from '@/features/auth/hooks/use-session-expiry-redirect';
 import { useEntitlementSync } from '@/features/premium/api/use-entitlement-sync';
+import { useReminderEffects } from '@/features/reminders/hooks/use-reminder-effects';
 import { useReportUpdates } from '@/features/reports/api/use-report-updates';
 import { useScheduleUpdates } from '@/features/schedules/api/use-schedule-updates';
 import { useThemeSync } from '@/features/settings/hooks/use-theme-sync';
@@ -17,5 +18,6 @@ export function AppEffects() {
   useAlertEffects();
   useEntitlementSync();
   useThemeSync();
+  useReminderEffects();
   return null;
 }

@@ -11,7 +11,13 @@ export const linking: LinkingOptions<StackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Map: '', Rules: 'rules', Park: 'park', Alerts: 'alerts', Account: 'account' },
+        screens: {
+          Map: '',
+          Rules: 'rules',
+          Park: { path: 'park', parse: { isAnotherCar: (value) => value === 'true' } },
+          Alerts: 'alerts',
+          Account: 'account',
+        },
       },
       SignIn: 'sign-in',
       Finder: 'finder',

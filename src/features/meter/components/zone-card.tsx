@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { SkeletonList } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { formatRate, formatZoneSide } from '@/features/zones/lib/describe-zone';
+import { joinDetails } from '@/lib/text';
+
+import type { ZoneChoice } from '../hooks/use-zone-choice';
+import { ZonePickerSheet } from './zone-picker-sheet';
+
+function describeChoice({ zone, isSuggested, error }: ZoneChoice): string {
+  if (zone) {
+    const source = isSuggested ? 'Nearest' : null;
+    return joinDetails(source, formatZoneSide(zone), formatRate(zone.ratePerHour));
+  }
+  return error
+    ? 'Couldn’t load the block. The timer still works.'
+    : 'Optional. It adds the rate and the rules.';
+}
+
+export function ZoneCard({ choice }: { choice: ZoneChoice }) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      {choice.isLoading ? (
+        <SkeletonList rowCount={1} />
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon="location"
+            title={choice.zone?.name ?? 'No block chosen'}
+            subtitle={describeChoice(choice)}
+            onPress={() => setIsPickerOpen(true)}
+            trailing={
+              <Text variant="label" weight="semibold" color="accent">
+                {choice.zone ? 'Change' : 'Choose'}
+              </Text>
+            }
+          />
+        </ListGroup>
+      )}
+      <ZonePickerSheet
+        choice={choice}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

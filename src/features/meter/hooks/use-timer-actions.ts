@@ -1,0 +1,52 @@
+import { getErrorMessage } from '@/api/api-error';
+import { useToast } from '@/components/toast';
+import { playConfirmHaptic } from '@/lib/haptics';
+import { createCollectionActions, getCollectionRows } from '@/sync/collection';
+import { useDataLayer } from '@/sync/use-data-layer';
+
+import { type MeterSession, meterSessionCollection } from '../api/use-meter-sessions';
+import {
+  buildEndedInput,
+  buildExtendedInput,
+  buildSessionInput,
+  type SessionDraft,
+} from '../lib/session-input';
+
+/** Each action resolves with true once it is stored on the phone. None awaits the network. */
+export function useTimerActions() {
+  const dataLayer = useDataLayer();
+  const showToast = useToast();
+  const { clock } = dataLayer;
+  const { create, update, discard } = createCollectionActions(dataLayer, meterSessionCollection);
+
+  async function saveChange(write: () => Promise<unknown>): Promise<boolean> {
+    try {
+      await write();
+      playConfirmHaptic();
+      return true;
+    } catch (error) {
+      showToast({ tone: 'danger', title: 'Timer not saved', message: getErrorMessage(error) });
+      return false;
+    }
+  }
+
+  const writeEnd = (session: MeterSession) =>
+    update(session.id, buildEndedInput(session, clock.now()));
+
+  /** A car is in one spot at a time, so its running session ends first. */
+  async function writeStart(id: string, draft: SessionDraft) {
+    for (const session of getCollectionRows(dataLayer, meterSessionCollection)) {
+      const isRunning = !session.endedAt && Date.parse(session.expiresAt) > draft.startedAt;
+      if (isRunning && session.vehicleId === draft.vehicleId) await writeEnd(session);
+    }
+    await create({ ...buildSessionInput(draft), id });
+  }
+
+  return {
+    startTimer: (id: string, draft: SessionDraft) => saveChange(() => writeStart(id, draft)),
+    extendTimer: (session: MeterSession, minutes: number) =>
+      saveChange(() => update(session.id, buildExtendedInput(session, minutes, clock.now()))),
+    endTimer: (session: MeterSession) => saveChange(() => writeEnd(session)),
+    discardTimer: (session: MeterSession) => discard(session.id),
+  };
+}

@@ -1,0 +1,104 @@
+import Joi from 'joi';
+
+import type { Zone } from '@/features/zones/lib/zone';
+import type { Point } from '@/lib/geometry';
+import { MINUTE_MS } from '@/lib/time-units';
+
+import type { MeterSession, MeterSessionInput } from '../api/use-meter-sessions';
+
+export const MAX_PAID_MINUTES = 24 * 60;
+
+export const paidMinutesSchema = Joi.number()
+  .integer()
+  .min(1)
+  .max(MAX_PAID_MINUTES)
+  .required()
+  .messages({
+    'number.max': 'A timer can run for up to 24 hours (1,440 minutes).',
+    '*': 'Enter whole minutes, such as 45.',
+  });
+
+export const meterFormSchema = Joi.object({
+  minutes: paidMinutesSchema,
+  leadMinutes: Joi.when('minutes', {
+    is: paidMinutesSchema,
+    then: Joi.number()
+      .allow(null)
+      .less(Joi.ref('minutes'))
+      .messages({ 'number.less': 'The reminder must be shorter than the time you paid for.' }),
+  }),
+});
+
+/** Returns null unless `text` is a valid number of paid minutes. */
+export function parsePaidMinutes(text: string): number | null {
+  const { value, error } = paidMinutesSchema.validate(text);
+  return error ? null : value;
+}
+
+export function estimateCost(
+  ratePerHour: number | null | undefined,
+  minutes: number,
+): number | null {
+  return ratePerHour ? (ratePerHour * minutes) / 60 : null;
+}
+
+const toInstant = (epochMs: number) => new Date(epochMs).toISOString();
+
+export interface SessionDraft {
+  kind: MeterSession['kind'];
+  vehicleId: string | null;
+  zone: Zone | undefined;
+  /** Locates a car that is parked outside every zone. */
+  position: Point | null;
+  startedAt: number;
+  expiresAt: number;
+  leadMinutes: number | null;
+}
+
+/** The zone's name and rate are for the unsynced row; the server copies its own. */
+export function buildSessionInput(draft: SessionDraft): MeterSessionInput {
+  const { kind, vehicleId, zone, startedAt, expiresAt, leadMinutes } = draft;
+  const point = zone?.center ?? draft.position;
+  const hasTimeForLead = (leadMinutes ?? 0) * MINUTE_MS < expiresAt - startedAt;
+  return {
+    kind,
+    vehicleId,
+    zoneId: zone?.id ?? null,
+    zoneName: zone?.name ?? null,
+    ratePerHour: zone?.ratePerHour ?? null,
+    lat: point?.lat ?? null,
+    lng: point?.lng ?? null,
+    startedAt: toInstant(startedAt),
+    expiresAt: toInstant(expiresAt),
+    endedAt: null,
+    reminderLeadMin: hasTimeForLead ? leadMinutes : null,
+  };
+}
+
+function selectInput(session: MeterSession): MeterSessionInput {
+  const { kind, vehicleId, zoneId, zoneName, ratePerHour, lat, lng } = session;
+  const { startedAt, expiresAt, endedAt, reminderLeadMin } = session;
+  const location = { zoneId, zoneName, ratePerHour, lat, lng };
+  return { kind, vehicleId, ...location, startedAt, expiresAt, endedAt, reminderLeadMin };
+}
+
+/** Minutes bought after expiry count from `now`. */
+export function getExtendedExpiry(session: MeterSession, minutes: number, now: number): number {
+  return Math.max(Date.parse(session.expiresAt), now) + minutes * MINUTE_MS;
+}
+
+export function buildExtendedInput(session: MeterSession, minutes: number, now: number) {
+  return {
+    ...selectInput(session),
+    expiresAt: toInstant(getExtendedExpiry(session, minutes, now)),
+  };
+}
+
+/** The end stays within the session, also when the phone's clock was set back. */
+export function buildEndedInput(session: MeterSession, now: number): MeterSessionInput {
+  const endedAt = Math.max(
+    Date.parse(session.startedAt),
+    Math.min(now, Date.parse(session.expiresAt)),
+  );
+  return { ...selectInput(session), endedAt: toInstant(endedAt) };
+}

@@ -1,0 +1,80 @@
+import { getAccountQueryKey } from '@/api/query-cache';
+import { readTimerSources } from '@/features/meter/api/read-timer-sources';
+import { getPlaceSchedules } from '@/features/schedules/api/use-place-schedules';
+import { ticketCollection } from '@/features/tickets/api/use-tickets';
+import type { PushService } from '@/services/push';
+import { getCollectionRows } from '@/sync/collection';
+import type { DataLayer } from '@/sync/data-layer';
+
+import { applySchedule } from '../lib/apply-schedule';
+import { buildReminderPlan, type ReminderPlan } from '../lib/build-reminder-plan';
+import { preferenceCollection } from './use-notification-preferences';
+
+export const REMINDER_RECORD_KEY = 'reminder-record';
+
+/** The outcome of the last reconciliation, persisted with the account's cache. */
+export interface ReminderRecord extends Omit<ReminderPlan, 'notifications'> {
+  /** False when the account has reminders that the system does not hold. */
+  isComplete: boolean;
+}
+
+interface ReconcilerState {
+  lastRun: Promise<void>;
+  /** The permission under which this process last scheduled. */
+  canScheduleExactAlarms?: boolean;
+}
+
+const statesByDataLayer = new WeakMap<DataLayer, ReconcilerState>();
+
+async function runReconciliation(dataLayer: DataLayer, push: PushService, state: ReconcilerState) {
+  const { status, canScheduleExactAlarms } = await push.getPermission();
+  const { queryClient, session, clock, backend } = dataLayer;
+  const { accountId } = session.getState();
+  const queryKey = getAccountQueryKey(accountId, REMINDER_RECORD_KEY);
+  const now = clock.now();
+  const previousFireTimes = queryClient.getQueryData<ReminderRecord>(queryKey)?.fireTimes ?? {};
+  const { notifications, ...plan } = buildReminderPlan(
+    {
+      ...readTimerSources(dataLayer),
+      tickets: getCollectionRows(dataLayer, ticketCollection),
+      placeSchedules: getPlaceSchedules(dataLayer),
+      preferences: getCollectionRows(dataLayer, preferenceCollection),
+      fireTimes: previousFireTimes,
+    },
+    now,
+  );
+
+  let record: ReminderRecord = {
+    setThrough: null,
+    fireTimes: previousFireTimes,
+    isComplete: false,
+  };
+  try {
+    // Android drops alarms on a force stop, and keeps inexact ones inexact, without changing the
+    // list of pending notifications. So a launch or a change of that permission replaces them all.
+    const shouldReplaceAll = state.canScheduleExactAlarms !== canScheduleExactAlarms;
+    const isGranted = status === 'granted';
+    await applySchedule(push, isGranted ? notifications : [], { now, shouldReplaceAll });
+    state.canScheduleExactAlarms = canScheduleExactAlarms;
+    if (isGranted || notifications.length === 0) record = { ...plan, isComplete: true };
+  } catch (error) {
+    console.warn('Reminders could not be scheduled', error);
+  }
+  if (accountId !== null && accountId === session.getState().accountId) {
+    queryClient.setQueryData(queryKey, record);
+    await backend.queryCache.persistQuery(queryKey);
+  }
+}
+
+/**
+ * Schedules the reminders that follow from the data on the phone, and cancels all others.
+ * It makes no request and never rejects. Concurrent calls run one after another.
+ */
+export function reconcileReminders(dataLayer: DataLayer, push: PushService): Promise<void> {
+  const state = statesByDataLayer.get(dataLayer) ?? { lastRun: dataLayer.restored };
+  statesByDataLayer.set(dataLayer, state);
+  state.lastRun = state.lastRun
+    .then(() => runReconciliation(dataLayer, push, state))
+    .catch((error) => console.warn('Reminder reconciliation failed', error));
+  return state.lastRun;
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { TimeDialog } from '@/components/time-field';
+import { formatTimeOfDay } from '@/lib/format-time';
+import { createStyles } from '@/theme/create-styles';
+
+import { useNotificationPreferences } from '../api/use-notification-preferences';
+import type { CategoryDescription } from '../lib/category-sections';
+import { ReminderSwitch } from './reminder-switch';
+
+/** The width of a row's icon tile, to align the time's label with the row's title. */
+const ICON_WIDTH = 40;
+
+export function CategorySettings({ timeLabel, ...switchProps }: CategoryDescription) {
+  const styles = useStyles();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { getPreference, updatePreference } = useNotificationPreferences();
+  const { category, title } = switchProps;
+  const { enabled, time } = getPreference(category);
+
+  function saveTime(nextTime: string) {
+    setIsPickerOpen(false);
+    void updatePreference(category, { time: nextTime });
+  }
+
+  return (
+    <View>
+      <ReminderSwitch {...switchProps} />
+      {enabled && timeLabel && (
+        <Row style={styles.timeRow}>
+          <Text variant="caption" style={styles.timeLabel}>
+            {timeLabel}
+          </Text>
+          <Button
+            label={formatTimeOfDay(time)}
+            aria-label={`${title} reminder time, ${formatTimeOfDay(time)}`}
+            variant="tonal"
+            isCompact
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Row>
+      )}
+      {isPickerOpen && (
+        <TimeDialog
+          title={title}
+          initialValue={time}
+          onConfirm={saveTime}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  timeRow: {
+    paddingLeft: spacing.lg + ICON_WIDTH + spacing.md,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  timeLabel: { flex: 1 },
+}));
