@@ -65,6 +65,7 @@ export function createBrowserMapService(apiUrl: string): MapService {
           dragRotate: false,
           touchPitch: false,
           fadeDuration: 0,
+          trackResize: false,
           locale: { 'Map.Title': props.accessibilityLabel },
           ...(props.isInteractive === false && {
             dragPan: false,
@@ -92,7 +93,15 @@ export function createBrowserMapService(apiUrl: string): MapService {
           reportPress(lngLat);
         }
       });
-      return () => map.remove();
+      // MapLibre's own observer skips its first event, which a map that mounts while hidden needs.
+      const resizeObserver = new ResizeObserver(
+        () => map.getContainer().clientWidth > 0 && map.resize(),
+      );
+      resizeObserver.observe(containerRef.current);
+      return () => {
+        resizeObserver.disconnect();
+        map.remove();
+      };
     }, []);
 
     useEffect(() => {

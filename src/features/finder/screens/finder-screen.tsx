@@ -1,4 +1,5 @@
 import { useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
@@ -6,10 +7,12 @@ import { ErrorState } from '@/components/error-state';
 import { ListScreen } from '@/components/list-screen';
 import { SectionLabel } from '@/components/section-label';
 import { SkeletonList } from '@/components/skeleton';
+import { AdSlot } from '@/features/ads/components/ad-slot';
 import { useCityDataStatus } from '@/features/zones/api/use-city-data-status';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { useDeadlineContext } from '@/features/zones/hooks/use-deadline-context';
 import { formatCount } from '@/lib/format-number';
+import { spacing } from '@/theme/metrics';
 
 import { FilterCard } from '../components/filter-card';
 import { FinderRow } from '../components/finder-row';
@@ -19,6 +22,7 @@ import { useFinderResults } from '../hooks/use-finder-results';
 import { DEFAULT_FILTERS } from '../lib/finder-filters';
 
 const PAGE_SIZE = 50;
+const RESULT_COUNT_BEFORE_AD = 3;
 
 export function FinderScreen() {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
@@ -30,6 +34,7 @@ export function FinderScreen() {
   // The sliders keep moving while a search over many tiles runs.
   const search = useFinderResults(origin?.point, useDeferredValue(filters), maxCount, context);
   const { results } = search;
+  const adIndex = Math.min(results.length, RESULT_COUNT_BEFORE_AD) - 1;
   const hasMore = results.length === maxCount;
 
   function renderEmptyState() {
@@ -63,7 +68,12 @@ export function FinderScreen() {
       title="Find parking"
       data={results}
       keyExtractor={({ zone }) => zone.id}
-      renderItem={({ item }) => context && <FinderRow {...item} clock={context} />}
+      renderItem={({ item, index }) => (
+        <>
+          {context && <FinderRow {...item} clock={context} />}
+          {index === adIndex && <AdSlot placement="finder" style={styles.ad} />}
+        </>
+      )}
       onEndReached={() => hasMore && setMaxCount(maxCount + PAGE_SIZE)}
       empty={renderEmptyState()}
       listHeader={
@@ -96,3 +106,5 @@ export function FinderScreen() {
     />
   );
 }
+
+const styles = StyleSheet.create({ ad: { marginTop: spacing.md } });

@@ -1,12 +1,11 @@
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner } from '@/components/banner';
 import { formatShortDayTime } from '@/lib/format-time';
-import { DAY_MS, MINUTE_MS } from '@/lib/time-units';
+import { MINUTE_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
 
 import { useCity } from '../api/use-city';
-
-const MAX_DATA_AGE_MS = 7 * DAY_MS;
+import { isDataOutdated } from '../lib/is-data-outdated';
 
 interface DataStatusBannerProps {
   /** When the screen's data reached the phone. Defaults to the parking data's time. */
@@ -21,9 +20,7 @@ export function DataStatusBanner(props: DataStatusBannerProps) {
   const { fetchedAt = dataUpdatedAt, sourceUpdatedAt = city?.dataUpdatedAt } = props;
   const isOnline = useIsOnline();
   const now = useNow(MINUTE_MS);
-  const isOutdated = Boolean(
-    sourceUpdatedAt && now - Date.parse(sourceUpdatedAt) > MAX_DATA_AGE_MS,
-  );
+  const isOutdated = isDataOutdated(sourceUpdatedAt ?? null, now);
 
   return (
     <>

@@ -9,13 +9,15 @@ import { openDirections } from '@/lib/open-directions';
 import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 
 import type { Zone } from '../lib/zone';
+import { AlternativeZoneButton } from './alternative-zone-button';
 
 interface ZoneActionsProps {
   zone: Zone;
   isClosed: boolean;
+  onSelectZone(zoneId: string): void;
 }
 
-export function ZoneActions({ zone, isClosed }: ZoneActionsProps) {
+export function ZoneActions({ zone, isClosed, onSelectZone }: ZoneActionsProps) {
   const navigation = useNavigation();
   const showToast = useToast();
   const isCompact = useIsCompactWidth();
@@ -44,19 +46,27 @@ export function ZoneActions({ zone, isClosed }: ZoneActionsProps) {
           onPress={navigateToZone}
         />
       )}
-      <Button
-        label={isFree ? 'Park here' : 'Start meter timer'}
-        icon={isFree ? 'car-outline' : 'timer-outline'}
-        isDisabled={isClosed}
-        onPress={() =>
-          navigation.navigate(
-            'Tabs',
-            { screen: 'Park', params: { zoneId: zone.id } },
-            { pop: true },
-          )
-        }
-        style={styles.primary}
-      />
+      {isClosed ? (
+        <AlternativeZoneButton
+          closedZone={zone}
+          onSelectZone={onSelectZone}
+          style={styles.primary}
+        />
+      ) : (
+        <Button
+          label={isFree ? 'Park here' : 'Start meter timer'}
+          icon={isFree ? 'car-outline' : 'timer-outline'}
+
+          onPress={() =>
+            navigation.navigate(
+              'Tabs',
+              { screen: 'Park', params: { zoneId: zone.id } },
+              { pop: true },
+            )
+          }
+          style={styles.primary}
+        />
+      )}
     </Row>
   );
 }

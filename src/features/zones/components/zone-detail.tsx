@@ -51,7 +51,7 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
       scrollRef={scrollRef}
       map={<ZoneMap zone={zone} onSelectZone={selectZone} />}
       action={<FavoriteButton zone={zone} />}
-      footer={<ZoneActions zone={zone} isClosed={isClosed} />}
+      footer={<ZoneActions zone={zone} isClosed={isClosed} onSelectZone={selectZone} />}
     >
       <Row align="flex-start">
         <View style={styles.titles}>
