@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from flask import abort, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from evenside.api.cached_responses import CachedResponseMiddleware
 from evenside.api.error_handlers import register_error_handlers
 from evenside.api.openapi import configure_openapi
 from evenside.api.registry import BLUEPRINTS
@@ -47,6 +48,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     attach_socket_server(app)
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    app.wsgi_app = CachedResponseMiddleware(app)  # type: ignore[method-assign]
     return app
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from flask import Flask, current_app
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
 from sqlalchemy.orm import Session
 
 from evenside.cities.city import City
@@ -38,6 +38,10 @@ class Context:
             # NOTIFY is asynchronous, and this process must read its own writes at once.
             for event_name in get_published_event_names(session):
                 self.response_cache.invalidate(event_name)
+
+    def connect_autocommit(self) -> Connection:
+        """Open a connection for a single read, which then needs no BEGIN and COMMIT round trips."""
+        return self.engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 def get_context(app: Flask = current_app) -> Context:

@@ -1,26 +1,51 @@
 """Engine creation, migrations and advisory locks."""
 
+import math
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
+import psycopg
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine, create_engine, func, make_url, select
+from sqlalchemy import Engine, create_engine, event, func, make_url, select
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import InvalidatePoolError
+from sqlalchemy.pool import ConnectionPoolEntry
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+MAX_UNCHECKED_IDLE_SECONDS = 0.5
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         pool_timeout=5,
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         # Parameters hold emails and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
     )
+    ping_idle_connections(engine)
+    return engine
+
+
+def ping_idle_connections(engine: Engine) -> None:
+    """Like `pool_pre_ping`, without its round trip for a connection that has just been used."""
+
+    @event.listens_for(engine, "checkin")
+    def record_use(_connection: object, entry: ConnectionPoolEntry) -> None:
+        entry.info["used_at"] = time.monotonic()
+
+    @event.listens_for(engine, "checkout")
+    def ping_connection(connection: DBAPIConnection, entry: ConnectionPoolEntry, _: object) -> None:
+        if time.monotonic() - entry.info.get("used_at", math.inf) > MAX_UNCHECKED_IDLE_SECONDS:
+            try:
+                engine.dialect.do_ping(connection)
+            except psycopg.OperationalError as error:
+                raise InvalidatePoolError from error
 
 
 def migrate_database(engine: Engine) -> None:

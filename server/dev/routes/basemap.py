@@ -21,7 +21,7 @@ blueprint = Blueprint("dev_basemap", __name__)
 
 @blueprint.get("/dev/basemap")
 def get_basemap() -> Response:
-    return serve_cached_json("cityData", "basemap", build_basemap_json)
+    return serve_cached_json("cityData", build_basemap_json)
 
 
 def build_basemap_json() -> str:

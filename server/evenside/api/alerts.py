@@ -18,5 +18,5 @@ MAX_AGE = timedelta(seconds=10)
 @blueprint.output(AlertList)
 def list_alerts() -> Response:
     return serve_cached_json(
-        "alerts", "list", lambda: list_active_alerts(get_context()).model_dump_json(), MAX_AGE
+        "alerts", lambda: list_active_alerts(get_context()).model_dump_json(), MAX_AGE
     )

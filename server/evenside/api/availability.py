@@ -17,7 +17,6 @@ def list_availability() -> Response:
     """List every curb whose state is known, and every garage that has had a count."""
     return serve_cached_json(
         "availability",
-        "all",
         lambda: availability.list_availability(get_context()).model_dump_json(),
         max_age=timedelta(minutes=1),
     )

@@ -18,5 +18,5 @@ MAX_AGE = timedelta(minutes=1)
 @blueprint.output(ChargerList)
 def list_chargers() -> Response:
     return serve_cached_json(
-        "chargers", "list", lambda: list_public_chargers(get_context()).model_dump_json(), MAX_AGE
+        "chargers", lambda: list_public_chargers(get_context()).model_dump_json(), MAX_AGE
     )

@@ -1,8 +1,12 @@
+from collections.abc import Callable
+from datetime import date, datetime, time, timedelta
+
 from apiflask import APIBlueprint
 from flask import Response
 
-from evenside.api.cached_responses import serve_cached_json
-from evenside.context import get_context
+from evenside.api.cached_responses import DEFAULT_MAX_AGE, serve_cached_json
+from evenside.context import Context, get_context
+from evenside.schemas.base import ResponseModel
 from evenside.schemas.city import CityResponse
 from evenside.schemas.rules import RuleList
 from evenside.services.city import describe_city
@@ -14,18 +18,19 @@ blueprint = APIBlueprint("city", __name__)
 @blueprint.get("/city")
 @blueprint.output(CityResponse)
 def get_city() -> Response:
-    context = get_context()
-    today = get_city_date(context)
-    return serve_cached_json(
-        "cityData", f"city:{today}", lambda: describe_city(context, today).model_dump_json()
-    )
+    return serve_daily_document(describe_city)
 
 
 @blueprint.get("/rules")
 @blueprint.output(RuleList)
 def get_rules() -> Response:
+    return serve_daily_document(list_rules)
+
+
+def serve_daily_document(build: Callable[[Context, date], ResponseModel]) -> Response:
+    """The document starts at the city's current date, so it is not cached past midnight."""
     context = get_context()
     today = get_city_date(context)
-    return serve_cached_json(
-        "cityData", f"rules:{today}", lambda: list_rules(context, today).model_dump_json()
-    )
+    midnight = datetime.combine(today + timedelta(days=1), time(), context.city.time_zone)
+    max_age = min(DEFAULT_MAX_AGE, midnight - context.get_time())
+    return serve_cached_json("cityData", lambda: build(context, today).model_dump_json(), max_age)

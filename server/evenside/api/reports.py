@@ -26,7 +26,6 @@ def list_recent_reports() -> Response:
     """List the city's 200 newest reports of the last 60 minutes."""
     return serve_cached_json(
         "reports",
-        "recent",
         lambda: reports.list_recent_reports(get_context()).model_dump_json(),
         max_age=timedelta(minutes=1),
     )

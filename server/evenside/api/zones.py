@@ -20,9 +20,9 @@ TILE_MAX_AGE = timedelta(hours=1)
 def list_zones(query: ZoneQuery) -> Response:
     return serve_cached_json(
         "cityData",
-        f"zones:{query.tile}",
         lambda: build_zone_collection_json(get_context(), query.tile),
         TILE_MAX_AGE,
+        canonical_query=f"tile={query.tile}" if query.tile else "",
     )
 
 

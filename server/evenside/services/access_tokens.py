@@ -4,13 +4,20 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.orm import Session
 
 from evenside.context import Context
 from evenside.models.profile import AccessToken, Profile
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=180)
+# Built once, because every signed-in request runs it.
+PROFILE_QUERY = (
+    select(Profile)
+    .join(AccessToken)
+    .where(AccessToken.id == bindparam("token_id"), AccessToken.expires_at > bindparam("now"))
+)
 
 
 def load_signing_key(context: Context) -> jwt.Key:
@@ -40,12 +47,8 @@ def find_profile_by_token(context: Context, token: str) -> Profile | None:
     token_id = decode_token_id(context, token)
     if token_id is None:
         return None
-    with context.begin() as session:
-        return session.scalar(
-            select(Profile)
-            .join(AccessToken)
-            .where(AccessToken.id == token_id, AccessToken.expires_at > context.get_time())
-        )
+    with context.connect_autocommit() as connection, Session(connection) as session:
+        return session.scalar(PROFILE_QUERY, {"token_id": token_id, "now": context.get_time()})
 
 
 def revoke_access_token(context: Context, token: str) -> None:
