@@ -1,11 +1,13 @@
 """Builds the application with stand-ins."""
 
+from collections.abc import Iterable
 from ipaddress import ip_address
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import requests
 from apiflask import APIFlask
-from flask import abort, request
 from flask_cors import CORS
+from werkzeug.exceptions import NotFound
 
 from dev.feeds.adapter import FeedAdapter, FeedSource, create_feed_session
 from dev.feeds.registry import build_responders
@@ -39,12 +41,19 @@ def build_dependencies(settings: DevelopmentSettings, clock: Clock) -> Dependenc
 def create_development_app(settings: DevelopmentSettings, clock: Clock) -> APIFlask:
     app = create_app(settings, build_dependencies(settings, clock))
     CORS(app, origins=[settings.preview_url], max_age=600)
-    app.before_request(restrict_dev_routes_to_loopback)
+    app.wsgi_app = restrict_dev_routes_to_loopback(app.wsgi_app)  # type: ignore[method-assign,assignment]
     for module in (alerts, basemap, inbox, logins, oidc):
         app.register_blueprint(module.blueprint)
     return app
 
 
-def restrict_dev_routes_to_loopback() -> None:
-    if request.path.startswith("/dev/") and not ip_address(str(request.remote_addr)).is_loopback:
-        abort(404)
+def restrict_dev_routes_to_loopback(application: WSGIApplication) -> WSGIApplication:
+    """A middleware, because a cached response does not reach Flask's hooks."""
+
+    def dispatch(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        is_dev_route = environ["PATH_INFO"].lstrip("/").startswith("dev/")
+        if is_dev_route and not ip_address(environ["REMOTE_ADDR"]).is_loopback:
+            return NotFound()(environ, start_response)
+        return application(environ, start_response)
+
+    return dispatch

@@ -33,7 +33,7 @@ class LocalProjection:
 
     def project_positions(self, positions: Sequence[Position]) -> NDArray[np.float64]:
         """Return one row of metres per position."""
-        return (np.array(positions, dtype=np.float64) - self._origin) * self._scale
+        return np.asarray((np.array(positions) - self._origin) * self._scale, dtype=np.float64)
 
     def to_degrees(self, geometry: GeometryT) -> GeometryT:
         return shapely.transform(geometry, lambda points: points / self._scale + self._origin)

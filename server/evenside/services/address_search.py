@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from enum import IntEnum
 
 from sqlalchemy import func, select, text
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from evenside.context import Context
 from evenside.models.address import Address
@@ -17,6 +18,7 @@ MIN_MISSPELLED_LENGTH = 3
 OPPOSITE_SIDE_PENALTY = 20
 
 # ~>=~ and ~<~ are the range operators of the text_pattern_ops index; "~" sorts after any name.
+# The subquery hides the length of :variants, for which the planner would scan the whole table.
 STREET_MATCH_QUERY = """
     SELECT s.key, s.label, s.direction, s.name, s.suffix, a.house_number,
            coalesce(a.lat, s.lat) AS lat, coalesce(a.lng, s.lng) AS lng,
@@ -25,7 +27,7 @@ STREET_MATCH_QUERY = """
     FROM streets s
     LEFT JOIN addresses a ON a.street_key = s.key AND a.house_number = :house_number
     WHERE (s.name ~>=~ :name AND s.name ~<~ (:name || '~'))
-       OR s.name_variants && CAST(:variants AS text[])
+       OR s.name_variants && (SELECT CAST(:variants AS text[]))
        OR {other_condition}
     ORDER BY s.name = :name DESC, a.house_number IS NULL, starts_with(s.name, :name) DESC,
              is_one_edit_away DESC, similarity DESC, s.key
@@ -155,7 +157,7 @@ def list_nearest_numbers(
     statement = (
         select(Address)
         .where(Address.street_key.in_(labels))
-        .distinct(Address.street_key)
+        .ext(distinct_on(Address.street_key))
         .order_by(
             Address.street_key,
             difference + difference % 2 * OPPOSITE_SIDE_PENALTY,
