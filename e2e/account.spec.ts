@@ -137,7 +137,7 @@ test('signing out warns about unsent writes and discards them', async ({ page })
 test('deleting the account clears the server and the phone', async ({ page }) => {
   const { id } = await getProfile();
   await openApp(page, { path: '/settings', email: DRIVER_EMAIL });
-  await expect(page.getByText('821 E Dayton St')).toBeVisible();
+  await expect(page.getByText('E Dayton St')).toBeVisible();
 
   await deleteAccount(page);
 

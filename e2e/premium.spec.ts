@@ -140,7 +140,7 @@ test('ads and the 30-day limit return when premium expires', async ({ page }) =>
 
   await setTime('2027-02-10T21:00:00Z', page);
 
-  await expect(page.getByText('Everything before Jan 12 is saved')).toBeVisible();
+  await expect(page.getByText('Everything before Jan 11 is saved')).toBeVisible();
   await page.goto('/finder');
   await expect(getAd(page)).toBeVisible();
 });

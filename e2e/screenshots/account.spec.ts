@@ -124,7 +124,7 @@ test('settings with a long name', async ({ page }) => {
   const displayName = 'Maximiliana Featherstonehaugh-Cholmondeley Jr.';
   await callApi('PATCH', '/me', { email: NEW_EMAIL, data: { displayName } });
   await openApp(page, { path: '/account', email: NEW_EMAIL });
-  await captureWithText(page, 'account-new', /^Jan$/);
+  await captureWithText(page, 'account-new', 'No spend');
 
   await getButton(page, 'Settings').click();
   await getButton(page, displayName).click();
@@ -134,7 +134,7 @@ test('settings with a long name', async ({ page }) => {
 
 test('data sources', async ({ page }) => {
   await openApp(page, { path: '/settings/data-sources' });
-  await captureWithText(page, 'data-sources', 'Street centerlines');
+  await captureWithText(page, 'data-sources', 'seeing sample data');
   await captureWithText(page, 'data-sources-end', 'Meter spend');
 
   await setTime('2027-01-20T20:14:00Z', page);

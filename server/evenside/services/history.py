@@ -43,7 +43,8 @@ SESSION_COST = case(
 def get_history(context: Context, profile: Profile, query: HistoryQuery) -> HistoryResponse:
     now = context.get_time().astimezone(context.city.time_zone)
     is_premium = profile.is_premium_at(now)
-    free_start_date = now.date() - timedelta(days=FREE_DAY_COUNT - 1)
+    # Whole days before today, so the range always covers the current month.
+    free_start_date = now.date() - timedelta(days=FREE_DAY_COUNT)
     start_date = UNLIMITED_START_DATE if is_premium else free_start_date
     start_time = datetime.combine(start_date, time.min, now.tzinfo)
 

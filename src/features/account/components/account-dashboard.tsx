@@ -7,6 +7,7 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { StatTile } from '@/components/stat-tile';
+import { Text } from '@/components/text';
 import { TileGrid } from '@/components/tile-grid';
 import { useHistory } from '@/features/history/api/use-history';
 import { ChartSkeleton } from '@/features/history/components/history-skeleton';
@@ -34,6 +35,14 @@ export function AccountDashboard() {
   const currentMonth = history?.months.at(-1);
 
   function renderChart() {
+    if (history?.months.every((month) => METRICS.spend.getValue(month) === 0)) {
+      return (
+        <Text variant="small" color="caption">
+          {history.startDate ? 'No spend in the last 30 days.' : 'No spend yet.'} Meter timers and
+          paid tickets add up here.
+        </Text>
+      );
+    }
     if (history) {
       return (
         <MonthChart

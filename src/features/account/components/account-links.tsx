@@ -26,6 +26,15 @@ export function AccountLinks() {
 
   return (
     <ListGroup>
+      {profile?.role === 'moderator' && (
+        <ListRow
+          icon="shield-checkmark"
+          tone="warning"
+          title="Moderator queue"
+          subtitle="Review flagged reports"
+          onPress={() => navigate('Moderation')}
+        />
+      )}
       <ListRow
         icon="receipt"
         title="Tickets"
@@ -54,15 +63,6 @@ export function AccountLinks() {
         subtitle={describePlaces(places)}
         onPress={() => navigate('Places')}
       />
-      {profile?.role === 'moderator' && (
-        <ListRow
-          icon="shield-checkmark"
-          tone="warning"
-          title="Moderator queue"
-          subtitle="Review flagged reports"
-          onPress={() => navigate('Moderation')}
-        />
-      )}
     </ListGroup>
   );
 }

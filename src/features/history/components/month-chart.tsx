@@ -46,6 +46,8 @@ export function MonthChart({
   const { step, sectionCount } = hasAxis
     ? buildAxis(maxValue)
     : { step: maxValue, sectionCount: 1 };
+  // BarChart applies `initialSpacing` on two nested views, so its effect varies by layout engine.
+  const leadingSpacer = { value: 0, barWidth: barSpacing / 4, spacing: barSpacing / 4 };
 
   function buildBar(month: ChartMonth) {
     const value = metric.getValue(month);
@@ -66,14 +68,14 @@ export function MonthChart({
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.plot]}>
         {width > 0 && (
           <BarChart
-            data={months.map(buildBar)}
+            data={[leadingSpacer, ...months.map(buildBar)]}
             width={width - axisWidth}
             height={height}
             barWidth={BAR_WIDTH}
             barBorderTopLeftRadius={6}
             barBorderTopRightRadius={6}
             spacing={barSpacing}
-            initialSpacing={barSpacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             maxValue={step * sectionCount}
             stepValue={step}

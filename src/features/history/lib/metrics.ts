@@ -15,7 +15,7 @@ export interface Metric {
   formatDetail(totals: Totals): string;
 }
 
-const MAX_PRECISE_MINUTES = 10 * 60;
+const MAX_FRACTIONAL_HOURS = 10;
 
 export const EMPTY_TOTALS: Totals = {
   sessionCount: 0,
@@ -36,11 +36,13 @@ export function sumTotals(months: readonly Totals[]): Totals {
   };
 }
 
-/** Returns "0 hr", "45 min" or "2 hr 5 min", and whole hours from 10 hours up. */
+/** Returns "0 hr", "45 min" or "3.8 hr", and whole hours from 10 hours up. */
 export function formatParkedTime({ parkedMinutes }: Pick<Totals, 'parkedMinutes'>): string {
-  return parkedMinutes > 0 && parkedMinutes < MAX_PRECISE_MINUTES
-    ? formatDuration(parkedMinutes)
-    : formatCount(Math.round(parkedMinutes / 60), 'hr', 'hr');
+  const hours = parkedMinutes / 60;
+  if (hours > 0 && hours < 1) return formatDuration(parkedMinutes);
+  return hours < MAX_FRACTIONAL_HOURS
+    ? `${Number(hours.toFixed(1))} hr`
+    : formatCount(Math.round(hours), 'hr', 'hr');
 }
 
 const getSpend = (totals: Totals) => totals.meterSpend + totals.ticketSpend;

@@ -30,7 +30,7 @@ export function PurchaseFooter() {
         isLoading={!offer || isPending}
         onPress={purchase}
       />
-      {offer && (
+      {offer && !failure && (
         <Text variant="caption" align="center">
           Renews every {offer.period}. Cancel anytime in your phone’s subscription settings.
         </Text>

@@ -42,8 +42,8 @@ export function PremiumScreen() {
         <PremiumHero title="You have Premium" message={`${status}. Thanks for your support.`} />
       ) : (
         <PremiumHero
-          title="Get more from every block"
-          message="No ads, your whole history, and city alerts the moment they’re posted."
+          title="Get the full picture"
+          message="No ads, your whole history, and city alerts first."
         />
       )}
       <ListGroup>
@@ -58,7 +58,7 @@ export function PremiumScreen() {
           icon="flash"
           tone="warning"
           title="Priority alerts"
-          subtitle="Sent at once instead of every 15 minutes. Life-threatening alerts always reach everyone at once."
+          subtitle="Sent at once instead of every 15 minutes. The most urgent warnings are never held back for anyone."
         />
       </ListGroup>
       {!isPremium && (

@@ -1,20 +1,20 @@
 import { getErrorMessage } from '@/api/api-error';
-import { Card } from '@/components/card';
-import { Field } from '@/components/field';
-import { type ChipOption, FilterChips } from '@/components/filter-chips';
+import { ListGroup } from '@/components/list-group';
+import { RadioRow } from '@/components/radio-row';
+import { SectionLabel } from '@/components/section-label';
 import { useToast } from '@/components/toast';
 import { useProfile } from '@/features/auth/api/use-profile';
 import { useDevicePreferences } from '@/lib/device-preferences';
 import type { ThemePreference, Units } from '@/lib/device-preferences-storage';
 
-const THEME_OPTIONS: ChipOption<ThemePreference>[] = [
-  { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
-  { value: 'light', label: 'Light', icon: 'sunny-outline' },
-  { value: 'dark', label: 'Dark', icon: 'moon-outline' },
+const THEME_OPTIONS: { value: ThemePreference; title: string }[] = [
+  { value: 'system', title: 'System' },
+  { value: 'light', title: 'Light' },
+  { value: 'dark', title: 'Dark' },
 ];
-const UNIT_OPTIONS: ChipOption<Units>[] = [
-  { value: 'imperial', label: 'Miles' },
-  { value: 'metric', label: 'Kilometers' },
+const UNIT_OPTIONS: { value: Units; title: string }[] = [
+  { value: 'imperial', title: 'Miles' },
+  { value: 'metric', title: 'Kilometers' },
 ];
 
 export function DisplaySettings() {
@@ -35,25 +35,29 @@ export function DisplaySettings() {
   }
 
   return (
-    <Card>
-      <Field label="Theme">
-        <FilterChips
-          label="Theme"
-          options={THEME_OPTIONS}
-          value={preferences.theme}
-          onChange={selectTheme}
-          isWrapping
-        />
-      </Field>
-      <Field label="Distances">
-        <FilterChips
-          label="Distances"
-          options={UNIT_OPTIONS}
-          value={preferences.units}
-          onChange={(units) => updatePreferences({ units })}
-          isWrapping
-        />
-      </Field>
-    </Card>
+    <>
+      <SectionLabel>Theme</SectionLabel>
+      <ListGroup radioGroupLabel="Theme">
+        {THEME_OPTIONS.map(({ value, title }) => (
+          <RadioRow
+            key={value}
+            title={title}
+            isSelected={value === preferences.theme}
+            onPress={() => selectTheme(value)}
+          />
+        ))}
+      </ListGroup>
+      <SectionLabel>Distances</SectionLabel>
+      <ListGroup radioGroupLabel="Distances">
+        {UNIT_OPTIONS.map(({ value, title }) => (
+          <RadioRow
+            key={value}
+            title={title}
+            isSelected={value === preferences.units}
+            onPress={() => updatePreferences({ units: value })}
+          />
+        ))}
+      </ListGroup>
+    </>
   );
 }

@@ -44,13 +44,12 @@ export function SettingsScreen() {
         <ListRow
           icon="notifications"
           title="Notifications"
-          subtitle="Choose your reminders and their times"
+          subtitle="Which reminders, and when"
           onPress={() => navigate('NotificationSettings')}
         />
       </ListGroup>
       <ReminderStatus />
 
-      <SectionLabel>Display</SectionLabel>
       <DisplaySettings />
 
       <SectionLabel>Subscription</SectionLabel>
