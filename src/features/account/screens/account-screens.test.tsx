@@ -15,8 +15,9 @@ function renderSignedIn(path: string, responses: FakeResponses = {}) {
   });
 }
 
-const pressButton = async (name: string | RegExp) =>
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 describe('Account', () => {
   it('shows the time parked in the current month', async () => {

@@ -1,9 +1,19 @@
-import { AttributeTile } from '@/components/attribute-tile';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
 import { SectionLabel } from '@/components/section-label';
+import { Text } from '@/components/text';
 import { TileGrid } from '@/components/tile-grid';
 
 import type { History } from '../api/use-history';
 import { METRICS, sumTotals } from '../lib/metrics';
+
+const TOTALS = [
+  { label: 'Spent', metric: METRICS.spend },
+  { label: 'Parked', metric: METRICS.time },
+  { label: 'Timed', metric: METRICS.sessions },
+  { label: 'Paid', metric: METRICS.tickets },
+];
 
 export function HistoryTotals({ history }: { history: History }) {
   const totals = sumTotals(history.months);
@@ -11,11 +21,19 @@ export function HistoryTotals({ history }: { history: History }) {
     <>
       <SectionLabel>{history.startDate ? '30-day totals' : 'All-time totals'}</SectionLabel>
       <TileGrid>
-        <AttributeTile icon="wallet" label="Spend" value={METRICS.spend.formatTotal(totals)} />
-        <AttributeTile icon="time" label="Time parked" value={METRICS.time.formatTotal(totals)} />
-        <AttributeTile icon="car" label="Parked" value={METRICS.sessions.formatTotal(totals)} />
-        <AttributeTile icon="receipt" label="Paid" value={METRICS.tickets.formatTotal(totals)} />
+        {TOTALS.map(({ label, metric }) => (
+          <Card key={label} style={styles.tile}>
+            <View accessible>
+              <Text variant="caption">{label}</Text>
+              <Text variant="subhead" isTabular>
+                {metric.formatTotal(totals)}
+              </Text>
+            </View>
+          </Card>
+        ))}
       </TileGrid>
     </>
   );
 }
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

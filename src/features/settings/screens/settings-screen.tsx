@@ -14,6 +14,7 @@ import { describePlaces } from '@/features/places/lib/describe-places';
 import { usePremiumStatus } from '@/features/premium/hooks/use-premium-status';
 import { useRestorePurchases } from '@/features/premium/hooks/use-restore-purchases';
 import { ReminderStatus } from '@/features/reminders/components/reminder-status';
+import { ReminderSummary } from '@/features/reminders/components/reminder-summary';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { joinDetails } from '@/lib/text';
 
@@ -49,6 +50,7 @@ export function SettingsScreen() {
         />
       </ListGroup>
       <ReminderStatus />
+      <ReminderSummary />
 
       <DisplaySettings />
 
