@@ -1,1 +1,4 @@
+// Expo transpiles only this file, so importing another TypeScript module needs a loader.
+import 'tsx/cjs';
+
 export { default } from '../../app.config';
