@@ -42,7 +42,7 @@ export function ExtendSheet({ timer, now, timeZone, isOpen, onClose }: ExtendShe
       isOpen={isOpen}
       onClose={onClose}
       title="Extend timer"
-      subtitle="Pay the meter first, then add the same time here."
+      subtitle="Pay the meter, then add the time here."
       footer={
         <Button
           label={minutes === null ? 'Add time' : `Add ${formatDuration(minutes)}`}

@@ -1,11 +1,11 @@
 import { AttributeTile } from '@/components/attribute-tile';
 import { Banner } from '@/components/banner';
 import { TileGrid } from '@/components/tile-grid';
-import { getRestrictionName } from '@/features/zones/lib/describe-deadline';
 import type { Restriction } from '@/features/zones/lib/get-parking-deadline';
 import { formatMoney } from '@/lib/format-number';
 import { formatShortDayTime } from '@/lib/format-time';
 
+import { getMoveReason } from '../lib/describe-timer';
 import { estimateCost } from '../lib/session-input';
 
 interface EstimateProps {
@@ -47,7 +47,7 @@ export function PastDeadlineWarning({
   timeZone,
 }: EstimateProps & { restriction: Restriction | null | undefined }) {
   if (!restriction || restriction.startsAt >= expiresAt) return null;
-  const reason = getRestrictionName(restriction);
+  const reason = getMoveReason(restriction);
   if (restriction.startsAt <= now) {
     return (
       <Banner

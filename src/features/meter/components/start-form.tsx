@@ -12,12 +12,11 @@ import { VehicleField } from '@/features/tickets/components/vehicle-field';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { getFieldProps } from '@/lib/form-validation';
 import { formatShortDayTime } from '@/lib/format-time';
-import { MINUTE_MS } from '@/lib/time-units';
 
 import type { MeterSession } from '../api/use-meter-sessions';
 import { type StartFormOptions, useStartForm } from '../hooks/use-start-form';
 import { describeParkedCar } from '../lib/describe-timer';
-import { parsePaidMinutes } from '../lib/session-input';
+import { getExpiry, parsePaidMinutes } from '../lib/session-input';
 import { DeadlinePreview } from './deadline-preview';
 import { MinutesField } from './minutes-field';
 import { PastDeadlineWarning, PaymentEstimate } from './payment-estimate';
@@ -29,7 +28,7 @@ const KIND_OPTIONS: ChipOption<MeterSession['kind']>[] = [
 ];
 const LEAD_OPTIONS: ChipOption<number | null>[] = [
   ...[5, 10, 15].map((value) => ({ value, label: `${value} min` })),
-  { value: null, label: 'At the end' },
+  { value: null, label: 'None' },
 ];
 
 export function StartForm({ onCancel, ...options }: StartFormOptions & { onCancel?(): void }) {
@@ -39,7 +38,7 @@ export function StartForm({ onCancel, ...options }: StartFormOptions & { onCance
     useStartForm(options);
   const isMeter = kind === 'meter';
   const minutes = parsePaidMinutes(form.values.minutes);
-  const estimate = { expiresAt: now + (minutes ?? 0) * MINUTE_MS, now, timeZone };
+  const estimate = { expiresAt: getExpiry(now, minutes ?? 0), now, timeZone };
   const freeUntil = deadline?.price.freeUntil;
 
   async function submitForm() {
@@ -58,16 +57,15 @@ export function StartForm({ onCancel, ...options }: StartFormOptions & { onCance
           label={isMeter ? 'Start timer' : 'Remind me to move'}
           icon={isMeter ? 'timer-outline' : 'notifications-outline'}
           isLoading={form.isSubmitting}
+          // Starting now would drop the block that the driver picked.
+          isDisabled={zoneChoice.isLoading && !zoneChoice.isSuggested}
           onPress={submitForm}
         />
       }
     >
       <DataStatusBanner />
       {!isSignedIn && (
-        <Banner
-          icon="person-circle"
-          message="You’ll sign in to start. Your choices here are kept."
-        />
+        <Banner icon="person-circle" message="You’ll sign in when you start the timer." />
       )}
       {replacedTimer && (
         <Banner

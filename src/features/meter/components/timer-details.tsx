@@ -9,13 +9,9 @@ import { useNotificationPermission } from '@/features/reminders/hooks/use-notifi
 import { buildTimerReminders } from '@/features/reminders/lib/build-timer-reminders';
 import { formatShortDayTime } from '@/lib/format-time';
 import { openDirections } from '@/lib/open-directions';
-import { HOUR_MS } from '@/lib/time-units';
 
-import { describeSpot, getMoveReason } from '../lib/describe-timer';
+import { describeMoveWarning, describeSpot } from '../lib/describe-timer';
 import type { Timer } from '../lib/timers';
-
-/** A rule that starts later than this after the timer's end is not worth a row. */
-const RESTRICTION_HORIZON_MS = 12 * HOUR_MS;
 
 interface TimerDetailsProps {
   timer: Timer;
@@ -28,14 +24,13 @@ export function TimerDetails({ timer, now, timeZone }: TimerDetailsProps) {
   const showToast = useToast();
   const permission = useNotificationPermission();
   const preference = useNotificationPreferences().getPreference('meter');
-  const { restriction, endsAt } = timer;
   const { zoneId, zoneName, lat, lng } = timer.session;
   const formatInstant = (instant: number) => formatShortDayTime(instant, now, timeZone);
   const [nextTime, laterTime] = buildTimerReminders(timer, preference.time, timeZone)
     .map(({ fireAt }) => fireAt)
     .filter((fireAt) => fireAt > now)
     .sort((first, second) => first - second);
-  const moveTime = timer.session.kind === 'deadline' ? endsAt : (restriction?.startsAt ?? Infinity);
+  const warning = describeMoveWarning(timer, now, timeZone);
 
   const directionsButton = lat !== null && lng !== null && (
     <IconButton
@@ -66,12 +61,13 @@ export function TimerDetails({ timer, now, timeZone }: TimerDetailsProps) {
           subtitle={`${laterTime ? `Again at ${formatInstant(laterTime)} · ` : ''}Works offline`}
         />
       )}
-      {moveTime < endsAt + RESTRICTION_HORIZON_MS && (
+      {warning && <ListRow icon="warning" {...warning} />}
+      {timer.hasUnknownRules && (
         <ListRow
-          icon="warning"
-          tone={moveTime < endsAt || moveTime <= now ? 'danger' : 'warning'}
-          title={moveTime <= now ? 'Move your car now' : `Move by ${formatInstant(moveTime)}`}
-          subtitle={getMoveReason(timer)}
+          icon="help-circle"
+          tone="warning"
+          title="Check the sign"
+          subtitle="It may make you move sooner"
         />
       )}
     </ListGroup>

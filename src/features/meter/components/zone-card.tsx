@@ -17,7 +17,7 @@ function describeChoice({ zone, isSuggested, error }: ZoneChoice): string {
   }
   return error
     ? 'Couldn’t load the block. The timer still works.'
-    : 'Optional. It adds the rate and the rules.';
+    : 'Optional: adds rate and rules';
 }
 
 export function ZoneCard({ choice }: { choice: ZoneChoice }) {

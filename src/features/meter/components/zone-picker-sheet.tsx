@@ -81,7 +81,7 @@ export function ZonePickerSheet({ isOpen, ...props }: ZonePickerProps & { isOpen
       isOpen={isOpen}
       onClose={props.onClose}
       title="Where’s your car?"
-      subtitle="The two sides of a street can have different rules."
+      subtitle="Each side of a street has its own rules."
     >
       <ZoneOptions {...props} />
     </Sheet>

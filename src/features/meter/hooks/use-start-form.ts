@@ -5,14 +5,14 @@ import { useState } from 'react';
 import { useSession } from '@/api/use-session';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { createFormValidator } from '@/lib/form-validation';
-import { MINUTE_MS, SECOND_MS } from '@/lib/time-units';
+import { SECOND_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
 import { useServices } from '@/services/services';
 
 import type { MeterSession } from '../api/use-meter-sessions';
 import { useTimerSources } from '../api/use-timer-sources';
 import { selectDefaultVehicleId } from '../lib/select-default-vehicle';
-import { meterFormSchema } from '../lib/session-input';
+import { getExpiry, meterFormSchema } from '../lib/session-input';
 import { DEFAULT_LEAD_MIN } from '../lib/timer-schedule';
 import { buildTimers, getVehicleDeadline } from '../lib/timers';
 import { useTimerActions } from './use-timer-actions';
@@ -64,7 +64,7 @@ export function useStartForm({ zoneId, isAnotherCar, onStarted }: StartFormOptio
     const startedAt = clock.now();
     const expiresAt =
       kind === 'meter'
-        ? startedAt + Number(minutes) * MINUTE_MS
+        ? getExpiry(startedAt, Number(minutes))
         : (getVehicleDeadline(sources, zone, vehicleId, startedAt)?.restriction?.startsAt ?? 0);
     // The curb closed since the last render, and the next render says so.
     if (expiresAt <= startedAt) return;

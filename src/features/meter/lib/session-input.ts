@@ -82,9 +82,13 @@ function selectInput(session: MeterSession): MeterSessionInput {
   return { kind, vehicleId, ...location, startedAt, expiresAt, endedAt, reminderLeadMin };
 }
 
+export function getExpiry(startedAt: number, minutes: number): number {
+  return startedAt + minutes * MINUTE_MS;
+}
+
 /** Minutes bought after expiry count from `now`. */
 export function getExtendedExpiry(session: MeterSession, minutes: number, now: number): number {
-  return Math.max(Date.parse(session.expiresAt), now) + minutes * MINUTE_MS;
+  return getExpiry(Math.max(Date.parse(session.expiresAt), now), minutes);
 }
 
 export function buildExtendedInput(session: MeterSession, minutes: number, now: number) {

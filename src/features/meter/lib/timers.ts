@@ -36,6 +36,8 @@ export interface Timer {
   endsAt: number;
   /** The first rule that makes the car move, if it is known. */
   restriction: Restriction | null;
+  /** True when the block may have a rule that `restriction` does not account for. */
+  hasUnknownRules: boolean;
 }
 
 /** Returns the sessions that a driver may still be parked under. */
@@ -80,9 +82,18 @@ function buildTimer(session: Synced<MeterSession>, sources: TimerSources): Timer
   const expiresAt = Date.parse(session.expiresAt);
   const vehicle = sources.vehicles.find(({ id }) => id === session.vehicleId);
   const zone = sources.zones.find(({ id }) => id === session.zoneId);
-  const restriction =
-    getVehicleDeadline(sources, zone, session.vehicleId, startedAt)?.restriction ?? null;
-  const timer = { session, vehicle, zone, startedAt, endsAt: expiresAt, restriction };
+  const deadline = getVehicleDeadline(sources, zone, session.vehicleId, startedAt);
+  const restriction = deadline?.restriction ?? null;
+  const hasUnknownRules = deadline?.status === 'check_sign' || deadline?.status === 'unknown';
+  const timer = {
+    session,
+    vehicle,
+    zone,
+    startedAt,
+    endsAt: expiresAt,
+    restriction,
+    hasUnknownRules,
+  };
   if (session.kind === 'meter') return timer;
   // A deadline never moves past the stored one: the cached rules lose their past windows, so a
   // later result can be wrong.

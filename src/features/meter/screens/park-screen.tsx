@@ -5,6 +5,7 @@ import { FilterChips } from '@/components/filter-chips';
 import { Screen } from '@/components/screen';
 import { ReminderStatus } from '@/features/reminders/components/reminder-status';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
+import { formatShortDayTime } from '@/lib/format-time';
 import { joinDetails } from '@/lib/text';
 import type { TabParamList } from '@/navigation/routes';
 import { RejectedWriteNotice } from '@/sync/components/rejected-write-notice';
@@ -16,7 +17,6 @@ import { TimerCard } from '../components/timer-card';
 import { TimerDetails } from '../components/timer-details';
 import { useTimerActions } from '../hooks/use-timer-actions';
 import { useTimers } from '../hooks/use-timers';
-import { formatTimeLeft } from '../lib/describe-timer';
 
 export function ParkScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Park'>) {
   const { zoneId, sessionId, isAnotherCar = false } = route.params ?? {};
@@ -54,7 +54,9 @@ export function ParkScreen({ navigation, route }: BottomTabScreenProps<TabParamL
             value: option.session.id,
             label: joinDetails(
               option.vehicle?.nickname ?? 'Other car',
-              formatTimeLeft(option.endsAt - Math.max(now, option.startedAt)),
+              option.state === 'expired'
+                ? 'Expired'
+                : formatShortDayTime(option.endsAt, now, timeZone),
             ),
           }))}
           value={session.id}

@@ -4,6 +4,7 @@ import { addDays, toLocalDate } from '@/lib/date-only';
 import { formatDate } from '@/lib/format-date';
 import { formatShortTime, formatTimeRange } from '@/lib/format-time';
 import { capitalizeFirst } from '@/lib/text';
+import { DAY_MS } from '@/lib/time-units';
 
 import { findPreference, type NotificationPreferenceRow } from './notification-preferences';
 import { getNextMinute, type Reminder } from './reminder';
@@ -33,14 +34,17 @@ function listEvents(placeSchedules: readonly PlaceSchedules[]): ScheduleEvent[] 
   return [...eventsByKey.values()].sort((first, second) => getRank(first) - getRank(second));
 }
 
-function describeEvent(event: ScheduleEvent, timeZone: string | undefined) {
+function describeEvent(event: ScheduleEvent, fireAt: number, timeZone: string | undefined) {
   const { kind, side } = event.schedule;
   const { date, startsAt, endsAt, parkingSide, isSnowEmergency, holidayMove } = event.occurrence;
   const placeNames = event.placeKinds.join(' and ');
   if (kind === 'alt_side') {
     const hours = `${formatDate(date, 'medium')}, ${formatTimeRange(startsAt, endsAt, timeZone)}`;
+    // Until the previous night's window ends, "tonight" would name the wrong side.
+    const night =
+      fireAt < Date.parse(endsAt) - DAY_MS ? `on ${formatDate(date, 'medium')}` : 'tonight';
     return {
-      title: `${isSnowEmergency ? 'Snow emergency: park' : 'Park'} on the ${parkingSide} side tonight`,
+      title: `${isSnowEmergency ? 'Snow emergency: park' : 'Park'} on the ${parkingSide} side ${night}`,
       body: `The ${parkingSide} side applies tomorrow at ${placeNames} (${hours}).`,
     };
   }
@@ -71,16 +75,18 @@ export function buildScheduleReminders(
     const { date, startsAt, isSnowEmergency } = event.occurrence;
     const { enabled, time } = findPreference(preferences, event.schedule.kind);
     if (!enabled || Date.parse(startsAt) <= now) return [];
-    const reminder: Reminder = {
-      ...describeEvent(event, timeZone),
-      channel: 'schedules',
-      url: 'evenside://rules',
-      fireAt: toLocalDate(addDays(date, -1), time).getTime(),
-      isRecurring: true,
-    };
-    if (!isSnowEmergency) return [reminder];
+    const chosenTime = toLocalDate(addDays(date, -1), time).getTime();
     // An emergency is often declared after the chosen time.
-    const fireAt = reminder.fireAt > now ? reminder.fireAt : getNextMinute(now);
-    return [{ ...reminder, fireAt, deduplicationKey: `snow-emergency:${date}` }];
+    const fireAt = isSnowEmergency && chosenTime <= now ? getNextMinute(now) : chosenTime;
+    return [
+      {
+        ...describeEvent(event, fireAt, timeZone),
+        channel: 'schedules',
+        url: 'evenside://rules',
+        fireAt,
+        isRecurring: true,
+        deduplicationKey: isSnowEmergency ? `snow-emergency:${date}` : undefined,
+      },
+    ];
   });
 }

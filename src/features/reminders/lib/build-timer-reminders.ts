@@ -39,7 +39,7 @@ function buildMoveReminder(timer: Timer, fireAt: number, moveTime: number, timeZ
     fireAt >= moveTime
       ? 'Move your car now'
       : `Move your car by ${formatShortDayTime(moveTime, fireAt, timeZone)}`;
-  return buildReminder(timer, fireAt, title, getMoveReason(timer));
+  return buildReminder(timer, fireAt, title, getMoveReason(timer.restriction));
 }
 
 function buildMoveReminders(timer: Timer, eveningTime: string, timeZone: TimeZone): Reminder[] {
