@@ -10,6 +10,7 @@ import type { Point } from '@/lib/geometry';
 import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 
 import { useOrigins } from '../hooks/use-origin';
+import { useParkedCars } from '../hooks/use-parked-cars';
 import { useRequestPosition } from '../hooks/use-request-position';
 
 interface MapControlsProps {
@@ -22,7 +23,15 @@ export function MapControls({ mapCenter, onMoveCamera }: MapControlsProps) {
   const requestPosition = useRequestPosition();
   const [isReporting, setIsReporting] = useState(false);
 
-  const ReportButton = useIsCompactWidth() ? IconButton : Button;
+  const [car] = useParkedCars();
+  const shortcuts = [
+    ...origins.flatMap(({ kind, label, point }) =>
+      kind === 'home' || kind === 'work' ? { icon: PLACE_ICONS[kind], label, point } : [],
+    ),
+    ...(car ? [{ icon: 'car' as const, label: 'my car', point: car.point }] : []),
+  ];
+  const hasRoomForLabel = shortcuts.length <= (useIsCompactWidth() ? 1 : 2);
+  const ReportButton = hasRoomForLabel ? Button : IconButton;
 
   async function recenter() {
     const center = (await requestPosition()) ?? origins[0]?.point;
@@ -33,19 +42,16 @@ export function MapControls({ mapCenter, onMoveCamera }: MapControlsProps) {
 
   return (
     <Row style={styles.row}>
-      {origins.map(
-        ({ kind, point, label }) =>
-          (kind === 'home' || kind === 'work') && (
-            <IconButton
-              key={kind}
-              icon={PLACE_ICONS[kind]}
-              size={20}
-              label={`Show ${label}`}
-              variant="floating"
-              onPress={() => onMoveCamera(point)}
-            />
-          ),
-      )}
+      {shortcuts.map(({ icon, label, point }) => (
+        <IconButton
+          key={icon}
+          icon={icon}
+          size={20}
+          label={`Show ${label}`}
+          variant="floating"
+          onPress={() => onMoveCamera(point)}
+        />
+      ))}
       <ReportButton
         label="Report here"
         icon="megaphone-outline"
@@ -70,5 +76,5 @@ export function MapControls({ mapCenter, onMoveCamera }: MapControlsProps) {
 
 const styles = StyleSheet.create({
   row: { pointerEvents: 'box-none' },
-  report: { marginLeft: 'auto' },
+  report: { marginLeft: 'auto', flexShrink: 1 },
 });

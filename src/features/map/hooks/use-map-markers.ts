@@ -5,10 +5,11 @@ import { selectMarkers } from '../lib/viewport';
 import { useChargerMarkers } from './use-charger-markers';
 import type { MapContent } from './use-map-content';
 import { buildAreaMarkers, useGarageMarkers, useReportMarkers } from './use-parking-markers';
-import { useFavoriteMarkers, usePlaceMarkers } from './use-personal-markers';
+import { useCarMarkers, useFavoriteMarkers, usePlaceMarkers } from './use-personal-markers';
 
 export function useMapMarkers(content: MapContent, onZoomIn: (point: Point) => void): MapMarker[] {
   const { layer, detailLevel, viewport } = content;
+  const cars = useCarMarkers();
   const places = usePlaceMarkers();
   const favorites = useFavoriteMarkers();
   const garages = useGarageMarkers(content);
@@ -25,5 +26,5 @@ export function useMapMarkers(content: MapContent, onZoomIn: (point: Point) => v
     heatmap: [places],
     chargers: [chargers, places],
   };
-  return selectMarkers(groupsByLayer[layer], viewport);
+  return selectMarkers([cars, ...groupsByLayer[layer]], viewport);
 }

@@ -6,6 +6,7 @@ import { PLACE_ICONS } from '@/features/places/lib/place';
 import { IconMarker } from '../components/icon-marker';
 import type { LayerMarker } from '../lib/viewport';
 import { useOrigins } from './use-origin';
+import { useParkedCars } from './use-parked-cars';
 
 export function usePlaceMarkers(): LayerMarker[] {
   const navigation = useNavigation();
@@ -32,5 +33,17 @@ export function useFavoriteMarkers(): LayerMarker[] {
     zIndex: 3,
     content: <IconMarker icon="heart" />,
     onPress: () => navigation.navigate('ZoneDetail', { zoneId: favorite.zoneId }),
+  }));
+}
+
+export function useCarMarkers(): LayerMarker[] {
+  const navigation = useNavigation();
+  return useParkedCars().map(({ sessionId, point, name }) => ({
+    id: `car/${sessionId}`,
+    point,
+    label: `${name}, parked here`,
+    zIndex: 4,
+    content: <IconMarker icon="car" isProminent />,
+    onPress: () => navigation.navigate('Tabs', { screen: 'Park', params: { sessionId } }),
   }));
 }

@@ -20,7 +20,7 @@ export function DataStatusBanner(props: DataStatusBannerProps) {
   const { fetchedAt = dataUpdatedAt, sourceUpdatedAt = city?.dataUpdatedAt } = props;
   const isOnline = useIsOnline();
   const now = useNow(MINUTE_MS);
-  const isOutdated = isDataOutdated(sourceUpdatedAt ?? null, now);
+  const isOutdated = isDataOutdated(sourceUpdatedAt, now);
 
   return (
     <>

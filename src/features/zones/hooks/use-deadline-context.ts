@@ -2,14 +2,13 @@ import { useMemo } from 'react';
 
 import { usePermits } from '@/features/vehicles/api/use-permits';
 import { useVehicles } from '@/features/vehicles/api/use-vehicles';
-import { isStreetPermit } from '@/features/vehicles/lib/permits';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
 
 import { useCity } from '../api/use-city';
 import { useRules } from '../api/use-rules';
+import { buildParkingPermits } from '../lib/build-parking-permits';
 import type { DeadlineContext } from '../lib/get-parking-deadline';
-import { getPermitExpiry } from '../lib/get-permit-expiry';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -33,13 +32,8 @@ export function useDeadlineContext(vehicleId?: string | null): CityDeadlineConte
       return null;
     }
     const { timeZone, maxParkingHours } = city;
-    const permits = permitRows
-      .filter((permit) => isStreetPermit(permit) && (!vehicleId || permit.vehicleId === vehicleId))
-      .map((permit) => ({
-        zoneCode: permit.zoneCode,
-        expiresAt: getPermitExpiry(permit.expiresOn, timeZone),
-        vehicleName: vehicles.find(({ id }) => id === permit.vehicleId)?.nickname,
-      }));
+    const heldPermits = permitRows.filter((permit) => !vehicleId || permit.vehicleId === vehicleId);
+    const permits = buildParkingPermits(heldPermits, vehicles, timeZone);
     return { ruleSet, now, permits, maxParkingHours, timeZone };
   }, [city, ruleSet, now, permitRows, vehicles, vehicleId]);
 }
