@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { monitorConnectivity } from './connectivity';
 import { createStore } from './store';
 
@@ -29,4 +31,15 @@ test('resets the probe delay after a stable online period', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(probeServer).toHaveBeenCalledTimes(2);
+});
+
+test('reports a second reconnect to the query cache only 5 s after the first', () => {
+  const { isOnline } = startMonitor();
+  [false, true, false, true].forEach((state) => isOnline.setState(state));
+
+  jest.advanceTimersByTime(4999);
+  const stateBeforeInterval = onlineManager.isOnline();
+  jest.advanceTimersByTime(1);
+
+  expect([stateBeforeInterval, onlineManager.isOnline()]).toEqual([false, true]);
 });

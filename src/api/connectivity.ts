@@ -6,6 +6,7 @@ import type { Store } from './store';
 
 const MIN_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 15_000;
+const MIN_RECONNECT_INTERVAL_MS = 5000;
 
 /**
  * Keeps `isOnline` and TanStack Query's managers current, and returns a function that stops.
@@ -18,7 +19,27 @@ export function monitorConnectivity(
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let probeDelayMs = MIN_PROBE_DELAY_MS;
   let onlineSince = 0;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let nextReconnectTime = 0;
   let isStopped = false;
+
+  /** A reconnect refetches every query, which would loop while one route fails and another answers. */
+  function updateOnlineManager() {
+    clearTimeout(reconnectTimer);
+    const delayMs = Math.min(nextReconnectTime - Date.now(), MIN_RECONNECT_INTERVAL_MS);
+    if (!isOnline.getState()) {
+      onlineManager.setOnline(false);
+    } else if (delayMs > 0) {
+      reconnectTimer = setTimeout(reconnect, delayMs);
+    } else {
+      reconnect();
+    }
+  }
+
+  function reconnect() {
+    nextReconnectTime = Date.now() + MIN_RECONNECT_INTERVAL_MS;
+    onlineManager.setOnline(true);
+  }
 
   function scheduleProbe(delayMs: number) {
     clearTimeout(probeTimer);
@@ -31,7 +52,7 @@ export function monitorConnectivity(
   }
 
   const unsubscribeFromStore = isOnline.subscribe(() => {
-    onlineManager.setOnline(isOnline.getState());
+    updateOnlineManager();
     // The backoff outlasts a brief online period, as when /health answers but another route fails.
     if (isOnline.getState()) onlineSince = Date.now();
     else if (Date.now() - onlineSince > MAX_PROBE_DELAY_MS) probeDelayMs = MIN_PROBE_DELAY_MS;
@@ -53,6 +74,7 @@ export function monitorConnectivity(
   scheduleProbe(0);
   return () => {
     isStopped = true;
+    clearTimeout(reconnectTimer);
     clearTimeout(probeTimer);
     unsubscribeFromStore();
     unsubscribeFromNetInfo();
