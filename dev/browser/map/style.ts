@@ -83,7 +83,7 @@ function buildLayers({ colors, fonts, map }: Theme): LayerSpecification[] {
     },
     { id: 'circles', type: 'fill', source: 'circles', paint: { 'fill-color': ['get', 'color'] } },
     buildCurb('casing', ['get', 'isSelected'], {
-      'line-color': colors.text,
+      'line-color': colors.onPrimary,
       'line-width': ['+', ['get', 'width'], CASING_WIDTH],
     }),
     buildCurb('solid', ['!', ['get', 'isDotted']]),

@@ -57,7 +57,7 @@ const NativeLine = memo(function NativeLine(line: MapLine) {
       {line.isSelected && (
         <Polyline
           coordinates={coordinates}
-          strokeColor={theme.colors.text}
+          strokeColor={theme.colors.onPrimary}
           strokeWidth={line.width + CASING_WIDTH}
           zIndex={2}
         />

@@ -27,7 +27,11 @@ export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent
       const closedIds = new Set(
         curbs.filter(({ isClosed }) => isClosed).map(({ zone }) => zone.id),
       );
-      const legalItems = items.filter(({ zoneId }) => !closedIds.has(zoneId));
+      // On the parking layer, a garage shows its own count.
+      const legalItems = items.filter(
+        ({ zoneId, garageName }) =>
+          !closedIds.has(zoneId) && (layer === 'heatmap' || garageName === null),
+      );
       const circles = buildHeatmapCells(legalItems, viewport.outerBounds).map((cell) => ({
         ...cell,
         radiusMeters: cell.radiusMeters * CELL_OVERLAP,

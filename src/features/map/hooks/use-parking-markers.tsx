@@ -7,6 +7,7 @@ import { REPORT_STATUSES } from '@/features/reports/lib/report';
 import { formatRate } from '@/features/zones/lib/describe-zone';
 import { formatCount } from '@/lib/format-number';
 import { containsPoint, type Point } from '@/lib/geometry';
+import { joinDetails } from '@/lib/text';
 import { palettes } from '@/theme/palettes';
 import { useTheme } from '@/theme/use-theme';
 
@@ -82,16 +83,18 @@ export function buildAreaMarkers(
   { curbs, viewport }: MapContent,
   onZoomIn: (point: Point) => void,
 ): LayerMarker[] {
-  return summarizeAreas(curbs, viewport).map(({ id, point, curbCount, ratePerHour }) => {
-    const label = ratePerHour === null ? 'Check meters' : formatRate(ratePerHour);
-    const detail = formatCount(curbCount, 'curb');
-    return {
-      id,
-      point,
-      label: `${detail}, mostly ${label}. Zoom in`,
-      isWide: true,
-      content: <LabelMarker label={label} detail={detail} />,
-      onPress: () => onZoomIn(point),
-    };
-  });
+  return summarizeAreas(curbs, viewport)
+    .filter(({ point }) => containsPoint(viewport.bounds, point))
+    .map(({ id, point, curbCount, ratePerHour }) => {
+      const count = formatCount(curbCount, 'curb');
+      const rate = ratePerHour === null ? null : formatRate(ratePerHour);
+      return {
+        id,
+        point,
+        label: joinDetails(count, rate && `Mostly ${rate}`, 'Zoom in'),
+        isWide: true,
+        content: rate ? <LabelMarker label={rate} detail={count} /> : <LabelMarker label={count} />,
+        onPress: () => onZoomIn(point),
+      };
+    });
 }

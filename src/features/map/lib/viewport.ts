@@ -13,8 +13,8 @@ import type { MapMarker } from '@/services/map';
 export const MAX_SHAPE_COUNT = 250;
 export const MAX_MARKER_COUNT = 50;
 
-const MARKER_SPACING_DP = 30;
-const LABEL_SPACING_DP = 84;
+const MARKER_SPACING_DP = 34;
+const LABEL_SPACING_DP = 92;
 /** The map also shows around the controls and cards that its padding stands for. */
 const MARGIN_DP = { horizontal: 40, vertical: 230 };
 

@@ -22,6 +22,10 @@ export function DeadlineSummary({ zone, deadline, context }: DeadlineSummaryProp
   const rules = getZoneRules(zone, context.ruleSet);
   const [permit] = rules.flatMap((rule) => findPermit(rule, context.permits, context.now) ?? []);
 
+  const segments = buildTimeline(zone, context);
+  const hasTimeline =
+    zone.kind === 'curb' && !zone.isRetired && segments.some(({ kind }) => kind !== 'unknown');
+
   return (
     <>
       <View accessible style={styles.texts}>
@@ -38,9 +42,7 @@ export function DeadlineSummary({ zone, deadline, context }: DeadlineSummaryProp
         .map((rule) => (
           <Banner key={rule.id} tone="warning" title="The sign says" message={rule.description} />
         ))}
-      {zone.kind === 'curb' && !zone.isRetired && (
-        <DeadlineTimeline segments={buildTimeline(zone, context)} timeZone={context.timeZone} />
-      )}
+      {hasTimeline && <DeadlineTimeline segments={segments} timeZone={context.timeZone} />}
       {permit && (
         <Banner
           tone="success"

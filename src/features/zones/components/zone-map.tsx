@@ -6,8 +6,9 @@ import { PinMarker } from '@/features/map/components/pin-marker';
 import { useLocation } from '@/features/map/hooks/use-location';
 import { buildViewport, MAX_SHAPE_COUNT, selectNearestInView } from '@/features/map/lib/viewport';
 import { getBoundsAround, getBoundsCenter, getBoundsSize, type Point } from '@/lib/geometry';
-import type { MapHandle } from '@/services/map';
+import type { MapHandle, MapLine } from '@/services/map';
 import { useServices } from '@/services/services';
+import { useTheme } from '@/theme/use-theme';
 
 import { useBuildCurbLine } from '../hooks/use-build-curb-line';
 import { useCurbs } from '../hooks/use-curbs';
@@ -29,6 +30,7 @@ interface ZoneMapProps {
 /** A still map that frames `zone`. Tapping another curb selects it. */
 export function ZoneMap({ zone, onSelectZone }: ZoneMapProps) {
   const { MapView } = useServices().map;
+  const theme = useTheme();
   const mapRef = useRef<MapHandle>(null);
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -49,17 +51,18 @@ export function ZoneMap({ zone, onSelectZone }: ZoneMapProps) {
 
   const { curbs, tiles } = useCurbs(viewport.outerBounds);
   const buildLine = useBuildCurbLine(metersPerDp);
-  const lines = useMemo(
-    () =>
-      selectNearestInView(curbs, (curb) => curb.zone.center, viewport, MAX_SHAPE_COUNT)
-        .map(buildLine)
-        .map((line) =>
-          line.id === zone.id
-            ? { ...line, isSelected: !line.isDotted, width: line.width + SELECTED_EXTRA_WIDTH }
-            : line,
-        ),
-    [curbs, viewport, buildLine, zone.id],
-  );
+  const lines = useMemo(() => {
+    const highlightLine = (line: MapLine): MapLine => ({
+      ...line,
+      // A casing would hide the dots, and grey would not stand out from the other lines.
+      isSelected: !line.isDotted,
+      color: line.color === theme.map.unknown ? theme.colors.primary : line.color,
+      width: line.width + SELECTED_EXTRA_WIDTH,
+    });
+    return selectNearestInView(curbs, (curb) => curb.zone.center, viewport, MAX_SHAPE_COUNT)
+      .map(buildLine)
+      .map((line) => (line.id === zone.id ? highlightLine(line) : line));
+  }, [curbs, viewport, buildLine, zone.id, theme]);
   const hasLine = lines.some(({ id }) => id === zone.id);
 
   function selectZone(point: Point) {
