@@ -21,18 +21,14 @@ class Sign:
 def parse_sign(code: str, text: str, permit_area: str | None, football_season: Season) -> Sign:
     """Read the abbreviated `code` and the spelled-out `text`. Where they differ, both apply."""
     clauses = find_clauses(code, football_season)
-    clauses += [
-        clause for clause in find_clauses(text, football_season) if not is_implied(clause, clauses)
-    ]
-    if not clauses:
-        return Sign(rules=(Rule(kind="unparsed", description=text or code),))
+    text_clauses = find_clauses(text, football_season)
+    clauses += [clause for clause in text_clauses if not is_implied(clause, clauses)]
     closures = select_closures(clauses)
-    return Sign(
-        rules=tuple(
-            build_rule(clause, permit_area) for clause in clauses if clause not in closures
-        ),
-        closures=tuple(closures),
-    )
+    rules = [build_rule(clause, permit_area) for clause in clauses if clause not in closures]
+    # Text that does not parse can hold a rule that `code` omits, but none stricter than a closure.
+    if not clauses or (text and not text_clauses and not closures):
+        rules.append(Rule(kind="unparsed", description=text or code))
+    return Sign(tuple(rules), tuple(closures))
 
 
 def is_implied(clause: Clause, others: Sequence[Clause]) -> bool:
@@ -44,7 +40,9 @@ def is_implied(clause: Clause, others: Sequence[Clause]) -> bool:
 
 def is_as_strict(clause: Clause, other: Clause) -> bool:
     return clause.kind == "no_parking" or (
-        clause.kind == other.kind and (clause.time_limit_min or 0) <= (other.time_limit_min or 0)
+        clause.kind == other.kind
+        and (clause.time_limit_min or 0) <= (other.time_limit_min or 0)
+        and clause.accepts_permit <= other.accepts_permit
     )
 
 

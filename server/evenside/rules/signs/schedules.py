@@ -1,6 +1,6 @@
 """Builds a schedule from the hour, day and date tokens of one clause."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import groupby
 
@@ -55,6 +55,10 @@ def build_schedule(tokens: Sequence[Token], default_days: Sequence[int] = EVERY_
     unnamed_days = [day for day in default_days if day not in exclusion.weekdays]
     if not unnamed_days:
         raise SignSyntaxError("The exclusion leaves no weekday")
+    groups = group_hours(tokens)
+    for group in groups:
+        if exclusions and not group.weekdays:
+            group.hours += list_morning_hours(group.hours)
     return Schedule(
         periods=tuple(
             Period(
@@ -62,7 +66,7 @@ def build_schedule(tokens: Sequence[Token], default_days: Sequence[int] = EVERY_
                 start_minute=hours.start_minute,
                 end_minute=hours.end_minute,
             )
-            for group in group_hours(tokens)
+            for group in groups
             for hours in group.hours or [ALL_DAY]
         ),
         season=seasons[0] if seasons else None,
@@ -72,13 +76,19 @@ def build_schedule(tokens: Sequence[Token], default_days: Sequence[int] = EVERY_
     )
 
 
+def list_morning_hours(hours: Sequence[Hours]) -> list[Hours]:
+    """Return the parts of `hours` after midnight: "9P-6A except Sunday" covers Monday at 3 AM."""
+    return [
+        Hours(0, item.end_minute - MINUTES_PER_DAY)
+        for item in hours
+        if item.end_minute > MINUTES_PER_DAY
+    ]
+
+
 def group_hours(tokens: Sequence[Token]) -> list[Group]:
     """Join the comma-separated items of "7A-9A, 4P-6P M, W, Sat 8A-6P" into groups."""
     groups: list[Group] = []
-    for is_comma, item_tokens in groupby(tokens, key=lambda token: token == ","):
-        item = None if is_comma else parse_item(list(item_tokens))
-        if item is None:
-            continue
+    for item in map(parse_item, split_items(tokens)):
         if groups and is_continuation(groups[-1], item):
             groups[-1].hours += item.hours
             groups[-1].weekdays += item.weekdays
@@ -87,12 +97,18 @@ def group_hours(tokens: Sequence[Token]) -> list[Group]:
     return groups or [Group([], [], starts_with_days=False)]
 
 
-def parse_item(tokens: Sequence[Token]) -> Group | None:
-    parts = [token for token in tokens if isinstance(token, Hours | Days)]
-    if len(list(groupby(parts, key=type))) > 2:
-        raise SignSyntaxError("Hours and days alternate without a comma")
-    if not parts:
-        return None
+def split_items(tokens: Sequence[Token]) -> Iterator[list[Hours | Days]]:
+    """Split at commas, and between the pairs of "8A-4P M-F 8A-6P Sat"."""
+    for _, item_tokens in groupby(tokens, key=lambda token: token == ","):
+        parts = [token for token in item_tokens if isinstance(token, Hours | Days)]
+        runs = [list(run) for _, run in groupby(parts, key=type)]
+        if len(runs) > 2 and len(runs) % 2:
+            raise SignSyntaxError("Hours and days alternate without a comma and do not pair up")
+        for index in range(0, len(runs), 2):
+            yield [part for run in runs[index : index + 2] for part in run]
+
+
+def parse_item(parts: Sequence[Hours | Days]) -> Group:
     return Group(
         hours=[part for part in parts if isinstance(part, Hours)],
         weekdays=[day for part in parts if isinstance(part, Days) for day in part.weekdays],

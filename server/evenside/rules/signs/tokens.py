@@ -153,7 +153,7 @@ def build_constant_parser(token: Token) -> TokenParser:
 PARSERS_BY_PATTERN: dict[str, TokenParser] = {
     **{keyword.pattern: build_constant_parser(keyword) for keyword in KEYWORDS},
     f"({TIME}){RANGE_SEPARATOR}({TIME})": parse_hours,
-    r"([1-9]\d{0,2}) ?(HR|HOUR|MINUTE|MIN)S?(?: LIMIT| PARKING)?": parse_time_limit,
+    r"([1-9]\d{0,2}) ?(HR?|HOUR|MINUTE|MIN)S?(?: LIMIT| PARKING)?": parse_time_limit,
     f"{MONTH_DAY}{RANGE_SEPARATOR}{MONTH_DAY}": parse_season,
     f"EX(?:CEPT)?(?:[ ,&]+(?:{EXCLUDED_WORD}))+": parse_spelled_exclusion,
     rf"EX ?(?=\w)(?:FBS)?({'|'.join(WEEKDAYS_BY_ABBREVIATION)})?(CH)?(?<! )": (

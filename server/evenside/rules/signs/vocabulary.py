@@ -79,8 +79,10 @@ KEYWORDS = (
     ),
 )
 
-# Abbreviations that join two keywords.
+# Abbreviations that join two keywords or shorten an exclusion.
 COMPOUND_ABBREVIATIONS = {
+    "ESCH": "EXSCH",
+    "ESSCH": "EXSSCH",
     "NSSPTZ": "NSSP TZ",
     "NSSPTAZ": "NSSP TZ",
     "NSSPITC": "NSSP NPITC",
