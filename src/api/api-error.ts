@@ -3,6 +3,9 @@ import type { Schema } from './types';
 type ErrorBody = Schema<'ErrorResponse'>;
 
 const NO_RESPONSE_STATUS = 0;
+const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
+/** A proxy returns these while it has no route to the API, or throttles a client. */
+const TRANSIENT_PROXY_STATUSES = [404, 429];
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 
 /** A failed request. `message` and `fields` are written for the user. */
@@ -27,6 +30,8 @@ export class ApiError extends Error {
 
   /** True when repeating the same request cannot succeed. A 401 can, after a new sign-in. */
   get isPermanent(): boolean {
+    const isFromProxy = this.code === UNEXPECTED_RESPONSE_CODE;
+    if (isFromProxy && TRANSIENT_PROXY_STATUSES.includes(this.status)) return false;
     return this.status >= 400 && this.status < 500 && this.status !== 401 && this.status !== 408;
   }
 }
@@ -41,7 +46,7 @@ export function createNetworkError(code: 'timeout' | 'unreachable'): ApiError {
 
 /** `body` may be anything: a proxy answers with HTML. */
 export function createResponseError(status: number, body: unknown): ApiError {
-  const fallbackBody = { code: 'unexpected_response', message: UNEXPECTED_ERROR_MESSAGE };
+  const fallbackBody = { code: UNEXPECTED_RESPONSE_CODE, message: UNEXPECTED_ERROR_MESSAGE };
   return new ApiError(status, isErrorBody(body) ? body : fallbackBody);
 }
 

@@ -139,6 +139,20 @@ describe('retries', () => {
     expect(requestCounts).toEqual([1, 2, 2, 3, 3, 4]);
   });
 
+  test.each([404, 429])('a %d from a proxy does not discard a queued delete', async (status) => {
+    await phone.notes.create({ id: 'x', text: 'one' }, { awaitOutcome: true });
+    await disconnect();
+    await phone.notes.remove('x');
+    phone.server.isReachable = true;
+    await phone.dataLayer.api.GET('/health');
+    jest.spyOn(phone.server, 'fetch').mockResolvedValueOnce(new Response('<html>', { status }));
+
+    await phone.dataLayer.writeQueue.replayPendingWrites();
+    await phone.reconnect();
+
+    expect(getServerTexts()).toEqual([]);
+  });
+
   test('a 200 with an HTML body is not an acknowledgement', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response('<html>Wi-Fi login</html>'));
