@@ -65,6 +65,7 @@ export function createCacheStorage(storage: KeyValueStorage) {
 
   return {
     getItem: (key: string) => storage.getItem(key),
+    getAllKeys: () => storage.getAllKeys(),
     setItem,
     removeItem,
 

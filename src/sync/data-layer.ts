@@ -6,6 +6,7 @@ import { getAccountQueryKey } from '@/api/query-cache';
 import { createStore } from '@/api/store';
 import type { Services } from '@/services/services';
 
+import { createQueueStorage } from './queue-storage';
 import { createQueueStore } from './queue-store';
 import { createWriteSender } from './send-write';
 import { updateCache } from './update-cache';
@@ -18,6 +19,9 @@ export type SignOutCleanup = (accountId: string) => unknown;
 
 export type DataLayer = ReturnType<typeof createDataLayer>;
 
+const UNREADABLE_QUEUE_NOTICE =
+  'Some unsent changes can’t be read. They stay on this phone, and updating Evenside may recover them.';
+
 function logFailure(error: unknown) {
   console.warn('Local data operation failed', error);
 }
@@ -25,16 +29,21 @@ function logFailure(error: unknown) {
 export function createDataLayer(services: DataServices, storage: KeyValueStorage) {
   const backend = createBackend(services, storage);
   const { api, session, isOnline, queryCache, queryClient } = backend;
-  const signOutCleanups = new Set<SignOutCleanup>([() => services.photos.clearCache()]);
   /** Messages about dropped writes that the user has not seen yet. */
   const notices = createStore<string[]>([]);
   const addNotice = (message: string) => notices.setState([...notices.getState(), message]);
 
-  const queueStore = createQueueStore({
-    storage: backend.cacheStorage,
-    onUnreadableQueue: () => addNotice('Some changes that hadn’t synced could not be recovered.'),
-    onFileReleased: (filePath) => void services.photos.remove(filePath).catch(logFailure),
-  });
+  const queueStorage = createQueueStorage(backend.cacheStorage, () =>
+    addNotice(UNREADABLE_QUEUE_NOTICE),
+  );
+  const queueStore = createQueueStore(
+    queueStorage,
+    (filePath) => void services.photos.remove(filePath).catch(logFailure),
+  );
+  const signOutCleanups = new Set<SignOutCleanup>([
+    () => services.photos.clearCache(),
+    queueStorage.removeBackups,
+  ]);
   const writeQueue = createWriteQueue({
     store: queueStore,
     session,

@@ -105,20 +105,81 @@ test('a write past the size limit of the queue is refused and earlier writes sta
   expect(phone.getRows()).toMatchObject([{ text: 'one' }]);
 });
 
-test.each(['{"version":1,"wri', '{"version":2,"writes":[]}', '{"version":1,"writes":[null]}'])(
-  'the unreadable queue %s is reported, and new writes work',
-  async (storedText) => {
-    phone.storedItems.set('write-queue-a', storedText);
+describe('an unreadable queue', () => {
+  const QUEUE_KEY = 'write-queue-a';
+  const getStoredValues = () => [...phone.storedItems.values()];
+
+  test.each(['{"version":1,"wri', '{"version":2,"writes":[]}', '{"version":1,"writes":[null]}'])(
+    '%s is reported and kept, and new writes work',
+    async (storedText) => {
+      phone.storedItems.set(QUEUE_KEY, storedText);
+
+      await phone.launch();
+      await phone.notes.create({ text: 'one' });
+
+      expect(phone.dataLayer.notices.getState()).toEqual([
+        'Some unsent changes can’t be read. They stay on this phone, and updating Evenside may recover them.',
+      ]);
+      expect(getStoredValues()).toContain(storedText);
+      expect(phone.getRows()).toMatchObject([{ text: 'one' }]);
+    },
+  );
+
+  test('keeps sending the writes beside a malformed one', async () => {
+    await phone.notes.create({ text: 'one' });
+    const storedText = String(phone.storedItems.get(QUEUE_KEY));
+    phone.storedItems.set(QUEUE_KEY, storedText.replace('"writes":[', '"writes":[null,'));
 
     await phone.launch();
-    await phone.notes.create({ text: 'one' });
+    await phone.reconnect();
 
-    expect(phone.dataLayer.notices.getState()).toEqual([
-      'Some changes that hadn’t synced could not be recovered.',
+    expect([...phone.server.getNotes('a').values()]).toMatchObject([{ text: 'one' }]);
+  });
+
+  test('is sent once, before newer writes, when its version becomes readable', async () => {
+    const replaceVersion = (previous: number, next: number) =>
+      phone.storedItems.forEach((value, key, items) =>
+        items.set(key, value.replace(`"version":${previous}`, `"version":${next}`)),
+      );
+    await phone.notes.create({ text: 'one' });
+    replaceVersion(1, 2);
+    await phone.launch();
+    await phone.notes.create({ text: 'two' });
+
+    replaceVersion(2, 1);
+    await phone.launch();
+    await phone.reconnect();
+    await phone.launch();
+    await phone.reconnect();
+
+    expect([...phone.server.getNotes('a').values()]).toMatchObject([
+      { text: 'one' },
+      { text: 'two' },
     ]);
-    expect(phone.getRows()).toMatchObject([{ text: 'one' }]);
-  },
-);
+    expect(phone.server.writeLog).toHaveLength(2);
+  });
+
+  test('is not overwritten when the storage has no space for its backup', async () => {
+    phone.storedItems.set(QUEUE_KEY, '{"version":2}');
+    phone.storageCapacity = phone.getStoredSize();
+
+    await phone.launch();
+
+    await expect(phone.notes.create({ text: 'one' })).rejects.toMatchObject({
+      code: 'storage_full',
+    });
+    expect(getStoredValues()).toEqual(['{"version":2}']);
+  });
+
+  test('is removed by signing out', async () => {
+    phone.storedItems.set(QUEUE_KEY, '{"version":2}');
+    await phone.launch();
+
+    await phone.dataLayer.signOut();
+
+    expect(getStoredValues()).toEqual([]);
+  });
+});
 
 test('an unreadable token starts a guest session', async () => {
   await phone.tokenStorage.save('not a JWT');
