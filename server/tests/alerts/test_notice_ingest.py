@@ -123,6 +123,11 @@ def test_expired_declaration_declares_nothing(context, poll_news, build_article)
         "Snow Emergency Declared; No Parking on the Odd Side",
         "Snow Emergency Declared: What You Need to Know",
         "Madison Declares a Snow Emergency, Ends Thursday",
+        "Madison Declares a Snow Emergency for Tonight and Possibly Tomorrow",
+        "Snow Emergency Declared, Cars Not Moved May Be Towed",
+        "Snow Emergency Declared. What Should Drivers Do?",
+        "Snow Emergency Remains in Effect Tonight",
+        "Snow Emergency Continues for a Third Night",
     ],
 )
 def test_title_declares_snow_emergency(title):
@@ -141,6 +146,8 @@ def test_title_declares_snow_emergency(title):
         "Madison Will Not Declare a Snow Emergency",
         "Madison Won’t Declare a Snow Emergency",
         "City May Declare a Snow Emergency",
+        "Snow Emergency Declared Monday Is No Longer in Effect",
+        "Snow Emergency Declared?",
         "What Happens When the City Declares a Snow Emergency",
         "Where to Park During a Declared Snow Emergency",
         "Council Extends the Snow Emergency Zone",
