@@ -17,6 +17,6 @@ def list_availability() -> Response:
     """List every curb whose state is known, and every garage that has had a count."""
     return serve_cached_json(
         "availability",
-        lambda: availability.list_availability(get_context()).model_dump_json(),
+        lambda: availability.build_availability_json(get_context()),
         max_age=timedelta(minutes=1),
     )

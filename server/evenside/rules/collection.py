@@ -72,6 +72,8 @@ def list_pickups(
     """Return the pickups that fall in the `day_count` days from `start_date`, after moves."""
     end_date = start_date + timedelta(days=day_count)
     anchor_date = calendar.recycling_weeks[area.week_letter]
+    # rrule iterates from dtstart, so skip the whole cycles between the anchor and the range.
+    anchor_date += (start_date - MAX_MOVE - anchor_date) // timedelta(weeks=2) * timedelta(weeks=2)
     recurrence = rrule(
         WEEKLY,
         interval=2 if kind == "recycling" else 1,

@@ -17,6 +17,8 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
+# A larger page holds up the worker's other requests for longer.
+DEFAULT_PAGE_SIZE = 100
 MAX_PAGE_SIZE = 500
 
 Money = Annotated[
@@ -63,7 +65,7 @@ class RequestModel(BaseModel):
 
 class PageQuery(RequestModel):
     cursor: UUID | None = None
-    limit: int = Field(default=MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
 class ErrorResponse(ResponseModel):

@@ -34,9 +34,9 @@ def encode_photo(upload: bytes) -> dict[PhotoSize, bytes]:
     # Pillow's parsers also raise SyntaxError and IndexError on a corrupt file.
     except (OSError, ValueError, SyntaxError, IndexError) as error:
         raise InvalidInputError(NOT_AN_IMAGE_MESSAGE, code="not_an_image") from error
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
-    return {"full": encode_jpeg(image), "thumbnail": encode_jpeg(thumbnail)}
+    full_jpeg = encode_jpeg(image)
+    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    return {"full": full_jpeg, "thumbnail": encode_jpeg(image)}
 
 
 def decode_image(upload: bytes) -> Image.Image:
@@ -45,14 +45,15 @@ def decode_image(upload: bytes) -> Image.Image:
             raise Image.DecompressionBombError(f"size={source.size} exceeds MAX_PIXEL_COUNT")
         # reducing_gap=1 lets the JPEG decoder scale down, which bounds time and memory.
         source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
-        pixels = source.convert("RGBA")
+        pixels = source.convert("RGBA" if source.has_transparency_data else "RGB")
         orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
     # A new image inherits no metadata, and turns transparent pixels white.
     image = Image.new("RGB", pixels.size, "white")
-    image.paste(pixels, mask=pixels)
+    image.paste(pixels, mask=pixels if pixels.mode == "RGBA" else None)
     # exif_transpose fails on a malformed tag, so it receives only the one that it needs.
     image.getexif()[ExifTags.Base.Orientation] = orientation
-    return ImageOps.exif_transpose(image)
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

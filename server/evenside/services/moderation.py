@@ -72,7 +72,7 @@ def list_flagged_reports(context: Context, query: ModerationQuery) -> FlaggedRep
     statement = statement.order_by(Report.queued_at.desc(), Report.id.desc())
     with context.begin() as session:
         rows = session.execute(statement.limit(query.limit + 1)).all()
-    items = [FlaggedReport.model_validate(row) for row in rows[: query.limit]]
+    items = [FlaggedReport.model_validate(row._asdict()) for row in rows[: query.limit]]
     return FlaggedReportPage(
         items=items, next_cursor=items[-1].id if len(rows) > query.limit else None
     )

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from evenside.blocking_work import run_blocking
 from evenside.context import Context
 from evenside.errors import ConflictError, NotFoundError
 from evenside.models.ticket import Ticket, TicketPhoto
@@ -41,7 +42,7 @@ def create_photo(
             created_at=context.get_time(),
         )
         # Files precede the commit, so that no row exists without them.
-        write_photo_files(context, photo, encode_photo(upload))
+        run_blocking(lambda: write_photo_files(context, photo, encode_photo(upload)))
         session.add(photo)
         return photo
 

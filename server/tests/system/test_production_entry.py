@@ -1,10 +1,12 @@
 import json
 import subprocess
 import sys
+from uuid import uuid4
 
 import pytest
 
 from dev.processes import SERVER_DIRECTORY, build_production_environment
+from tests.route_examples import build_photo_form, create_rows
 
 
 def run_production_python(code, environment):
@@ -100,3 +102,15 @@ def test_fake_receipt_is_refused(api, user):
 
     assert (response.status_code, response.json()["code"]) == (422, "receipt_invalid")
     assert api.send("GET", "/me", headers=user.headers).json()["isPremium"] is False
+
+
+@pytest.mark.usefixtures("sample_district")
+def test_photo_thread_returns_results_and_errors_to_the_request(api, client, user):
+    _, path_values = create_rows(client, user)
+    path = f"/tickets/{path_values['ticket_id']}/photos"
+
+    def upload(content):
+        form = {"data": {"id": str(uuid4())}, "files": {"file": ("photo.jpg", content)}}
+        return api.send("POST", path, headers=user.headers, **form).status_code
+
+    assert [upload(build_photo_form()["file"][0]), upload(b"text")] == [201, 422]
