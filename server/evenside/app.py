@@ -1,7 +1,7 @@
 """The composition root."""
 
 from apiflask import APIFlask
-from flask import abort, request
+from flask import Response, abort, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from evenside.api.cached_responses import CachedResponseMiddleware
@@ -40,6 +40,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     register_error_handlers(app)
     register_request_log(app)
     app.before_request(reject_nul_in_path)
+    app.after_request(disable_caching_by_default)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     for module in (operations, parking, moderators, premium):
@@ -56,3 +57,9 @@ def reject_nul_in_path() -> None:
     """No stored id contains U+0000, and PostgreSQL rejects it as a parameter."""
     if "\x00" in request.path:
         abort(404)
+
+
+def disable_caching_by_default(response: Response) -> Response:
+    """A phone's HTTP cache is on disk, where a private response would outlive signing out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

@@ -128,3 +128,7 @@ def test_create_returns_404_for_vehicle_of_other_user(rows, client, create_user)
     }
 
     assert statuses == {404}
+
+
+def test_private_response_forbids_caching(client, user):
+    assert client.get("/me", headers=user.headers).headers["Cache-Control"] == "no-store"
