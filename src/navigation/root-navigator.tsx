@@ -30,6 +30,9 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// iOS 26 goes back on a swipe from anywhere, which competes with dragging a slider or a map.
+const edgeSwipeOnly = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { preferences } = useDevicePreferences();
   return (
@@ -41,7 +44,7 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="Finder" component={FinderScreen} />
+      <Stack.Screen name="Finder" component={FinderScreen} options={edgeSwipeOnly} />
       <Stack.Screen name="ZoneDetail" component={ZoneDetailScreen} />
       <Stack.Screen name="Favorites" component={FavoritesScreen} />
       <Stack.Screen name="Moderation" component={ModerationScreen} />
@@ -52,7 +55,7 @@ export function RootNavigator() {
       <Stack.Screen name="TicketForm" component={TicketFormScreen} />
       <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
-      <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
+      <Stack.Screen name="PlaceForm" component={PlaceFormScreen} options={edgeSwipeOnly} />
       <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
       <Stack.Screen name="Chargers" component={ChargersScreen} />
       <Stack.Screen name="ChargerDetail" component={ChargerDetailScreen} />
