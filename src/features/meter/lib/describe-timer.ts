@@ -54,7 +54,7 @@ export function describeMoveWarning(
   if (moveTime >= endsAt + RESTRICTION_HORIZON_MS) return null;
   return {
     title: `Move by ${formatShortDayTime(moveTime, now, timeZone)}`,
-    subtitle: moveTime > endsAt ? `Even if you extend: ${reason}` : reason,
+    subtitle: reason,
     tone: moveTime < endsAt ? 'danger' : 'warning',
   };
 }
