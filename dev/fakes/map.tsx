@@ -5,10 +5,10 @@ import { getBoundsAround } from '@/lib/geometry';
 import type { MapService, MapViewProps } from '@/services/map';
 
 /**
- * Renders overlays as plain views with the test ids `map-line-<id>` and `map-circle-<id>`.
+ * Renders overlays as plain views with the test ids `map-line-<id>` and `map-polygon-<id>`.
  * `fireEvent(screen.getByTestId('map'), 'press', point)` taps a coordinate.
  */
-function FakeMapView({ ref, lines = [], circles = [], markers = [], ...props }: MapViewProps) {
+function FakeMapView({ ref, lines = [], polygons = [], markers = [], ...props }: MapViewProps) {
   useImperativeHandle(ref, () => ({
     moveCamera: ({ center, widthMeters }) =>
       props.onRegionChange?.(getBoundsAround(center, widthMeters / 2)),
@@ -23,8 +23,8 @@ function FakeMapView({ ref, lines = [], circles = [], markers = [], ...props }: 
           style={{ borderColor: color, borderStyle: isDotted ? 'dotted' : 'solid' }}
         />
       ))}
-      {circles.map(({ id, color }) => (
-        <View key={id} testID={`map-circle-${id}`} style={{ backgroundColor: color }} />
+      {polygons.map(({ id, color }) => (
+        <View key={id} testID={`map-polygon-${id}`} style={{ backgroundColor: color }} />
       ))}
       {markers.map(({ id, label, content, onPress }) => (
         <Pressable key={id} role="button" aria-label={label} onPress={onPress}>

@@ -93,3 +93,15 @@ test('finder far from the city', async ({ page }) => {
   await expect(page.getByText('No spots match — widen filters')).toBeVisible();
   await captureScreen(page, 'finder-empty');
 });
+
+test('map with a parked car', async ({ page }) => {
+  await openApp(page, { email, path: '/zones/w-mifflin-st-300-L' });
+  await page.getByRole('button', { name: 'Start meter timer' }).click();
+  await page
+    .getByRole('button', { name: /^Start/ })
+    .filter({ visible: true })
+    .click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.getByRole('button', { name: /parked here/ })).toBeVisible();
+  await captureScreen(page, 'map-car');
+});

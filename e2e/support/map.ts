@@ -5,7 +5,7 @@ export function getMap(page: Page): Locator {
   return page.getByTestId('map').filter({ visible: true }).last();
 }
 
-/** Waits until the map has drawn at least `minOverlayCount` lines, circles and markers. */
+/** Waits until the map has drawn at least `minOverlayCount` lines, polygons and markers. */
 export async function waitForMapIdle(page: Page, minOverlayCount = 1): Promise<void> {
   await expect.poll(() => getOverlayCount(page)).toBeGreaterThanOrEqual(minOverlayCount);
   await expect(getMap(page)).toHaveAttribute('data-idle', 'true');

@@ -19,10 +19,10 @@ export interface MapLine {
   isSelected?: boolean;
 }
 
-export interface MapCircle {
+export interface MapPolygon {
   id: string;
-  center: Point;
-  radiusMeters: number;
+  /** The outline, of at least 3 points. */
+  points: readonly Point[];
   /** A translucent color. */
   color: string;
 }
@@ -53,7 +53,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   initialCamera: MapCamera;
   lines?: readonly MapLine[];
-  circles?: readonly MapCircle[];
+  polygons?: readonly MapPolygon[];
   markers?: readonly MapMarker[];
   userPosition?: Point | null;
   /** The heights that other views cover. The camera centers on the area between them. */

@@ -41,7 +41,7 @@ function publishRenderState(map: MapLibreMap) {
 export function createBrowserMapService(apiUrl: string): MapService {
   const basemapUrl = `${apiUrl}/dev/basemap`;
 
-  function MapView({ ref, lines, circles, markers, userPosition, ...props }: MapViewProps) {
+  function MapView({ ref, lines, polygons, markers, userPosition, ...props }: MapViewProps) {
     const theme = useTheme();
     const containerRef = useRef<HTMLDivElement>(null);
     const mapRef = useRef<MapLibreMap | null>(null);
@@ -105,8 +105,8 @@ export function createBrowserMapService(apiUrl: string): MapService {
     }, []);
 
     useEffect(() => {
-      loadedMap?.setStyle(buildStyle(theme, basemapUrl, lines, circles));
-    }, [loadedMap, theme, lines, circles]);
+      loadedMap?.setStyle(buildStyle(theme, basemapUrl, lines, polygons));
+    }, [loadedMap, theme, lines, polygons]);
 
     useEffect(() => {
       const map = mapRef.current;
@@ -132,7 +132,7 @@ export function createBrowserMapService(apiUrl: string): MapService {
           ref={containerRef}
           data-testid="map"
           data-overlay-count={
-            (lines?.length ?? 0) + (circles?.length ?? 0) + (markers?.length ?? 0)
+            (lines?.length ?? 0) + (polygons?.length ?? 0) + (markers?.length ?? 0)
           }
           style={{ position: 'absolute', inset: 0, background: theme.map.land }}
         />

@@ -1,11 +1,10 @@
 import type { FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 
-import { offsetPoint, type Point } from '@/lib/geometry';
-import { CASING_WIDTH, type MapCircle, type MapLine } from '@/services/map';
+import type { Point } from '@/lib/geometry';
+import { CASING_WIDTH, type MapPolygon, type MapLine } from '@/services/map';
 import type { Theme } from '@/theme/themes';
 
-const CIRCLE_VERTEX_COUNT = 40;
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 function toPosition({ lng, lat }: Point): number[] {
@@ -27,20 +26,17 @@ function buildLineCollection(lines: readonly MapLine[]): FeatureCollection {
   };
 }
 
-function buildCircleCollection(circles: readonly MapCircle[]): FeatureCollection {
+function buildPolygonCollection(polygons: readonly MapPolygon[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: circles.map(({ center, radiusMeters, color }) => {
-      const ring = Array.from({ length: CIRCLE_VERTEX_COUNT + 1 }, (_, index) => {
-        const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
-        return offsetPoint(center, radiusMeters * Math.cos(angle), radiusMeters * Math.sin(angle));
-      });
-      return {
-        type: 'Feature',
-        properties: { color },
-        geometry: { type: 'Polygon', coordinates: [ring.map(toPosition)] },
-      };
-    }),
+    features: polygons.map(({ points, color }) => ({
+      type: 'Feature',
+      properties: { color },
+      geometry: {
+        type: 'Polygon',
+        coordinates: [[...points, ...points.slice(0, 1)].map(toPosition)],
+      },
+    })),
   };
 }
 
@@ -81,7 +77,7 @@ function buildLayers({ colors, fonts, map }: Theme): LayerSpecification[] {
         'line-width': ['interpolate', ['exponential', 1.5], ['zoom'], 11, 1, 14, 4, 15, 12, 18, 40],
       },
     },
-    { id: 'circles', type: 'fill', source: 'circles', paint: { 'fill-color': ['get', 'color'] } },
+    { id: 'polygons', type: 'fill', source: 'polygons', paint: { 'fill-color': ['get', 'color'] } },
     buildCurb('casing', ['get', 'isSelected'], {
       'line-color': colors.onPrimary,
       'line-width': ['+', ['get', 'width'], CASING_WIDTH],
@@ -112,14 +108,14 @@ export function buildStyle(
   theme: Theme,
   basemapUrl: string,
   lines: readonly MapLine[] = [],
-  circles: readonly MapCircle[] = [],
+  polygons: readonly MapPolygon[] = [],
 ): StyleSpecification {
   return {
     version: 8,
     sources: {
       basemap: { type: 'geojson', data: basemapUrl },
       lines: { type: 'geojson', data: buildLineCollection(lines) },
-      circles: { type: 'geojson', data: buildCircleCollection(circles) },
+      polygons: { type: 'geojson', data: buildPolygonCollection(polygons) },
     },
     layers: buildLayers(theme),
   };

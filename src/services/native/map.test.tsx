@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { createMapService } from './map';
 
@@ -17,7 +18,7 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     default: MockMapView,
-    Circle: 'Circle',
+    Polygon: 'Polygon',
     Marker: 'Marker',
     Polyline: 'Polyline',
   };
@@ -75,6 +76,6 @@ test('draws a dotted line with a dash pattern', () => {
 
   expect(screen.UNSAFE_getByType('Polyline').props).toMatchObject({
     coordinates: [coordinate],
-    lineDashPattern: [3, 6],
+    lineDashPattern: Platform.select({ ios: [3, 6], android: [6, 12] }),
   });
 });

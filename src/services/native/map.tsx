@@ -1,8 +1,9 @@
 import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
 import NativeMapView, {
-  Circle,
   type LatLng,
   Marker,
+  Polygon,
   Polyline,
   type Provider,
   type Region,
@@ -23,7 +24,10 @@ import { buildGoogleMapStyle } from './google-map-style';
 
 const CAMERA_ANIMATION_MS = 350;
 const MARKER_REDRAW_MS = 500;
-const DOT_PATTERN = [3, 6];
+/** Android takes the pattern in physical pixels. */
+const DOT_PATTERN = [3, 6].map((length) =>
+  Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(length) : length,
+);
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
 function toLatLng({ lat, lng }: Point): LatLng {
@@ -78,12 +82,11 @@ const NativeLine = memo(function NativeLine(line: MapLine) {
 
 function NativeMarker({ point, label, content, anchor = 'center', ...marker }: MapMarker) {
   // A tracked marker is rasterized on every frame, so tracking stops once its content has drawn.
-  const contentKey = `${label}:${useTheme().isDark}`;
-  const [drawnContentKey, setDrawnContentKey] = useState<string | null>(null);
+  const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnContentKey(contentKey), MARKER_REDRAW_MS);
+    const timer = setTimeout(() => setIsDrawn(true), MARKER_REDRAW_MS);
     return () => clearTimeout(timer);
-  }, [contentKey]);
+  }, []);
 
   return (
     <Marker
@@ -91,13 +94,14 @@ function NativeMarker({ point, label, content, anchor = 'center', ...marker }: M
       accessibilityLabel={label}
       anchor={ANCHORS[anchor]}
       zIndex={marker.zIndex}
-      tracksViewChanges={drawnContentKey !== contentKey}
+      tracksViewChanges={!isDrawn}
       stopPropagation
       draggable={marker.onDragEnd !== undefined}
       onPress={() => marker.onPress?.()}
       onDragEnd={(event) => marker.onDragEnd?.(fromLatLng(event.nativeEvent.coordinate))}
     >
-      {content}
+      {/* Android sizes the bitmap from the first child, which Fabric must not flatten. */}
+      <View collapsable={false}>{content}</View>
     </Marker>
   );
 }
@@ -162,11 +166,10 @@ export function createMapService(provider: Provider): MapService {
         }}
         onRegionChangeComplete={(region) => props.onRegionChange?.(toBounds(region))}
       >
-        {props.circles?.map(({ id, center, radiusMeters, color }) => (
-          <Circle
+        {props.polygons?.map(({ id, points, color }) => (
+          <Polygon
             key={id}
-            center={toLatLng(center)}
-            radius={radiusMeters}
+            coordinates={points.map(toLatLng)}
             fillColor={color}
             strokeColor="transparent"
             strokeWidth={0}
@@ -176,7 +179,8 @@ export function createMapService(provider: Provider): MapService {
           <NativeLine key={line.id} {...line} />
         ))}
         {props.markers?.map((marker) => (
-          <NativeMarker key={marker.id} {...marker} />
+          // Android does not redraw content of the same size, so a change remounts the marker.
+          <NativeMarker key={`${marker.id}:${marker.label}:${theme.isDark}`} {...marker} />
         ))}
       </NativeMapView>
     );

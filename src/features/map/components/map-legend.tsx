@@ -46,9 +46,9 @@ export function MapLegend({ layer }: { layer: keyof typeof LABELS }) {
   }
 
   return (
-    <Row role="group" aria-label="Legend" justify="space-between" isWrapping style={styles.legend}>
+    <Row role="group" aria-label="Legend" justify="space-around" isWrapping style={styles.legend}>
       {LABELS[layer].map(([state, label]) => (
-        <Row key={state} gap="xs">
+        <Row key={state} style={styles.entry}>
           {renderSwatch(state)}
           <Text {...textProps}>{label}</Text>
         </Row>
@@ -59,8 +59,9 @@ export function MapLegend({ layer }: { layer: keyof typeof LABELS }) {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  legend: { paddingHorizontal: spacing.md, paddingVertical: 10, columnGap: 2, rowGap: 2 },
-  line: { width: 10, height: 4, borderRadius: radii.pill },
+  legend: { paddingHorizontal: spacing.xs, paddingVertical: 10, columnGap: 0, rowGap: 2 },
+  entry: { gap: 3 },
+  line: { width: 9, height: 4, borderRadius: radii.pill },
   disc: { width: 11, height: 11, borderRadius: radii.pill },
   dots: { flexDirection: 'row', gap: 1.5 },
   dot: { width: 2.5, height: 2.5, borderRadius: radii.pill },

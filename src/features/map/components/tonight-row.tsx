@@ -40,7 +40,7 @@ export function TonightRow({ city, point }: TonightRowProps) {
     <ListRow
       icon={isCompact ? undefined : icon}
       tone={night?.isSnowEmergency ? 'danger' : 'accent'}
-      title={night ? `Tonight: park on the ${night.side} side` : headline}
+      title={night ? `Tonight: ${isCompact ? '' : 'park on the '}${night.side} side` : headline}
       subtitle={
         night
           ? joinDetails(

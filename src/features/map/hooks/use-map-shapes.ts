@@ -1,17 +1,29 @@
 import { useMemo } from 'react';
 
 import { useAvailability } from '@/features/reports/api/use-availability';
-import { buildHeatmapCells, getHeatmapColor } from '@/features/reports/lib/build-heatmap-cells';
+import {
+  buildHeatmapCells,
+  getHeatmapColor,
+  type HeatmapCell,
+} from '@/features/reports/lib/build-heatmap-cells';
 import { useBuildCurbLine } from '@/features/zones/hooks/use-build-curb-line';
+import { offsetPoint, type Point } from '@/lib/geometry';
 import { applyOpacity } from '@/theme/color';
 import { useTheme } from '@/theme/use-theme';
 
 import { MAX_SHAPE_COUNT, selectNearestInView } from '../lib/viewport';
 import type { MapContent } from './use-map-content';
 
-/** Faint cells that overlap blend into their neighbors. */
-const CELL_OVERLAP = 1.7;
-const CELL_OPACITY = 0.22;
+const CELL_OPACITY = 0.42;
+
+/** Returns the hexagon around a cell's circle. Those of neighboring cells share their edges. */
+function buildHexagon({ center, radiusMeters }: HeatmapCell): Point[] {
+  const cornerMeters = radiusMeters / Math.cos(Math.PI / 6);
+  return Array.from({ length: 6 }, (_, index) => {
+    const angle = (index * Math.PI) / 3;
+    return offsetPoint(center, cornerMeters * Math.sin(angle), cornerMeters * Math.cos(angle));
+  });
+}
 
 /** Returns curb lines or heatmap cells, never both, so that either may use the whole limit. */
 export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent) {
@@ -21,7 +33,7 @@ export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent
 
   return useMemo(() => {
     if (layer === 'chargers') {
-      return { lines: [], circles: [] };
+      return { lines: [], polygons: [] };
     }
     if (layer === 'heatmap' || detailLevel !== 'blocks') {
       const closedIds = new Set(
@@ -32,12 +44,12 @@ export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent
         ({ zoneId, garageName }) =>
           !closedIds.has(zoneId) && (layer === 'heatmap' || garageName === null),
       );
-      const circles = buildHeatmapCells(legalItems, viewport.outerBounds).map((cell) => ({
-        ...cell,
-        radiusMeters: cell.radiusMeters * CELL_OVERLAP,
+      const polygons = buildHeatmapCells(legalItems, viewport.outerBounds).map((cell) => ({
+        id: cell.id,
+        points: buildHexagon(cell),
         color: applyOpacity(getHeatmapColor(cell.score, colors), CELL_OPACITY),
       }));
-      return { lines: [], circles };
+      return { lines: [], polygons };
     }
     const nearestCurbs = selectNearestInView(
       curbs,
@@ -45,6 +57,6 @@ export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent
       viewport,
       MAX_SHAPE_COUNT,
     );
-    return { lines: nearestCurbs.map(buildLine), circles: [] };
+    return { lines: nearestCurbs.map(buildLine), polygons: [] };
   }, [layer, detailLevel, viewport, curbs, items, buildLine, colors]);
 }

@@ -25,7 +25,7 @@ export function useRequestPosition(): () => Promise<Point | null> {
       showToast({
         tone: 'info',
         title: 'Finding your location',
-        message: 'If this takes long, check that location is on.',
+        message: 'If this takes long, check that precise location is on.',
       });
     }
     return position;

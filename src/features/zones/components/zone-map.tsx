@@ -20,7 +20,7 @@ export const ZONE_MAP_HEIGHT = 200;
 export const SHEET_OVERLAP = 24;
 const MIN_METERS_PER_DP = 0.7;
 const ZONE_MARGIN_DP = 44;
-const SELECTED_EXTRA_WIDTH = 2.5;
+const SELECTED_EXTRA_WIDTH = 3.5;
 
 interface ZoneMapProps {
   zone: Zone;
