@@ -16,7 +16,8 @@ from evenside.app import create_app
 from evenside.context import get_context
 from evenside.ingest import parking_feeds
 from evenside.ingest.runner import run_ingest
-from evenside.rules.signs.clauses import find_clauses
+from evenside.rules.schedule import Season
+from evenside.rules.signs.restrictions import parse_sign
 
 SNAPSHOT_DIRECTORY = DevelopmentSettings().snapshot_directory
 
@@ -123,6 +124,12 @@ def test_no_zone_is_a_highway_or_a_ramp(zones):
 )
 def test_parser_reads_99_percent_of_the_rows_that_have_a_code(file_name):
     features = read_features(SNAPSHOT_DIRECTORY / "madison" / file_name)
-    codes = [code for feature in features if (code := feature["properties"]["Restriction"])]
+    football_season = Season(start=(8, 25), end=(11, 30))
+    signs = [
+        parse_sign(code, feature["properties"].get("Restr_txt_full") or "", None, football_season)
+        for feature in features
+        if (code := feature["properties"]["Restriction"])
+    ]
 
-    assert sum(bool(find_clauses(code)) for code in codes) / len(codes) >= 0.99
+    parsed_count = sum(all(rule.kind != "unparsed" for rule in sign.rules) for sign in signs)
+    assert parsed_count / len(signs) >= 0.99
