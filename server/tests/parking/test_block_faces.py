@@ -63,6 +63,16 @@ def test_segment_that_both_neighbors_contradict_has_no_side(city):
     assert city.get_properties("B-L")["side"] is None
 
 
+def test_swapped_segments_that_a_longer_run_contradicts_have_no_side(city):
+    for index, street_id in enumerate("ABCDE"):
+        ranges = [(102, 150), (101, 149)] if index < 3 else [(101, 149), (102, 150)]
+        city.add_street(street_id, [(index * 200, 0), (index * 200 + 200, 0)], *ranges)
+    city.ingest()
+
+    sides = [city.get_properties(f"{street_id}-L")["side"] for street_id in "ABCDE"]
+    assert sides == ["even", "even", "even", None, None]
+
+
 def test_face_without_a_side_is_closed_every_night(city):
     city.add_street(left=(102, 150), right=(104, 148))
     city.ingest()
