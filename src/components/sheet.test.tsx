@@ -40,3 +40,10 @@ test('the Android back button calls onClose and consumes the event', async () =>
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(isConsumed).toBe(true);
 });
+
+test('an open sheet hides the screen beneath it from screen readers', async () => {
+  await renderOpenSheet();
+
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  expect(screen.getByText('Open', { includeHiddenElements: true })).toBeOnTheScreen();
+});

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import { DevicePreferencesProvider } from '@/lib/device-preferences';
 import { ThemeProvider } from '@/theme/theme-provider';
 
 import { ConfirmProvider } from './confirm';
+import { SheetProvider } from './sheet-provider';
 import { ToastProvider } from './toast';
 
 /** Sheet content renders here, so every context that a sheet reads must be provided above. */
@@ -19,7 +19,7 @@ export function UiProviders({ children }: PropsWithChildren) {
           <ThemeProvider>
             <ToastProvider>
               <ConfirmProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetProvider>{children}</SheetProvider>
               </ConfirmProvider>
             </ToastProvider>
           </ThemeProvider>

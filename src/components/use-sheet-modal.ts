@@ -2,6 +2,7 @@ import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { useHideCoveredContent } from './sheet-provider';
 import { useIsScreenFocused } from './use-is-screen-focused';
 
 /**
@@ -13,6 +14,7 @@ export function useSheetModal(isOpen: boolean, onClose: () => void) {
   const statusRef = useRef<'hidden' | 'presented' | 'dismissing'>('hidden');
   const [dismissCount, setDismissCount] = useState(0);
   const isVisible = useIsScreenFocused() && isOpen;
+  useHideCoveredContent(isVisible);
 
   // `dismissCount` reruns this effect for a sheet that was reopened during its exit animation.
   useEffect(() => {
