@@ -9,6 +9,7 @@ import { Icon, type IconName } from './icon';
 import { InlineAction } from './inline-action';
 import { Text } from './text';
 import { toneIcons } from './tone-icons';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   message: string;
@@ -22,6 +23,7 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'info', icon, action, style }: BannerProps) {
   const styles = useStyles();
   const { fill, border } = useTheme().tones[tone];
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

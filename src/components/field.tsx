@@ -7,6 +7,7 @@ import { createStyles } from '@/theme/create-styles';
 import { Icon } from './icon';
 import { Row } from './row';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -21,6 +22,8 @@ interface FieldLayoutProps extends PropsWithChildren<FieldProps> {
 
 /** The label, hint and inline error around any form control. */
 export function Field({ label, error, hint, counter, style, children }: FieldLayoutProps) {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       <Row>

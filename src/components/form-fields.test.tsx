@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { renderComponent } from '../../dev/testing/render-component';
 import { DateField } from './date-field';
+import { SliderField } from './slider-field';
 import { TextField } from './text-field';
 import { TimeField } from './time-field';
 
@@ -49,4 +51,29 @@ test.each([
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onChangeText).toHaveBeenCalledWith(expected);
+});
+
+test('a field error is announced on iOS, which has no live regions', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  announce.mockClear();
+
+  await renderComponent(() => (
+    <TextField label="Plate" value="" error="Enter the plate." onChangeText={jest.fn()} />
+  ));
+
+  expect(announce.mock.calls.map(([message]) => message)).toEqual(
+    Platform.select({ ios: ['Enter the plate.'], android: [] }),
+  );
+});
+
+test('SliderField gives the native slider its label and formatted value', async () => {
+  const range = { minimumValue: 0, maximumValue: 10, step: 1 };
+  await renderComponent(() => (
+    <SliderField {...range} label="Price" value={2} valueText="$2" onValueChange={jest.fn()} />
+  ));
+
+  expect(screen.getByLabelText('Price').props).toMatchObject({
+    accessibilityLabel: 'Price',
+    accessibilityValue: { text: '$2' },
+  });
 });

@@ -31,7 +31,9 @@ export function SliderField({ label, valueText, ...sliderProps }: SliderFieldPro
       </Row>
       <Slider
         {...sliderProps}
-        aria-label={label}
+        // The native slider is not a `View`, so it does not translate the `aria-` props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={sliderProps.minimumValue}
         aria-valuemax={sliderProps.maximumValue}
         aria-valuenow={sliderProps.value}
