@@ -48,8 +48,8 @@ export function Dialog({
           onPress={onCancel}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.dialog}>
-          <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+          <ScrollView bounces={false}>
             <View style={styles.texts}>
               <Text variant="cardTitle" role="heading">
                 {title}
@@ -60,8 +60,9 @@ export function Dialog({
                 </Text>
               )}
             </View>
-            {children}
           </ScrollView>
+          {/* Outside the ScrollView, because the pickers have their own list and drag gestures. */}
+          {children}
           <View style={styles.actions}>
             <Button
               label={cancelLabel}
