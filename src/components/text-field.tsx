@@ -62,6 +62,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.caption}
           cursorColor={colors.accent}
+          // iOS keeps a multiline input above the keyboard only when the input does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           onChangeText={(text) => onChangeText(mask ? formatWithMask({ text, mask }).masked : text)}
           onFocus={(event) => {

@@ -49,6 +49,7 @@ function TicketForm({ ticketId }: { ticketId?: string }) {
           label="Amount"
           prefix="$"
           inputMode="decimal"
+          returnKeyType="done"
           mask={amountMask}
           {...getFieldProps(form, 'amount')}
         />
