@@ -54,6 +54,8 @@ export function FilterChips<Value extends string | number | null>({
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      // iOS ignores a tap on the status bar when two scroll views accept it.
+      scrollsToTop={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.scrollContent}

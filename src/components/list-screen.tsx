@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -43,11 +44,14 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>) {
   const contentPadding = useContentPadding({ footer, fab });
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   return (
     <ScreenFrame footer={footer} fab={fab}>
       <FlashList
         {...listProps}
+        ref={listRef}
         contentContainerStyle={contentPadding}
         keyboardShouldPersistTaps="handled"
         // The default anchors the first visible row, which scrolls a new first row out of view.

@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type PropsWithChildren, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -22,10 +23,13 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const contentPadding = useContentPadding({ footer, fab });
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <ScreenFrame footer={footer} fab={fab}>
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={[styles.content, contentPadding]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
