@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/create-styles';
@@ -8,6 +9,10 @@ import { spacing } from '@/theme/metrics';
 import { useBottomClearance } from './use-bottom-clearance';
 
 const FAB_CLEARANCE = 72;
+
+const animations = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: 280 },
+});
 
 export interface ScreenFrameProps {
   /** Stays below the scrolling content and above the keyboard. */
@@ -31,6 +36,7 @@ export function ScreenFrame({ footer, fab, children }: PropsWithChildren<ScreenF
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
+  const isMotionReduced = useReducedMotion();
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
@@ -41,14 +47,14 @@ export function ScreenFrame({ footer, fab, children }: PropsWithChildren<ScreenF
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <View style={styles.column}>
-        <View style={styles.body}>
+        <Animated.View style={[styles.body, !isMotionReduced && animations.fadeIn]}>
           {children}
           {!!fab && (
             <View style={[styles.fab, { bottom: spacing.lg + (footer ? 0 : bottomClearance) }]}>
               {fab}
             </View>
           )}
-        </View>
+        </Animated.View>
         {!!footer && (
           <View style={[styles.footer, { paddingBottom: spacing.md + bottomClearance }]}>
             {footer}

@@ -57,6 +57,7 @@ export function ToastCard({
 
   return (
     <Animated.View role="alert" style={[styles.toast, entranceStyle]}>
+      <View style={[styles.stripe, { backgroundColor: colors[tone] }]} />
       <Pressable
         role="button"
         accessibilityHint="Dismisses this message"
@@ -95,6 +96,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     boxShadow: shadows.floating,
     overflow: 'hidden',
   },
+  stripe: { alignSelf: 'stretch', width: 4 },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -6,12 +6,15 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/metrics';
 
 import { ToastCard, type ToastOptions } from './toast-card';
+
+const EXIT_ANIMATION = FadeOutUp.duration(280);
 
 type ShowToast = (options: ToastOptions) => void;
 
@@ -40,14 +43,17 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.host, { top: insets.top + spacing.md }]}>
+        <Animated.View
+          exiting={EXIT_ANIMATION}
+          style={[styles.host, { top: insets.top + spacing.md }]}
+        >
           <ToastCard
             key={toast.id}
             {...toast.options}
             durationMs={getDurationMs(toast.options)}
             onDismiss={() => setToast(null)}
           />
-        </View>
+        </Animated.View>
       )}
     </ToastContext>
   );
