@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/services/services';
+
+import { useForegroundEffect } from './use-foreground-effect';
 
 /** Returns epoch milliseconds, refreshed every `intervalMs` and on return to the foreground. */
 export function useNow(intervalMs: number): number {
@@ -9,18 +10,10 @@ export function useNow(intervalMs: number): number {
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const refreshNow = () => setNow(clock.now());
-    const timer = setInterval(refreshNow, intervalMs);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        refreshNow();
-      }
-    });
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    const timer = setInterval(() => setNow(clock.now()), intervalMs);
+    return () => clearInterval(timer);
   }, [clock, intervalMs]);
+  useForegroundEffect(() => setNow(clock.now()));
 
   return now;
 }

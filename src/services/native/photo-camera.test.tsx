@@ -1,15 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { renderComponent } from '../../../dev/testing/render-component';
 import { PhotoCamera } from './photo-camera';
 
 const mockPermission = { granted: true, canAskAgain: false };
+const mockRefreshPermission = jest.fn();
 const mockTakePicture = jest.fn();
 
 jest.mock('./photo-images', () => ({ resizeImage: async (uri: string) => `${uri}?resized` }));
 jest.mock('expo-camera', () => ({
-  useCameraPermissions: () => [mockPermission, jest.fn()],
+  useCameraPermissions: () => [mockPermission, jest.fn(), mockRefreshPermission],
   CameraView: class extends jest.requireActual('react').Component {
     takePictureAsync = mockTakePicture;
     componentDidMount = () => this.props.onCameraReady();
@@ -53,4 +54,14 @@ test('a denied permission links to the system settings', async () => {
   await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('reads the permission again on return from the system settings', async () => {
+  mockPermission.granted = false;
+  AppState.addEventListener.mockClear();
+  await renderComponent(() => <PhotoCamera onCapture={jest.fn()} />);
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(mockRefreshPermission).toHaveBeenCalledTimes(1);
 });

@@ -5,6 +5,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
+import { useForegroundEffect } from '@/lib/use-foreground-effect';
 import { radii, spacing } from '@/theme/metrics';
 
 import type { CameraProps } from '../photos';
@@ -12,11 +13,16 @@ import { CameraShutter } from './camera-shutter';
 import { resizeImage } from './photo-images';
 
 export function PhotoCamera({ onCapture }: CameraProps) {
-  const [permission, requestPermission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({
+    request: true,
+  });
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  // Android keeps the app running when the user grants the permission in the system settings.
+  useForegroundEffect(() => void refreshPermission());
 
   async function capturePhoto() {
     if (!cameraRef.current) return;
