@@ -4,7 +4,7 @@ export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface LocationState {
   permission: LocationPermission;
-  /** Null without permission and before the first fix. */
+  /** Null without permission and without a fix precise enough to identify a block. */
   position: Point | null;
 }
 

@@ -70,3 +70,13 @@ test('removes the watcher after the last listener unsubscribes', async () => {
 
   await waitFor(() => expect(removeWatcher).toHaveBeenCalledTimes(1));
 });
+
+test('has no position while the fix is approximate', async () => {
+  const { service } = await startService();
+
+  Location.watchPositionAsync.mock.lastCall[1]({
+    coords: { latitude: 43.1, longitude: -89.4, accuracy: 2000 },
+  });
+
+  expect(service.getState()).toEqual({ permission: 'granted', position: null });
+});

@@ -4,6 +4,8 @@ import { AppState, type NativeEventSubscription } from 'react-native';
 import type { LocationPermission, LocationService, LocationState } from '../location';
 
 const MAX_CACHED_FIX_AGE_MS = 2 * 60_000;
+/** With precise location off, a fix errs by kilometers and would select the wrong block. */
+const MAX_FIX_ERROR_METERS = 200;
 
 /** High accuracy is needed to tell the two sides of a street apart. */
 const WATCH_OPTIONS: Location.LocationOptions = {
@@ -25,7 +27,8 @@ export function createLocationService(): LocationService {
   }
 
   function setFix(fix: Location.LocationObject | null) {
-    const position = fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
+    const isPrecise = fix !== null && (fix.coords.accuracy ?? 0) <= MAX_FIX_ERROR_METERS;
+    const position = isPrecise ? { lat: fix.coords.latitude, lng: fix.coords.longitude } : null;
     setState({ permission: 'granted', position });
   }
 
