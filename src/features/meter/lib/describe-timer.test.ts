@@ -17,3 +17,18 @@ test.each([
 
   expect(describeMoveWarning(timer, now, 'America/Chicago')).toMatchObject({ title, subtitle });
 });
+
+test.each([
+  ['11 08:28', 'Move your car now', 'No parking'],
+  ['11 08:30', 'Move by 10:25 AM', '2 hr limit'],
+])('on %s, a meter started before a ban ends at 8:30 warns "%s"', (time, title, subtitle) => {
+  const now = parseJanuaryTime(time);
+  const sessions = [buildSession('11 08:25', '11 11:00')];
+  const rules = [
+    buildRule({ kind: 'no_parking', windows: [buildWindow('11 07:00', '11 08:30')] }),
+    buildRule({ kind: 'meter', timeLimitMin: 120, windows: [buildWindow('11 08:00', '11 18:00')] }),
+  ];
+  const [timer] = buildTimers(buildSources({ sessions }, rules), now);
+
+  expect(describeMoveWarning(timer, now, 'America/Chicago')).toMatchObject({ title, subtitle });
+});

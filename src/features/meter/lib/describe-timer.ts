@@ -40,7 +40,8 @@ export function describeMoveWarning(
   now: number,
   timeZone: string | undefined,
 ): { title: string; subtitle: string; tone: Tone } | null {
-  const { session, endsAt, restriction } = timer;
+  const { session, endsAt, arrivalClosure } = timer;
+  const restriction = now < (arrivalClosure?.endsAt ?? 0) ? arrivalClosure : timer.restriction;
   const moveTime = session.kind === 'deadline' ? endsAt : (restriction?.startsAt ?? Infinity);
   const reason = getMoveReason(restriction);
   if (moveTime <= now) return { title: 'Move your car now', subtitle: reason, tone: 'danger' };

@@ -7,7 +7,7 @@ import {
   type ParkingDeadline,
   type Restriction,
 } from '@/features/zones/lib/get-parking-deadline';
-import type { RuleSet } from '@/features/zones/lib/rule-set';
+import { isClosingRule, type RuleSet } from '@/features/zones/lib/rule-set';
 import type { Zone } from '@/features/zones/lib/zone';
 import { HOUR_MS } from '@/lib/time-units';
 import type { Synced } from '@/sync/overlay-writes';
@@ -16,6 +16,8 @@ import type { MeterSession } from '../api/use-meter-sessions';
 
 /** How long an expired timer stays on screen, to be extended or ended. */
 const EXPIRED_DISPLAY_MS = 2 * HOUR_MS;
+
+type Closure = Extract<Restriction, { kind: 'closure' }>;
 
 export interface TimerSources {
   sessions: readonly Synced<MeterSession>[];
@@ -34,6 +36,8 @@ export interface Timer {
   startedAt: number;
   /** The end of the paid time, or a parked car's deadline. */
   endsAt: number;
+  /** The closure that was in progress when a meter started. `restriction` is the one after it. */
+  arrivalClosure: Closure | null;
   /** The first rule that makes the car move, if it is known. */
   restriction: Restriction | null;
   /** True when the block may have a rule that `restriction` does not account for. */
@@ -77,12 +81,41 @@ export function getVehicleDeadline(
   });
 }
 
+function removeClosuresUntil(ruleSet: RuleSet, instant: number): RuleSet {
+  const rules = [...ruleSet.rulesById.values()].map((rule) =>
+    isClosingRule(rule)
+      ? { ...rule, windows: rule.windows.filter(({ endsAt }) => endsAt > instant) }
+      : rule,
+  );
+  return { ...ruleSet, rulesById: new Map(rules.map((rule) => [rule.id, rule])) };
+}
+
+/** Drivers pay minutes before a ban lifts, and that ban must not hide the rules that follow it. */
+function getSessionDeadline(session: MeterSession, zone: Zone | undefined, sources: TimerSources) {
+  const startedAt = Date.parse(session.startedAt);
+  const deadline = getVehicleDeadline(sources, zone, session.vehicleId, startedAt);
+  const closure = deadline?.status === 'closed' ? deadline.restriction : null;
+  if (
+    session.kind !== 'meter' ||
+    closure?.kind !== 'closure' ||
+    !closure.endsAt ||
+    !sources.ruleSet
+  ) {
+    return { deadline, arrivalClosure: null };
+  }
+  const ruleSet = removeClosuresUntil(sources.ruleSet, closure.endsAt);
+  return {
+    deadline: getVehicleDeadline({ ...sources, ruleSet }, zone, session.vehicleId, startedAt),
+    arrivalClosure: closure,
+  };
+}
+
 function buildTimer(session: Synced<MeterSession>, sources: TimerSources): Timer {
   const startedAt = Date.parse(session.startedAt);
   const expiresAt = Date.parse(session.expiresAt);
   const vehicle = sources.vehicles.find(({ id }) => id === session.vehicleId);
   const zone = sources.zones.find(({ id }) => id === session.zoneId);
-  const deadline = getVehicleDeadline(sources, zone, session.vehicleId, startedAt);
+  const { deadline, arrivalClosure } = getSessionDeadline(session, zone, sources);
   const restriction = deadline?.restriction ?? null;
   const hasUnknownRules = deadline?.status === 'check_sign' || deadline?.status === 'unknown';
   const timer = {
@@ -91,6 +124,7 @@ function buildTimer(session: Synced<MeterSession>, sources: TimerSources): Timer
     zone,
     startedAt,
     endsAt: expiresAt,
+    arrivalClosure,
     restriction,
     hasUnknownRules,
   };

@@ -39,6 +39,20 @@ describe('timers', () => {
   const closure = (start, end) =>
     buildRule({ kind: 'no_parking', windows: [buildWindow(start, end)] });
 
+  test('a meter started in the last minutes of one ban is reminded of the next', () => {
+    const sessions = [buildSession('11 13:55', '11 17:00')];
+    const windows = [buildWindow('11 12:00', '11 14:00'), buildWindow('11 16:00', '11 18:00')];
+    const rules = [buildRule({ kind: 'no_parking', windows })];
+
+    const notifications = listNotifications({ sessions }, parseJanuaryTime('11 13:55'), rules);
+
+    expect(notifications.map(({ title }) => title)).toEqual([
+      'Move your car by 4:00 PM',
+      'Move your car now',
+      'Your meter has expired',
+    ]);
+  });
+
   test('a meter reminds at its lead and at expiry', () => {
     const sessions = [buildSession('11 14:00', '11 14:20', { reminderLeadMin: 5 })];
 
