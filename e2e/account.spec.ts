@@ -2,8 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { blockRoute, DRIVER_EMAIL, getButton, PREMIUM_EMAIL } from './support/account';
-import { callApi, expect, openApp, setOffline, test } from './support/app';
+import { callApi, failRequests, listItems } from './support/api';
+import { expect, openApp, setOffline, test } from './support/app';
+import { getButton, getDialogButton } from './support/locators';
+import { DRIVER_EMAIL, PREMIUM_EMAIL } from './support/sample-data';
 import { revokeToken, signInWithCode } from './support/sign-in';
 
 const DARK_THEME_TEXT_COLOR = 'rgb(247, 248, 248)';
@@ -14,7 +16,7 @@ const getTitle = (page: Page) => page.getByRole('heading', { name: 'Settings' })
 async function saveName(page: Page, name: string) {
   await getButton(page, /Add your name/).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await getDialogButton(page, 'Save').click();
 }
 
 async function deleteAccount(page: Page) {
@@ -142,7 +144,7 @@ test('deleting the account clears the server and the phone', async ({ page }) =>
   await deleteAccount(page);
 
   await expect(page.getByText('Make Evenside yours')).toBeVisible();
-  expect((await callApi('GET', '/tickets', { email: DRIVER_EMAIL })).items).toEqual([]);
+  expect(await listItems('/tickets', DRIVER_EMAIL)).toEqual([]);
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
   expect([id, DRIVER_EMAIL, 'Outback'].filter((text) => storedText.includes(text))).toEqual([]);
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveCount(0);
@@ -151,7 +153,7 @@ test('deleting the account clears the server and the phone', async ({ page }) =>
 test('a failed deletion keeps the user signed in and says why', async ({ page }) => {
   await openApp(page, { path: '/settings', email: DRIVER_EMAIL });
   await expect(page.getByText(DRIVER_EMAIL)).toBeVisible();
-  await blockRoute(page, '/me', 'fail');
+  await failRequests(page, '/me');
 
   await deleteAccount(page);
 

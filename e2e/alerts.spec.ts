@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, expect, openApp, setOffline, setTime, test } from './support/app';
-
-const DRIVER = 'driver@example.test';
-const PREMIUM = 'premium@example.test';
+import { callApi } from './support/api';
+import { expect, openApp, setOffline, setTime, test } from './support/app';
+import { getButton } from './support/locators';
+import { DRIVER_EMAIL, PREMIUM_EMAIL } from './support/sample-data';
+import { signOut } from './support/sign-in';
 
 async function openRegisteredApp(page: Page, email: string) {
   const registration = page.waitForResponse(
@@ -41,7 +42,7 @@ test('a severe alert appears on the map live, and leaves when it ends', async ({
   await expect(page.getByRole('tab', { name: 'Alerts, 4 new' })).toBeVisible();
 
   await callApi('POST', '/dev/alerts/severe-weather');
-  await page.getByRole('button', { name: 'Snow Squall Warning' }).click();
+  await getButton(page, 'Snow Squall Warning').click();
   await expect(page.getByText('Includes your location')).toBeVisible();
   await callApi('POST', '/dev/alerts/all-clear');
 
@@ -71,19 +72,19 @@ test('offline, the cached feed stays and warns after 15 minutes', async ({ page 
 });
 
 test('a premium user is notified at once, and a tap opens the alert', async ({ page }) => {
-  await openRegisteredApp(page, PREMIUM);
+  await openRegisteredApp(page, PREMIUM_EMAIL);
 
   await callApi('POST', '/dev/alerts/snow-emergency');
   await expectNotificationTitles(page, ['Snow emergency']);
   const [notification] = await listAlertNotifications(page);
   await page.evaluate((id) => window.evenside.push.tap(id), notification?.id ?? '');
 
-  await expect(page.getByRole('button', { name: 'See tonight’s side' })).toBeVisible();
+  await expect(getButton(page, 'See tonight’s side')).toBeVisible();
 });
 
 test('a free user waits for the batch, except for a life-threatening alert', async ({ page }) => {
   await setTime('2027-01-11T20:16:00Z');
-  await openRegisteredApp(page, DRIVER);
+  await openRegisteredApp(page, DRIVER_EMAIL);
   await callApi('POST', '/dev/alerts/snow-emergency');
   await callApi('POST', '/dev/alerts/severe-weather');
   await expectNotificationTitles(page, ['Snow Squall Warning']);
@@ -95,7 +96,7 @@ test('a free user waits for the batch, except for a life-threatening alert', asy
 });
 
 test('an alert sent while the app was closed arrives at the next launch', async ({ page }) => {
-  await openRegisteredApp(page, PREMIUM);
+  await openRegisteredApp(page, PREMIUM_EMAIL);
   await page.goto('about:blank');
   await callApi('POST', '/dev/alerts/snow-emergency');
 
@@ -105,12 +106,11 @@ test('an alert sent while the app was closed arrives at the next launch', async 
 });
 
 test('signing out unregisters the phone', async ({ page }) => {
-  await openRegisteredApp(page, PREMIUM);
+  await openRegisteredApp(page, PREMIUM_EMAIL);
   await page.goto('/settings');
   const deletion = page.waitForResponse((response) => response.request().method() === 'DELETE');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   expect((await deletion).url()).toContain('/push-tokens/');
   expect((await deletion).status()).toBe(204);

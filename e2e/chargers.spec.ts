@@ -1,4 +1,5 @@
 import { expect, openApp, setOffline, test } from './support/app';
+import { getButton } from './support/locators';
 
 test('lists the chargers with a plug, nearest first', async ({ page }) => {
   await openApp(page, { path: '/chargers', position: { lat: 43.0675, lng: -89.3918 } });
@@ -20,6 +21,6 @@ test('keeps the chargers and the plug filter after an offline relaunch', async (
   await page.reload();
 
   await expect(page.getByText('1 station ·')).toBeVisible();
-  await page.getByRole('button', { name: 'East Wash Fast Charging' }).click();
+  await getButton(page, 'East Wash Fast Charging').click();
   await expect(page.getByText('$0.48 per kWh')).toBeVisible();
 });

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, expect, openApp, setOffline, setTime, test } from './support/app';
+import { callApi } from './support/api';
+import { expect, openApp, setOffline, setTime, test } from './support/app';
+import { getButton } from './support/locators';
 import { clickMapPoint, getOverlayCount, pressMapKey, waitForMapIdle } from './support/map';
-
-const email = 'driver@example.test';
+import {
+  DRIVER_EMAIL,
+  EXEMPT_ZONE_ID,
+  ODD_SIDE_ZONE_ID,
+  TOW_AWAY_ZONE_ID,
+} from './support/sample-data';
 
 async function getCurbMidpoint(zoneId: string) {
   const { curbLine } = (await callApi('GET', `/zones/${zoneId}`)).properties;
@@ -33,7 +39,7 @@ test('one tap on a block shows until when a car may stay', async ({ page }) => {
   await openApp(page);
   await waitForMapIdle(page, 50);
 
-  await clickMapPoint(page, await getCurbMidpoint('w-mifflin-st-300-R'));
+  await clickMapPoint(page, await getCurbMidpoint(TOW_AWAY_ZONE_ID));
 
   await expect(page.getByRole('heading', { name: '302–354 W Mifflin St' })).toBeVisible();
   await expect(page.getByText('4:00 PM today')).toBeVisible();
@@ -41,7 +47,7 @@ test('one tap on a block shows until when a car may stay', async ({ page }) => {
 });
 
 test('an open Zone Detail turns to closed when the ban starts', async ({ page }) => {
-  await openApp(page, { path: '/zones/w-mifflin-st-300-R' });
+  await openApp(page, { path: `/zones/${TOW_AWAY_ZONE_ID}` });
   await expect(page.getByText('You can park until')).toBeVisible();
 
   await setTime('2027-01-11T22:00:00Z', page);
@@ -51,23 +57,23 @@ test('an open Zone Detail turns to closed when the ban starts', async ({ page })
 });
 
 test('the other side of the street has its own alternate-side deadline', async ({ page }) => {
-  await openApp(page, { path: '/zones/e-mifflin-st-600-R' });
+  await openApp(page, { path: `/zones/${ODD_SIDE_ZONE_ID}` });
   await expect(page.getByText('1:00 AM tomorrow')).toBeVisible();
 
-  await page.getByRole('button', { name: /Other side of the street/ }).click();
+  await getButton(page, /Other side of the street/).click();
 
   await expect(page.getByText('Wed 1 AM', { exact: true })).toBeVisible();
 });
 
 test('a permit lifts the residential limit', async ({ page }) => {
-  await openApp(page, { email, path: '/zones/w-mifflin-st-400-L' });
+  await openApp(page, { email: DRIVER_EMAIL, path: `/zones/${EXEMPT_ZONE_ID}` });
 
   await expect(page.getByText('Your permit applies')).toBeVisible();
   await expect(page.getByText('Then street sweeping until noon.')).toBeVisible();
 });
 
 test('the map holds at most 300 overlays at every zoom', async ({ page }) => {
-  await openApp(page, { email });
+  await openApp(page, { email: DRIVER_EMAIL });
   await waitForMapIdle(page, 50);
 
   const overlayCounts = [await getOverlayCount(page)];
@@ -90,7 +96,7 @@ test('an offline start shows the cached map and deadlines under the offline bann
   await page.reload();
   await expect(page.getByText(/^Offline — data from 2:1\d PM$/)).toBeVisible();
   await waitForMapIdle(page, 50);
-  await clickMapPoint(page, await getCurbMidpoint('w-mifflin-st-300-R'));
+  await clickMapPoint(page, await getCurbMidpoint(TOW_AWAY_ZONE_ID));
 
   await expect(page.getByText('4:00 PM today')).toBeVisible();
 });
@@ -105,9 +111,9 @@ test('official data over 7 days old is marked as outdated', async ({ page }) => 
   await expect(page.getByText('Official data may be outdated')).toBeVisible();
 });
 
-test('acceptance 4: a $2 filter excludes a $3 zone', async ({ page }) => {
+test('a $2 filter excludes a $3 zone', async ({ page }) => {
   await openApp(page, { position: await getCurbMidpoint('n-pinckney-st-0-L') });
-  await page.getByRole('button', { name: 'Where are you parking?' }).click();
+  await getButton(page, 'Where are you parking?').click();
   await expect(getResults(page).first()).toContainText(/2–36 N Pinckney St.*\$3\.00/);
 
   await setSlider(page, 'Max price', 0.2);
@@ -120,8 +126,8 @@ test('acceptance 4: a $2 filter excludes a $3 zone', async ({ page }) => {
   await expect(getResults(page, '$3.00')).toHaveCount(0);
 });
 
-test('acceptance 11: with location denied, Finder measures from home', async ({ page }) => {
-  await openApp(page, { email, path: '/finder', locationPermission: 'denied' });
+test('with location denied, Finder measures from home', async ({ page }) => {
+  await openApp(page, { email: DRIVER_EMAIL, path: '/finder', locationPermission: 'denied' });
 
   await expect(page.getByRole('heading', { name: /from Home$/ })).toBeVisible();
   await expect(getResults(page).first()).toContainText(/^8\d\d–8\d\d E Dayton St.*\d\d ft/);
@@ -132,7 +138,7 @@ test('Finder searches around an address', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Address…' }).click();
   await page.getByRole('textbox', { name: 'Address' }).fill('821 east dayton');
-  await page.getByRole('button', { name: /^821 E Dayton St/ }).click();
+  await getButton(page, /^821 E Dayton St/).click();
 
   await expect(page.getByRole('heading', { name: /from 821 E Dayton St$/ })).toBeVisible();
   await expect(getResults(page).first()).toContainText('E Dayton St');
@@ -142,7 +148,7 @@ test('far from the city, Finder offers to search from downtown', async ({ page }
   await openApp(page, { path: '/finder', position: { lat: 41.88, lng: -87.63 } });
   await expect(page.getByText('No spots match — widen filters')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Search from downtown' }).click();
+  await getButton(page, 'Search from downtown').click();
 
   await expect(getResults(page).first()).toBeVisible();
 });

@@ -1,15 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import {
-  blockRoute,
-  DRIVER_EMAIL,
-  getAd,
-  getButton,
-  getSubscribeButton,
-  PREMIUM_EMAIL,
-} from './support/account';
-import { callApi, expect, openApp, setOffline, setTime, test } from './support/app';
-import { signInWithCode } from './support/sign-in';
+import { callApi, failRequests } from './support/api';
+import { expect, openApp, setOffline, setTime, test } from './support/app';
+import { getAd, getButton, getSubscribeButton } from './support/locators';
+import { DRIVER_EMAIL, NEW_EMAIL, PREMIUM_EMAIL } from './support/sample-data';
+import { signInWithCode, signOut } from './support/sign-in';
 
 async function getIsPremium(email = DRIVER_EMAIL): Promise<boolean> {
   return (await callApi('GET', '/me', { email })).isPremium;
@@ -20,9 +15,7 @@ async function subscribe(page: Page) {
   await expect(page.getByRole('heading', { name: 'You have Premium' })).toBeVisible();
 }
 
-test('acceptance check 10: a purchase removes ads and shows history beyond 30 days', async ({
-  page,
-}) => {
+test('a purchase removes ads and shows history beyond 30 days', async ({ page }) => {
   await openApp(page, { path: '/history', email: DRIVER_EMAIL });
   await expect(getAd(page)).toBeVisible();
   await expect(getButton(page, 'November 2026: available with Premium')).toBeVisible();
@@ -57,7 +50,7 @@ test('a guest signs in and completes the purchase', async ({ page }) => {
   await openApp(page, { path: '/premium' });
 
   await getSubscribeButton(page).click();
-  await signInWithCode(page, 'pat@example.test');
+  await signInWithCode(page, NEW_EMAIL);
 
   await expect(page.getByText('Active until Feb 10, 2027')).toBeVisible();
 });
@@ -84,7 +77,7 @@ test('an offline purchase is refused before the charge', async ({ page }) => {
 
 test('a purchase that did not reach the server is sent at the next launch', async ({ page }) => {
   await openApp(page, { path: '/premium', email: DRIVER_EMAIL });
-  await blockRoute(page, '/premium/receipts', 'fail');
+  await failRequests(page, '/premium/receipts');
   await getSubscribeButton(page).click();
   await expect(page.getByText('Your purchase went through')).toBeVisible();
 
@@ -122,14 +115,13 @@ test('Restore refuses a purchase that another account redeemed', async ({ page }
   await openApp(page, { path: '/premium', email: DRIVER_EMAIL });
   await subscribe(page);
   await page.goto('/settings');
-  await getButton(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await getButton(page, 'Restore purchases').click();
-  await signInWithCode(page, 'pat@example.test');
+  await signInWithCode(page, NEW_EMAIL);
 
   await expect(page.getByText('belongs to another Evenside account')).toBeVisible();
-  expect(await getIsPremium('pat@example.test')).toBe(false);
+  expect(await getIsPremium(NEW_EMAIL)).toBe(false);
 });
 
 test('ads and the 30-day limit return when premium expires', async ({ page }) => {

@@ -1,22 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, expect, openApp, setOffline, setTime, test } from './support/app';
-import { DRIVER_EMAIL, getPushState, listScheduled, NEW_EMAIL } from './support/reminders';
+import { listItems } from './support/api';
+import { expect, openApp, setOffline, setTime, test } from './support/app';
+import { getButton } from './support/locators';
+import { getPushState, listScheduledTitles } from './support/push';
+import { DRIVER_EMAIL, NEW_EMAIL } from './support/sample-data';
+import { signOut } from './support/sign-in';
 
 const SETTINGS_PATH = '/settings/notifications';
 
 async function openWithReminders(page: Page, path = SETTINGS_PATH) {
   await openApp(page, { path, email: DRIVER_EMAIL });
-  await expect.poll(() => listScheduled(page)).toHaveLength(60);
+  await expect.poll(() => listScheduledTitles(page)).toHaveLength(60);
 }
 
 async function listScheduledBodies(page: Page): Promise<string> {
   return (await getPushState(page)).scheduled.map(({ body }) => body).join('\n');
 }
 
-test('acceptance 9: at 19:00 before an even date, a push says that the even side applies', async ({
-  page,
-}) => {
+test('at 19:00 before an even date, a push says that the even side applies', async ({ page }) => {
   await openWithReminders(page, '/rules');
   await setOffline(page, true);
 
@@ -39,7 +41,7 @@ test('the reminder stays at 19:00 across the change to daylight time', async ({ 
   await openApp(page, { path: SETTINGS_PATH, email: DRIVER_EMAIL });
 
   await expect
-    .poll(async () => (await listScheduled(page)).slice(0, 2))
+    .poll(async () => (await listScheduledTitles(page)).slice(0, 2))
     .toEqual([
       '2027-03-13 19:00 Park on the even side tonight',
       '2027-03-14 19:00 Park on the odd side tonight',
@@ -63,25 +65,22 @@ test('a switch turned off while offline cancels its reminders and syncs later', 
   await setOffline(page, false);
 
   await expect
-    .poll(
-      async () =>
-        (await callApi('GET', '/notification-preferences', { email: DRIVER_EMAIL })).items,
-    )
+    .poll(() => listItems('/notification-preferences', DRIVER_EMAIL))
     .toContainEqual({ category: 'alt_side', enabled: false, time: '19:00' });
 });
 
 test('a new time moves the reminders of that category only', async ({ page }) => {
   await openWithReminders(page);
 
-  await page.getByRole('button', { name: 'Alternate side reminder time, 7:00 PM' }).click();
-  await page.getByRole('button', { name: 'Type the time' }).click();
+  await getButton(page, 'Alternate side reminder time, 7:00 PM').click();
+  await getButton(page, 'Type the time').click();
   const hourInput = page.getByRole('dialog').getByRole('textbox').first();
   await hourInput.click();
   await hourInput.fill('9');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await getButton(page, 'Done').click();
 
   await expect
-    .poll(() => listScheduled(page))
+    .poll(() => listScheduledTitles(page))
     .toEqual(
       expect.arrayContaining([
         '2027-01-11 21:00 Park on the even side tonight',
@@ -94,8 +93,8 @@ test('paying a ticket cancels its reminder', async ({ page }) => {
   await openWithReminders(page, '/tickets');
   await expect.poll(() => listScheduledBodies(page)).toContain('2500 Coolidge St');
 
-  await page.getByRole('button', { name: /2500 Coolidge St/ }).click();
-  await page.getByRole('button', { name: 'Mark paid' }).click();
+  await getButton(page, /2500 Coolidge St/).click();
+  await getButton(page, 'Mark paid').click();
 
   await expect.poll(() => listScheduledBodies(page)).not.toContain('2500 Coolidge St');
 });
@@ -126,15 +125,14 @@ test('a tap that launches the app opens its screen', async ({ page }) => {
 test('an account without reminders is not asked for permission', async ({ page }) => {
   await openApp(page, { path: SETTINGS_PATH, email: NEW_EMAIL });
 
-  await expect(page.getByRole('button', { name: 'Allow' })).toBeVisible();
+  await expect(getButton(page, 'Allow')).toBeVisible();
   expect((await getPushState(page)).permission.status).toBe('undetermined');
 });
 
 test('signing out cancels every reminder', async ({ page }) => {
   await openWithReminders(page, '/settings');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
-  await expect.poll(() => listScheduled(page)).toEqual([]);
+  await expect.poll(() => listScheduledTitles(page)).toEqual([]);
 });

@@ -1,20 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, expect, openApp, setOffline, setTime, test } from './support/app';
+import { callApi } from './support/api';
+import { expect, openApp, setOffline, setTime, test } from './support/app';
+import { getButton, waitForSheet } from './support/locators';
 import {
   draftReport,
   getReportSheet,
   listZoneNotes,
   postReport,
   submitDraft,
-  UNREPORTED_ZONE,
-  waitForSheet,
 } from './support/reports';
+import { DRIVER_EMAIL, NEW_EMAIL, UNREPORTED_ZONE } from './support/sample-data';
 import { signInWithCode } from './support/sign-in';
 
 const { id: zoneId, position } = UNREPORTED_ZONE;
 const ZONE_PATH = `/zones/${zoneId}`;
-const EMAIL = 'pat@example.test';
 
 function getExactText(page: Page, text: string) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -23,13 +23,13 @@ function getExactText(page: Page, text: string) {
 test('two open reports turn the zone open in another browser', async ({ page, browser }) => {
   const secondPage = await (await browser.newContext()).newPage();
   await openApp(secondPage, { path: ZONE_PATH, email: 'sam@example.test', position });
-  await secondPage.getByRole('button', { name: 'Add a report' }).click();
+  await getButton(secondPage, 'Add a report').click();
   await secondPage.getByRole('radio', { name: 'Open spots' }).click();
   await submitDraft(secondPage);
   await expect(secondPage.getByText('Your report')).toBeVisible();
   await expect(getExactText(secondPage, 'Unknown')).toBeVisible();
 
-  await openApp(page, { email: EMAIL, position });
+  await openApp(page, { email: NEW_EMAIL, position });
   await draftReport(page, 'Open spots', 'Two by the corner');
   await submitDraft(page);
 
@@ -39,9 +39,9 @@ test('two open reports turn the zone open in another browser', async ({ page, br
 });
 
 test('a second report after 3 minutes says to try again in 7 min', async ({ page }) => {
-  await openApp(page, { email: EMAIL, position });
+  await openApp(page, { email: NEW_EMAIL, position });
   await setTime('2027-01-11T20:20:00Z');
-  await postReport(EMAIL);
+  await postReport(NEW_EMAIL);
   await setTime('2027-01-11T20:23:30Z', page);
 
   const sheet = await draftReport(page, 'Full', 'Just filled up');
@@ -52,7 +52,7 @@ test('a second report after 3 minutes says to try again in 7 min', async ({ page
 });
 
 test('the sheet detects the block and switches to the other side', async ({ page }) => {
-  await openApp(page, { email: EMAIL, position });
+  await openApp(page, { email: NEW_EMAIL, position });
   const sheet = await draftReport(page, 'A few', 'Across the street');
   await expect(sheet).toContainText(UNREPORTED_ZONE.name);
 
@@ -65,7 +65,7 @@ test('the sheet detects the block and switches to the other side', async ({ page
 });
 
 test('without location, a report needs a placed pin instead of Home', async ({ page }) => {
-  await openApp(page, { email: 'driver@example.test', locationPermission: 'denied' });
+  await openApp(page, { email: DRIVER_EMAIL, locationPermission: 'denied' });
   const sheet = await draftReport(page, 'Full', 'Pinned');
   await submitDraft(page);
   await expect(sheet.getByRole('alert')).toContainText('Place the pin');
@@ -78,8 +78,8 @@ test('without location, a report needs a placed pin instead of Home', async ({ p
 });
 
 test('dragging the pin selects another block', async ({ page }) => {
-  await openApp(page, { path: ZONE_PATH, email: EMAIL, locationPermission: 'denied' });
-  await page.getByRole('button', { name: 'Add a report' }).click();
+  await openApp(page, { path: ZONE_PATH, email: NEW_EMAIL, locationPermission: 'denied' });
+  await getButton(page, 'Add a report').click();
   await waitForSheet(page);
   const sheet = getReportSheet(page);
   await expect(sheet).toContainText(UNREPORTED_ZONE.name);
@@ -98,7 +98,7 @@ test('a guest signs in and the same draft posts', async ({ page }) => {
   await draftReport(page, 'Open spots', 'Typed as a guest');
   await submitDraft(page);
 
-  await signInWithCode(page, EMAIL);
+  await signInWithCode(page, NEW_EMAIL);
 
   await expect.poll(() => listZoneNotes(zoneId)).toEqual(['Typed as a guest']);
   await expect(getReportSheet(page)).toBeHidden();
@@ -109,7 +109,7 @@ test('a guest who declines sign-in returns to the draft', async ({ page }) => {
   const sheet = await draftReport(page, 'A few', 'Typed as a guest');
   await submitDraft(page);
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back').click();
 
   await expect(sheet.getByRole('textbox', { name: 'Note' })).toHaveValue('Typed as a guest');
   await expect(sheet.getByRole('radio', { name: 'A few' })).toBeChecked();
@@ -117,7 +117,7 @@ test('a guest who declines sign-in returns to the draft', async ({ page }) => {
 
 test.describe('offline', () => {
   async function queueReport(page: Page) {
-    await openApp(page, { email: EMAIL, position });
+    await openApp(page, { email: NEW_EMAIL, position });
     const sheet = await draftReport(page, 'Full', 'Sent later');
     await expect(sheet).toContainText(UNREPORTED_ZONE.name);
     await setOffline(page, true);
@@ -145,11 +145,11 @@ test.describe('offline', () => {
     expect(await listZoneNotes(zoneId)).toEqual([]);
   });
 
-  test('availability and reports catch up after a reconnect', async ({ page }) => {
+  test('availability and reports are refetched after a reconnect', async ({ page }) => {
     await openApp(page, { path: ZONE_PATH });
     await expect(page.getByText('No reports in the last hour')).toBeVisible();
     await setOffline(page, true);
-    await postReport(EMAIL, { status: 'full', note: 'Missed while offline' });
+    await postReport(NEW_EMAIL, { status: 'full', note: 'Missed while offline' });
     await postReport('sam@example.test', { status: 'few' });
     await postReport('lee@example.test', { status: 'few' });
     await expect(getExactText(page, 'Unknown')).toBeVisible();

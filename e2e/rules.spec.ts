@@ -1,15 +1,17 @@
 import { readFile } from 'node:fs/promises';
 
-import { callApi, expect, openApp, setOffline, setTime, test } from './support/app';
-import { failRequests } from './support/places';
+import { callApi, failRequests, listItems } from './support/api';
+import { expect, openApp, setOffline, setTime, test } from './support/app';
+import { getButton } from './support/locators';
+import { DRIVER_EMAIL, PREMIUM_EMAIL } from './support/sample-data';
 
-const HOME_RULES = { path: '/rules', email: 'driver@example.test' };
+const HOME_RULES = { path: '/rules', email: DRIVER_EMAIL };
 
 test('a guest sees the citywide rule and what a home adds', async ({ page }) => {
   await openApp(page, { path: '/rules' });
 
   await expect(page.getByRole('heading', { name: 'Park on the even side' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add home' })).toBeVisible();
+  await expect(getButton(page, 'Add home')).toBeVisible();
 });
 
 test('Home shows its pickups and the sweeping of both sides', async ({ page }) => {
@@ -44,7 +46,7 @@ test('a snow emergency extends the rule to Work without a refresh', async ({ pag
 });
 
 test('a holiday move is called out', async ({ page }) => {
-  await openApp(page, { path: '/rules', email: 'premium@example.test' });
+  await openApp(page, { path: '/rules', email: PREMIUM_EMAIL });
 
   await expect(page.getByText('expected to move from Mon, Jan 18 to Tue, Jan 19')).toBeVisible();
 });
@@ -66,7 +68,7 @@ test('Retry loads the schedules after a server error', async ({ page }) => {
   await expect(page.getByText('Couldn’t load your schedules')).toBeVisible();
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await getButton(page, 'Retry').click();
 
   await expect(page.getByText('Wed, Jan 13 · out by 6:30 AM')).toBeVisible();
 });
@@ -76,7 +78,7 @@ test('Share calendar exports the schedules of Home', async ({ page }) => {
   await expect(page.getByText('Wed, Jan 13 · out by 6:30 AM')).toBeVisible();
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share calendar' }).click();
+  await getButton(page, 'Share calendar').click();
 
   const content = await readFile(await (await download).path(), 'utf8');
   expect(content).toContain('SUMMARY:Garbage pickup\r\nDTSTART;VALUE=DATE:20270113');
@@ -88,6 +90,6 @@ test('a reminder switch is saved to the account', async ({ page }) => {
   await page.getByRole('switch', { name: 'Garbage reminder', checked: true }).click();
 
   await expect
-    .poll(async () => (await callApi('GET', '/notification-preferences', HOME_RULES)).items)
+    .poll(() => listItems('/notification-preferences', DRIVER_EMAIL))
     .toContainEqual(expect.objectContaining({ category: 'garbage', enabled: false }));
 });

@@ -1,21 +1,20 @@
-import { callApi, expect, openApp, setOffline, test } from './support/app';
+import { listItems } from './support/api';
+import { expect, openApp, setOffline, test } from './support/app';
+import { getButton, getDialogButton } from './support/locators';
+import { DRIVER_EMAIL, NEW_EMAIL } from './support/sample-data';
 import {
   createTicket,
   drawJpeg,
   expectImageWidth,
   fillTicket,
   fillVehicle,
-  getButton,
   pickFromLibrary,
   pickJanuaryDate,
   takePhoto,
 } from './support/tickets';
 
-const email = 'pat@example.test';
-const listRows = async (path: string) => (await callApi('GET', path, { email })).items;
-
-test('acceptance check 7: a ticket shows its thumbnail after reopening', async ({ page }) => {
-  await openApp(page, { path: '/tickets', email });
+test('a ticket shows its thumbnail after reopening', async ({ page }) => {
+  await openApp(page, { path: '/tickets', email: NEW_EMAIL });
   await getButton(page, 'Add ticket').click();
   await fillTicket(page);
   await pickFromLibrary(page, [await drawJpeg(page, 4000, 3000)]);
@@ -23,15 +22,17 @@ test('acceptance check 7: a ticket shows its thumbnail after reopening', async (
   await expectImageWidth(page.getByRole('dialog'), 1600);
   await getButton(page, 'Close').click();
   await getButton(page, 'Save ticket').click();
-  await expect.poll(() => listRows('/tickets')).toMatchObject([{ amount: 25, photos: [{}] }]);
+  await expect
+    .poll(() => listItems('/tickets', NEW_EMAIL))
+    .toMatchObject([{ amount: 25, photos: [{}] }]);
 
   await page.reload();
 
   await expectImageWidth(getButton(page, '300 W Mifflin St'), 320);
 });
 
-test('acceptance check 8: a due date before the issue date shows an error', async ({ page }) => {
-  await openApp(page, { path: '/ticket-form', email });
+test('a due date before the issue date shows an error', async ({ page }) => {
+  await openApp(page, { path: '/ticket-form', email: NEW_EMAIL });
   await fillTicket(page);
 
   await pickJanuaryDate(page, 'Due date', 10);
@@ -39,11 +40,11 @@ test('acceptance check 8: a due date before the issue date shows an error', asyn
   await expect(page.getByText('The due date can’t be before the issue date.')).toBeVisible();
   await getButton(page, 'Save ticket').click();
   await expect(page.getByText('Fix the fields marked in red to save.')).toBeVisible();
-  expect(await listRows('/tickets')).toEqual([]);
+  expect(await listItems('/tickets', NEW_EMAIL)).toEqual([]);
 });
 
 test('a vehicle and a ticket with two photos, added offline, sync once', async ({ page }) => {
-  await openApp(page, { path: '/tickets', email });
+  await openApp(page, { path: '/tickets', email: NEW_EMAIL });
   await getButton(page, 'Add ticket').click();
   await expect(getButton(page, 'Due date, Jan 25, 2027')).toBeVisible();
   await setOffline(page, true);
@@ -64,19 +65,19 @@ test('a vehicle and a ticket with two photos, added offline, sync once', async (
 
   await page.reload();
   await expectImageWidth(getButton(page, 'View photo 2'), 640);
-  expect(await listRows('/tickets')).toEqual([]);
+  expect(await listItems('/tickets', NEW_EMAIL)).toEqual([]);
   await setOffline(page, false);
 
   await expect(page.getByText('Waiting to sync')).toHaveCount(0);
-  const vehicles = await listRows('/vehicles');
+  const vehicles = await listItems('/vehicles', NEW_EMAIL);
   expect(vehicles).toMatchObject([{ nickname: 'Civic', plate: 'ABC-1234', plateState: 'WI' }]);
-  expect(await listRows('/tickets')).toMatchObject([
+  expect(await listItems('/tickets', NEW_EMAIL)).toMatchObject([
     { amount: 1025, vehicleId: vehicles[0].id, photos: [{}, {}] },
   ]);
 });
 
 test('the default due date follows the issue date', async ({ page }) => {
-  await openApp(page, { path: '/ticket-form', email });
+  await openApp(page, { path: '/ticket-form', email: NEW_EMAIL });
   await expect(getButton(page, 'Due date, Jan 25, 2027')).toBeVisible();
 
   await pickJanuaryDate(page, 'Issue date', 4);
@@ -85,7 +86,7 @@ test('the default due date follows the issue date', async ({ page }) => {
 });
 
 test('a file that is not an image is refused and the draft stays', async ({ page }) => {
-  await openApp(page, { path: '/ticket-form', email });
+  await openApp(page, { path: '/ticket-form', email: NEW_EMAIL });
   await fillTicket(page);
 
   await pickFromLibrary(page, [Buffer.from('%PDF-1.7')]);
@@ -95,7 +96,7 @@ test('a file that is not an image is refused and the draft stays', async ({ page
 });
 
 test('a sixth photo is left out with a message', async ({ page }) => {
-  await openApp(page, { path: '/ticket-form', email });
+  await openApp(page, { path: '/ticket-form', email: NEW_EMAIL });
 
   await pickFromLibrary(page, Array(6).fill(await drawJpeg(page, 80, 60)));
 
@@ -104,14 +105,14 @@ test('a sixth photo is left out with a message', async ({ page }) => {
 });
 
 test('replacing a photo of a full ticket keeps five photos', async ({ page }) => {
-  const { id } = await createTicket(email);
-  await openApp(page, { path: `/tickets/${id}`, email });
+  const { id } = await createTicket(NEW_EMAIL);
+  await openApp(page, { path: `/tickets/${id}`, email: NEW_EMAIL });
   await getButton(page, 'Add photos').click();
   await pickFromLibrary(page, Array(5).fill(await drawJpeg(page, 80, 60)));
   await expect(getButton(page, 'Remove photo 5')).toBeVisible();
   await getButton(page, 'Save ticket').click();
-  await expect.poll(async () => (await listRows('/tickets'))[0].photos.length).toBe(5);
-  const [{ photos }] = await listRows('/tickets');
+  await expect.poll(async () => (await listItems('/tickets', NEW_EMAIL))[0].photos.length).toBe(5);
+  const [{ photos }] = await listItems('/tickets', NEW_EMAIL);
 
   await getButton(page, 'Edit ticket').click();
   await getButton(page, 'Remove photo 1').click();
@@ -119,32 +120,34 @@ test('replacing a photo of a full ticket keeps five photos', async ({ page }) =>
   await getButton(page, 'Save ticket').click();
 
   await expect
-    .poll(() => listRows('/tickets'))
+    .poll(() => listItems('/tickets', NEW_EMAIL))
     .toMatchObject([{ photos: [...photos.slice(1), {}] }]);
 });
 
 test('Mark paid stores the date and updates the totals', async ({ page }) => {
-  await createTicket(email);
-  await openApp(page, { path: '/tickets', email });
+  await createTicket(NEW_EMAIL);
+  await openApp(page, { path: '/tickets', email: NEW_EMAIL });
   await getButton(page, '600 E Mifflin St').click();
 
   await getButton(page, 'Mark paid').click();
 
-  await expect.poll(() => listRows('/tickets')).toMatchObject([{ paidOn: '2027-01-11' }]);
+  await expect
+    .poll(() => listItems('/tickets', NEW_EMAIL))
+    .toMatchObject([{ paidOn: '2027-01-11' }]);
   await page.goto('/tickets');
   await expect(page.getByText('Nothing unpaid')).toBeVisible();
 });
 
 test('deleting a ticket returns to the list without it', async ({ page }) => {
-  await createTicket(email);
-  await openApp(page, { path: '/tickets', email });
+  await createTicket(NEW_EMAIL);
+  await openApp(page, { path: '/tickets', email: NEW_EMAIL });
   await getButton(page, '600 E Mifflin St').click();
 
   await getButton(page, 'Delete ticket').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await getDialogButton(page, 'Delete').click();
 
   await expect(page.getByText('No tickets')).toBeVisible();
-  await expect.poll(() => listRows('/tickets')).toEqual([]);
+  await expect.poll(() => listItems('/tickets', NEW_EMAIL)).toEqual([]);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
@@ -152,8 +155,8 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test.use({ timezoneId });
 
     test('a due date survives the picker and a save', async ({ page }) => {
-      const { id } = await createTicket(email, { dueOn: '2027-03-01' });
-      await openApp(page, { path: `/tickets/${id}`, email });
+      const { id } = await createTicket(NEW_EMAIL, { dueOn: '2027-03-01' });
+      await openApp(page, { path: `/tickets/${id}`, email: NEW_EMAIL });
       await getButton(page, 'Edit ticket').click();
       await getButton(page, 'Due date, Mar 1, 2027').click();
       await getButton(page, 'Done').click();
@@ -161,14 +164,14 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await getButton(page, 'Save ticket').click();
 
       await expect
-        .poll(() => listRows('/tickets'))
+        .poll(() => listItems('/tickets', NEW_EMAIL))
         .toMatchObject([{ dueOn: '2027-03-01', notes: 'Edited' }]);
     });
   });
 }
 
 test('a ticket shows the timer that ran on its date', async ({ page }) => {
-  await openApp(page, { path: '/tickets', email: 'driver@example.test' });
+  await openApp(page, { path: '/tickets', email: DRIVER_EMAIL });
 
   await getButton(page, '100 S Carroll St').click();
 
@@ -176,7 +179,7 @@ test('a ticket shows the timer that ran on its date', async ({ page }) => {
 });
 
 test('a double tap zooms the photo', async ({ page }) => {
-  await openApp(page, { path: '/ticket-form', email });
+  await openApp(page, { path: '/ticket-form', email: NEW_EMAIL });
   await takePhoto(page);
   await getButton(page, 'View photo 1').click();
   const image = page.getByRole('dialog').locator('img');

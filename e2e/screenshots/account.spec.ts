@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import {
-  blockRoute,
-  DRIVER_EMAIL,
-  getAd,
-  getButton,
-  getSubscribeButton,
-  PREMIUM_EMAIL,
-} from '../support/account';
-import { callApi, expect, openApp, setOffline, setTime, test } from '../support/app';
+import { callApi, failRequests, stallRequests } from '../support/api';
+import { expect, openApp, setOffline, setTime, test } from '../support/app';
+import { getAd, getButton, getSubscribeButton } from '../support/locators';
+import { DRIVER_EMAIL, PREMIUM_EMAIL } from '../support/sample-data';
 import { captureScreen } from '../support/screenshot';
 import { revokeToken } from '../support/sign-in';
 
@@ -48,14 +43,14 @@ const requestStates = [
 
 for (const { name, path, apiPath } of requestStates) {
   test(`${name} while loading`, async ({ page }) => {
-    await blockRoute(page, apiPath, 'hang');
+    await stallRequests(page, apiPath);
     await openApp(page, { path, email: DRIVER_EMAIL });
     await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
     await captureScreen(page, `${name}-loading`);
   });
 
   test(`${name} after an error`, async ({ page }) => {
-    await blockRoute(page, apiPath, 'fail');
+    await failRequests(page, apiPath);
     await openApp(page, { path, email: DRIVER_EMAIL });
     await captureWithText(page, `${name}-error`, 'unavailable right now');
   });

@@ -1,4 +1,5 @@
-import { callApi, expect, openApp, setOffline, setTime, test } from '../support/app';
+import { callApi } from '../support/api';
+import { expect, openApp, setOffline, setTime, test } from '../support/app';
 import { API_URL } from '../support/environment';
 import { captureScreen } from '../support/screenshot';
 

@@ -1,4 +1,5 @@
-import { callApi, expect, openApp, setOffline, test } from '../support/app';
+import { callApi } from '../support/api';
+import { expect, openApp, setOffline, test } from '../support/app';
 import { captureScreen } from '../support/screenshot';
 import { getIncorrectCode, requestCode, revokeToken } from '../support/sign-in';
 

@@ -1,6 +1,6 @@
 import { expect, openApp, setOffline, test } from '../support/app';
 import { API_URL } from '../support/environment';
-import { waitForSheet } from '../support/reports';
+import { waitForSheet } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
 const path = '/favorites';

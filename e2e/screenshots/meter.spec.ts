@@ -1,15 +1,13 @@
 import { expect, openApp, setOffline, test } from '../support/app';
+import { fillMeterForm, parkUntilDeadline, startMeter } from '../support/meter';
+import { setPushPermission } from '../support/push';
 import {
   DRIVER_EMAIL,
-  fillMeterForm,
   METER_ZONE_ID,
   NEW_EMAIL,
   ODD_SIDE_ZONE_ID,
-  parkUntilDeadline,
-  setPushPermission,
-  startMeter,
   TOW_AWAY_ZONE_ID,
-} from '../support/reminders';
+} from '../support/sample-data';
 import { captureScreen } from '../support/screenshot';
 
 test('start form', async ({ page }) => {

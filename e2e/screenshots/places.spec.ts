@@ -1,6 +1,7 @@
+import { failRequests } from '../support/api';
 import { expect, openApp, setOffline, test } from '../support/app';
 import { waitForMapIdle } from '../support/map';
-import { failRequests, searchAddress, selectAddress } from '../support/places';
+import { searchAddress, selectAddress } from '../support/places';
 import { captureScreen } from '../support/screenshot';
 
 test('saved places', async ({ page }) => {

@@ -1,12 +1,7 @@
 import { expect, openApp, setOffline, test } from '../support/app';
-import {
-  draftReport,
-  getReportSheet,
-  postReport,
-  submitDraft,
-  UNREPORTED_ZONE,
-  waitForSheet,
-} from '../support/reports';
+import { waitForSheet } from '../support/locators';
+import { draftReport, getReportSheet, postReport, submitDraft } from '../support/reports';
+import { UNREPORTED_ZONE } from '../support/sample-data';
 import { captureScreen } from '../support/screenshot';
 
 const EMAIL = 'pat@example.test';

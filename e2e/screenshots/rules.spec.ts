@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, expect, openApp, setOffline, setTime, test } from '../support/app';
+import { callApi, failRequests } from '../support/api';
+import { expect, openApp, setOffline, setTime, test } from '../support/app';
 import { API_URL } from '../support/environment';
-import { failRequests } from '../support/places';
 import { captureScreen } from '../support/screenshot';
 
 const HOME_RULES = { path: '/rules', email: 'driver@example.test' };

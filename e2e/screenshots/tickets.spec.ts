@@ -1,12 +1,12 @@
 import { expect, openApp, setOffline, test } from '../support/app';
 import { API_URL } from '../support/environment';
+import { getButton } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 import {
   createTicket,
   expectImageWidth,
   fillTicket,
   fillVehicle,
-  getButton,
   pickJanuaryDate,
   takePhoto,
 } from '../support/tickets';

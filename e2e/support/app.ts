@@ -1,6 +1,7 @@
-import { test as base, expect, type Page, request } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 
 import type { PreviewSettings } from '../../dev/browser/preview-settings';
+import { callApi, createToken } from './api';
 import { API_URL } from './environment';
 
 export { expect };
@@ -18,25 +19,6 @@ export const test = base.extend<{ resetServer: void }>({
     { auto: true },
   ],
 });
-
-/** Returns the JSON body of a successful response. `email` signs the request in. */
-export async function callApi(
-  method: string,
-  path: string,
-  { data, email }: { data?: object; email?: string } = {},
-) {
-  const headers = email ? { Authorization: `Bearer ${await createToken(email)}` } : undefined;
-  const context = await request.newContext({ baseURL: API_URL });
-  const response = await context.fetch(path, { method, data, headers });
-  const body = await response.text();
-  await context.dispose();
-  expect(response.ok(), `${method} ${path}: ${body}`).toBe(true);
-  return body ? JSON.parse(body) : null;
-}
-
-async function createToken(email: string): Promise<string> {
-  return (await callApi('POST', '/dev/token', { data: { email } })).token;
-}
 
 interface OpenAppOptions extends Partial<PreviewSettings> {
   /** A path of src/navigation/linking.ts. */

@@ -15,7 +15,7 @@ export async function getOverlayCount(page: Page): Promise<number> {
   return Number(await getMap(page).getAttribute('data-overlay-count'));
 }
 
-export async function getMapBounds(page: Page) {
+async function getMapBounds(page: Page) {
   await expect(getMap(page)).toHaveAttribute('data-idle', 'true');
   return JSON.parse((await getMap(page).getAttribute('data-bounds')) ?? '{}');
 }

@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, expect } from './app';
+import { callApi } from './api';
+import { expect } from './app';
 import { API_URL } from './environment';
+import { getButton, getDialogButton } from './locators';
 
 /** Submits `email` on the Sign in screen and returns the code that arrives in the inbox. */
 export async function requestCode(page: Page, email: string): Promise<string> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await getButton(page, 'Email me a code').click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
   const [message] = await callApi('GET', `/dev/inbox?to=${encodeURIComponent(email)}`);
   return message.text.match(/\d{6}/)[0];
@@ -26,4 +28,10 @@ export async function revokeToken(page: Page): Promise<void> {
   const token = await page.evaluate(() => localStorage.getItem('evenside.token'));
   const headers = { Authorization: `Bearer ${token}` };
   await expect(await page.request.post(`${API_URL}/auth/sign-out`, { headers })).toBeOK();
+}
+
+/** Signs out from the Settings screen. */
+export async function signOut(page: Page): Promise<void> {
+  await getButton(page, 'Sign out').click();
+  await getDialogButton(page, 'Sign out').click();
 }

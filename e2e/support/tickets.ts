@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { callApi, expect } from './app';
-
-export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+import { callApi } from './api';
+import { expect } from './app';
+import { getButton } from './locators';
 
 export async function createTicket(email: string, fields: object = {}) {
   const data = {
