@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/use-theme';
 
@@ -29,6 +30,7 @@ export function EmailField({ error, ...inputProps }: EmailFieldProps) {
       { scale: withTiming(isLabelRaised ? 0.8 : 1, LABEL_TIMING) },
     ],
   }));
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -57,9 +59,11 @@ export function EmailField({ error, ...inputProps }: EmailFieldProps) {
         </View>
       </Row>
       {!!error && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
+        <View role="alert" aria-live="polite">
+          <Text variant="caption" color="danger">
+            {error}
+          </Text>
+        </View>
       )}
     </View>
   );
