@@ -1,11 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 
 import { useSession } from '@/api/use-session';
 import { useTimerSources } from '@/features/meter/api/use-timer-sources';
 import { usePlaceSchedules } from '@/features/schedules/api/use-place-schedules';
 import { useTickets } from '@/features/tickets/api/use-tickets';
+import { useForegroundEffect } from '@/lib/use-foreground-effect';
 import { useServices } from '@/services/services';
 import { useDataLayer } from '@/sync/use-data-layer';
 import { useSignOutCleanup } from '@/sync/use-sign-out-cleanup';
@@ -31,12 +31,7 @@ function useReconciliation(): void {
     void reconcileReminders(dataLayer, push);
   }, [dataLayer, push, accountId, timerSources, tickets, placeSchedules, preferences, permission]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void reconcileReminders(dataLayer, push);
-    });
-    return () => subscription.remove();
-  }, [dataLayer, push]);
+  useForegroundEffect(() => void reconcileReminders(dataLayer, push));
 
   useSignOutCleanup(() => push.dismissAll());
 }
