@@ -9,4 +9,5 @@ export const downloadShareService: ShareService = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  clearCache() {},
 };

@@ -7,5 +7,8 @@ export function createFakeShareService(): ShareService & { sharedFiles: TextFile
     async shareFile(file) {
       sharedFiles.push(file);
     },
+    clearCache() {
+      sharedFiles.length = 0;
+    },
   };
 }

@@ -8,6 +8,7 @@ import {
 } from '@/sync/collection';
 import { createDataLayer, type DataLayer } from '@/sync/data-layer';
 
+import { createFakeShareService } from '../fakes/share';
 import { createMemoryTokenStorage, createUnsignedToken } from '../fakes/token-storage';
 import { CollectionServer, type Note } from './collection-server';
 
@@ -22,6 +23,7 @@ export class SimulatedPhone {
   readonly server = new CollectionServer();
   readonly storedItems = new Map<string, string>();
   readonly tokenStorage = createMemoryTokenStorage();
+  readonly share = createFakeShareService();
   readonly photos = {
     Camera: () => null,
     pickFromLibrary: jest.fn(),
@@ -76,9 +78,9 @@ export class SimulatedPhone {
       const url = new URL(String(input));
       return this.runOperation(Number(url.port) - 1000, () => this.server.fetch(url, init));
     };
-    const { tokenStorage, photos } = this;
+    const { tokenStorage, photos, share } = this;
     const apiUrl = `http://127.0.0.1:${1000 + processId}`;
-    const services = { apiUrl, clock: { now: () => Date.now() }, tokenStorage, photos };
+    const services = { apiUrl, clock: { now: () => Date.now() }, tokenStorage, photos, share };
     this.dataLayer = createDataLayer(services, this.createStorage(processId));
     await this.dataLayer.restored;
   }

@@ -8,4 +8,6 @@ export interface TextFile {
 export interface ShareService {
   /** Opens the system's share sheet. Resolves when it closes, whether or not the user shared. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that sharing left on the phone. */
+  clearCache(): void;
 }

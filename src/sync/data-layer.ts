@@ -12,7 +12,7 @@ import { createWriteSender } from './send-write';
 import { updateCache } from './update-cache';
 import { createWriteQueue } from './write-queue';
 
-type DataServices = Pick<Services, 'apiUrl' | 'clock' | 'tokenStorage' | 'photos'>;
+type DataServices = Pick<Services, 'apiUrl' | 'clock' | 'tokenStorage' | 'photos' | 'share'>;
 
 /** Runs while the token is still valid. A failure is logged and does not stop the sign-out. */
 export type SignOutCleanup = (accountId: string) => unknown;
@@ -42,6 +42,7 @@ export function createDataLayer(services: DataServices, storage: KeyValueStorage
   );
   const signOutCleanups = new Set<SignOutCleanup>([
     () => services.photos.clearCache(),
+    () => services.share.clearCache(),
     queueStorage.removeBackups,
   ]);
   const writeQueue = createWriteQueue({
