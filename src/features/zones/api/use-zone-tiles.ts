@@ -58,8 +58,17 @@ export function useZoneTilesInBounds(bounds: Bounds | null) {
   return useZoneTiles(city && bounds ? getTileKeysInBounds(city.tiles, bounds) : []);
 }
 
-export function findCachedZone(queryClient: QueryClient, zoneId: string): Zone | undefined {
-  for (const [, data] of queryClient.getQueriesData<TileData>({ queryKey: ['tiles'] })) {
+/** Looks for `zoneId` in the tiles that were fetched after `minFetchedAt`. */
+export function findCachedZone(
+  queryClient: QueryClient,
+  zoneId: string,
+  minFetchedAt = 0,
+): Zone | undefined {
+  const tiles = queryClient.getQueriesData<TileData>({
+    queryKey: ['tiles'],
+    predicate: ({ state }) => state.dataUpdatedAt > minFetchedAt,
+  });
+  for (const [, data] of tiles) {
     const index = data?.features.findIndex(({ id }) => id === zoneId) ?? -1;
     if (data && index >= 0) {
       return getZoneTile(data).zones[index];

@@ -35,7 +35,7 @@ export function buildZoneQuery(api: ApiClient, zoneId: string, dataVersion: stri
   });
 }
 
-/** Returns the zone at once when a cached tile holds it. Idle while `zoneId` is null. */
+/** Returns the newer of the zone's own entry and its cached tile's. Idle while `zoneId` is null. */
 export function useZone(zoneId: string | null | undefined) {
   const queryClient = useQueryClient();
   const city = useCity();
@@ -43,7 +43,9 @@ export function useZone(zoneId: string | null | undefined) {
     ...buildZoneQuery(useApi(), zoneId ?? '', zoneId ? city.data?.dataVersion : undefined),
     select: selectZone,
   });
-  const zone = zoneId ? (query.data ?? findCachedZone(queryClient, zoneId)) : undefined;
+  const zone = zoneId
+    ? (findCachedZone(queryClient, zoneId, query.dataUpdatedAt) ?? query.data)
+    : undefined;
   const isMissing = Boolean(zoneId) && !zone;
   const error = isMissing ? (city.data ? query.error : city.error) : null;
   return {

@@ -20,8 +20,10 @@ interface ZoneAttributesProps {
 
 export function ZoneAttributes({ zone, deadline, context, seasonText }: ZoneAttributesProps) {
   const rules = getZoneRules(zone, context.ruleSet);
-  // Past `validUntil`, a rule without windows would read as "None today".
-  const hasStreetSchedule = zone.kind === 'curb' && context.now < context.ruleSet.validUntil;
+  // A rule that is missing, or has no windows left, would read as "None today".
+  const areRulesCurrent =
+    rules.length === zone.ruleIds.length && context.now < context.ruleSet.validUntil;
+  const hasStreetSchedule = zone.kind === 'curb' && areRulesCurrent;
   return (
     <TileGrid>
       <AttributeTile

@@ -8,9 +8,9 @@ export interface ParkingPermit {
   vehicleName?: string;
 }
 
-/** Keeps the last number of a code, because "RP3 12" names area 12 of the RP3 program. */
+/** Keeps the number of a code. "RP3" names the permit program, so "RP3 12" is area 12. */
 export function normalizeArea(code: string): string {
-  const lastNumber = code.match(/(\d+)\D*$/)?.[1];
+  const lastNumber = code.replace(/RP3(?!\d)/i, '').match(/(\d+)\D*$/)?.[1];
   return lastNumber ? String(Number(lastNumber)) : code.trim().toUpperCase();
 }
 

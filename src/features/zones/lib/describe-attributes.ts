@@ -75,6 +75,9 @@ export function describeSweeping(
   rules: readonly Rule[],
   { now, timeZone }: CityClock,
 ): AttributeText {
+  if (rules.some(({ kind, description }) => kind === 'unparsed' && /sweeping/i.test(description))) {
+    return { value: 'Check the sign', detail: 'Hours not listed', tone: 'warning' };
+  }
   const sweepingRules = rules.filter((rule) => rule.kind === 'sweeping');
   const nextWindow = findEarliestWindow(sweepingRules, now);
   if (!nextWindow) {

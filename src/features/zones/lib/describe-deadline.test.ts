@@ -85,6 +85,17 @@ describe('attributes', () => {
     expect(describeAlternateSide(zone, rules, 'Nov 15–Mar 15', context).value).toBe(expected);
   });
 
+  test('a sweeping sign that did not parse is never "None today"', () => {
+    const rule = buildRule({
+      kind: 'unparsed',
+      description: 'Street sweeping: varies',
+      windows: [],
+    });
+    const { rules, context } = buildInput(rule, '11 12:00');
+
+    expect(describeSweeping(rules, context).value).toBe('Check the sign');
+  });
+
   test('tomorrow night is not called tonight during the night in progress', () => {
     const rule = buildRule({ kind: 'alt_side', windows: [buildWindow('13 01:00', '13 07:00')] });
     const { zone, rules, context } = buildInput(rule, '12 02:00');

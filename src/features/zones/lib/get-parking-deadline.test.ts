@@ -143,6 +143,7 @@ describe('permits', () => {
 
   test.each([
     ['a permit for another area', residentialLimit, { ...permit, zoneCode: 'RP3 13' }],
+    ['a permit that names only the program', residentialLimit, { ...permit, zoneCode: 'RP3' }],
     ['an expired permit', residentialLimit, { ...permit, expiresAt: parseJanuaryTime('11 00:00') }],
     ['a permit on a limit without an area', twoHourLimit, permit],
     ['a permit at a meter', { ...meter, permitArea: '3' }, permit],
