@@ -9,7 +9,7 @@ import { getDeadlineCache } from '@/features/zones/lib/zone-profile';
 import type { ZoneTile } from '@/features/zones/lib/zone-tile';
 import type { Point } from '@/lib/geometry';
 
-import { type FinderFilters, matchesRate, matchesStay } from './finder-filters';
+import { type FinderFilters, matchesPostedLimit, matchesRate, matchesStay } from './finder-filters';
 
 export interface FinderQuery {
   origin: Point;
@@ -34,6 +34,8 @@ export function findParking(
     maxDistanceMeters: filters.maxDistanceMeters,
     matchesProfile: (profile) =>
       matchesRate(profile, filters) &&
+      // Only a permit can lift a posted limit, so without one no deadline is needed to reject it.
+      (context.permits.length > 0 || matchesPostedLimit(profile, filters)) &&
       matchesStay(profile, getDeadline(profile), filters, context.now),
   }).map((result) => ({ ...result, deadline: getParkingDeadline(result.zone, context) }));
 }

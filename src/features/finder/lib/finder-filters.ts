@@ -33,11 +33,19 @@ export function matchesRate(
   return (ratePerHour ?? MAX_RATE_PER_HOUR) <= maxRatePerHour;
 }
 
+/** Tests the posted limit alone, which needs no deadline. */
+export function matchesPostedLimit(
+  { timeLimitMin }: DeadlineZone,
+  { minStayMinutes }: FinderFilters,
+): boolean {
+  return (timeLimitMin ?? Infinity) >= (minStayMinutes ?? Infinity);
+}
+
 /** A zone that is closed at `now` never matches. */
 export function matchesStay(
   zone: DeadlineZone,
   deadline: ParkingDeadline,
-  { minStayMinutes }: FinderFilters,
+  filters: FinderFilters,
   now: number,
 ): boolean {
   const { status, restriction, hasPermit } = deadline;
@@ -46,10 +54,11 @@ export function matchesStay(
   }
   // A permit can lift one limit of a zone and leave another, such as a meter's.
   const isLimitLifted = hasPermit && restriction?.kind !== 'time_limit';
-  const timeLimitMin = isLimitLifted ? null : zone.timeLimitMin;
-  if (minStayMinutes === null) {
-    return timeLimitMin === null && !mayHaveUnlistedLimit(deadline);
+  if (!isLimitLifted && !matchesPostedLimit(zone, filters)) {
+    return false;
   }
-  const minutesUntilRestriction = ((restriction?.startsAt ?? Infinity) - now) / MINUTE_MS;
-  return Math.min(timeLimitMin ?? Infinity, minutesUntilRestriction) >= minStayMinutes;
+  if (filters.minStayMinutes === null) {
+    return !mayHaveUnlistedLimit(deadline);
+  }
+  return (restriction?.startsAt ?? Infinity) - now >= filters.minStayMinutes * MINUTE_MS;
 }
