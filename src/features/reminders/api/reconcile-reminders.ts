@@ -1,5 +1,6 @@
 import { getAccountQueryKey } from '@/api/query-cache';
 import { readTimerSources } from '@/features/meter/api/read-timer-sources';
+import { meterSessionCollection } from '@/features/meter/api/use-meter-sessions';
 import { getPlaceSchedules } from '@/features/schedules/api/use-place-schedules';
 import { ticketCollection } from '@/features/tickets/api/use-tickets';
 import type { PushService } from '@/services/push';
@@ -26,12 +27,24 @@ interface ReconcilerState {
 
 const statesByDataLayer = new WeakMap<DataLayer, ReconcilerState>();
 
+/** True when the cache has lost the account's sessions, so that a timer may be running unseen. */
+function areSessionsUnknown(dataLayer: DataLayer): boolean {
+  const { accountId } = dataLayer.session.getState();
+  const queryKey = getAccountQueryKey(accountId, meterSessionCollection.path);
+  return (
+    accountId !== null &&
+    dataLayer.queryClient.getQueryData(queryKey) === undefined &&
+    getCollectionRows(dataLayer, meterSessionCollection).length === 0
+  );
+}
+
 async function runReconciliation(dataLayer: DataLayer, push: PushService, state: ReconcilerState) {
   const { status, canScheduleExactAlarms } = await push.getPermission();
   const { queryClient, session, clock, backend } = dataLayer;
   const { accountId } = session.getState();
   const queryKey = getAccountQueryKey(accountId, REMINDER_RECORD_KEY);
   const now = clock.now();
+  const shouldKeepParking = areSessionsUnknown(dataLayer);
   const previousFireTimes = queryClient.getQueryData<ReminderRecord>(queryKey)?.fireTimes ?? {};
   const { notifications, ...plan } = buildReminderPlan(
     {
@@ -54,7 +67,11 @@ async function runReconciliation(dataLayer: DataLayer, push: PushService, state:
     // list of pending notifications. So a launch or a change of that permission replaces them all.
     const shouldReplaceAll = state.canScheduleExactAlarms !== canScheduleExactAlarms;
     const isGranted = status === 'granted';
-    await applySchedule(push, isGranted ? notifications : [], { now, shouldReplaceAll });
+    await applySchedule(push, isGranted ? notifications : [], {
+      now,
+      shouldReplaceAll,
+      shouldKeepParking,
+    });
     state.canScheduleExactAlarms = canScheduleExactAlarms;
     if (isGranted || notifications.length === 0) record = { ...plan, isComplete: true };
   } catch (error) {

@@ -6,18 +6,26 @@ const DELIVERY_GRACE_MS = 2 * MINUTE_MS;
 
 const COMPARED_FIELDS = ['id', 'fireAt', 'title', 'body', 'url', 'channel'] as const;
 
+interface ScheduleOptions {
+  now: number;
+  shouldReplaceAll: boolean;
+  /** Cancels no notification of the `parking` channel. */
+  shouldKeepParking?: boolean;
+}
+
 /** Makes the system's pending notifications equal to `expected`, with as few calls as it takes. */
 export async function applySchedule(
   push: PushService,
   expected: readonly ScheduledNotification[],
-  { now, shouldReplaceAll }: { now: number; shouldReplaceAll: boolean },
+  { now, shouldReplaceAll, shouldKeepParking = false }: ScheduleOptions,
 ): Promise<void> {
   const pending = await push.listScheduled();
   const expectedIds = new Set(expected.map(({ id }) => id));
   // Cancelling first keeps the count under the system's limit.
-  for (const { id, fireAt } of pending) {
+  for (const { id, fireAt, channel } of pending) {
     const isBeingDelivered = fireAt <= now && now - fireAt < DELIVERY_GRACE_MS;
-    if (!expectedIds.has(id) && !isBeingDelivered) await push.cancel(id);
+    const isKept = isBeingDelivered || (shouldKeepParking && channel === 'parking');
+    if (!expectedIds.has(id) && !isKept) await push.cancel(id);
   }
 
   const isPending = (notification: ScheduledNotification) =>
