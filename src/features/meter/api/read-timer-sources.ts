@@ -17,8 +17,9 @@ export function getOpenZoneIds(sessions: readonly MeterSession[], now: number): 
 }
 
 export function readZone({ api, queryClient }: DataLayer, zoneId: string): Zone | undefined {
-  const data = queryClient.getQueryData(buildZoneQuery(api, zoneId, undefined).queryKey);
-  return data ? selectZone(data) : findCachedZone(queryClient, zoneId);
+  const state = queryClient.getQueryState(buildZoneQuery(api, zoneId, undefined).queryKey);
+  const newerZone = findCachedZone(queryClient, zoneId, state?.dataUpdatedAt ?? 0);
+  return newerZone ?? (state?.data && selectZone(state.data));
 }
 
 /** The counterpart of `useTimerSources` outside React. It reads the cache only. */
