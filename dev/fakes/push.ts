@@ -1,4 +1,4 @@
-import { createStore } from '@/api/store';
+import { createStore } from '@/lib/store';
 import type { Clock } from '@/services/clock';
 import type {
   PushPayload,

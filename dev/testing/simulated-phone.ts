@@ -1,11 +1,7 @@
 import type { KeyValueStorage } from '@/api/cache-storage';
 import type { PhotoService } from '@/services/photos';
-import {
-  type Collection,
-  createCollectionActions,
-  getCollectionRows,
-  refreshCollection,
-} from '@/sync/collection';
+import { type Collection, getCollectionRows, refreshCollection } from '@/sync/collection';
+import { createCollectionActions } from '@/sync/collection-actions';
 import { createDataLayer, type DataLayer } from '@/sync/data-layer';
 
 import { createFakeShareService } from '../fakes/share';

@@ -1,3 +1,4 @@
+import { createStore } from '@/lib/store';
 import type { Services } from '@/services/services';
 
 import { createCacheStorage, type KeyValueStorage } from './cache-storage';
@@ -6,7 +7,6 @@ import { monitorConnectivity } from './connectivity';
 import { createLiveConnection } from './live-connection';
 import { createQueryCache } from './query-cache';
 import { createSession } from './session';
-import { createStore } from './store';
 import { createTransport } from './transport';
 
 export type Backend = ReturnType<typeof createBackend>;

@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import { createStore } from '@/lib/store';
+
 import { monitorConnectivity } from './connectivity';
-import { createStore } from './store';
 
 function startMonitor() {
   jest.useFakeTimers();

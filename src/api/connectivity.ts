@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import type { Store } from './store';
+import type { Store } from '@/lib/store';
 
 const MIN_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 15_000;

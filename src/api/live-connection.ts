@@ -1,7 +1,8 @@
 import { io } from 'socket.io-client';
 
+import type { ReadonlyStore } from '@/lib/store';
+
 import type { Session } from './session';
-import type { ReadonlyStore } from './store';
 
 export type LiveEventName =
   'availability' | 'reports' | 'alerts' | 'cityData' | 'chargers' | 'notification';

@@ -1,8 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 
+import { createStore } from '@/lib/store';
 import type { TokenStorage } from '@/services/token-storage';
-
-import { createStore } from './store';
 
 export interface SessionState {
   accountId: string | null;

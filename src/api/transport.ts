@@ -1,6 +1,7 @@
+import type { Store } from '@/lib/store';
+
 import { createNetworkError } from './api-error';
 import type { Session } from './session';
-import type { Store } from './store';
 
 const REQUEST_TIMEOUT_MS = 8000;
 const GATEWAY_FAILURE_STATUSES = [502, 504];

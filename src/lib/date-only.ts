@@ -23,6 +23,10 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (toUtcDate(endDate).getTime() - toUtcDate(startDate).getTime()) / DAY_MS;
 }
 
+export function isSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
 /** Returns `date` at `time` (`HH:mm`) in the phone's time zone. */
 export function toLocalDate(date: string, time = '12:00'): Date {
   const utcDate = toUtcDate(date);

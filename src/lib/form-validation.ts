@@ -1,5 +1,5 @@
 import { type FormikErrors, type FormikProps, setIn } from 'formik';
-import type Joi from 'joi';
+import Joi from 'joi';
 
 import { countCharacters } from './text';
 
@@ -21,6 +21,17 @@ export function limitCharacters(maxLength: number): Joi.CustomValidator<string> 
     countCharacters(value) <= maxLength
       ? value
       : helpers.message({ custom: `Use ${maxLength} characters or fewer.` });
+}
+
+export function buildOptionalTextSchema(maxLength: number): Joi.StringSchema {
+  return Joi.string().trim().allow('').custom(limitCharacters(maxLength));
+}
+
+export function buildRequiredTextSchema(emptyMessage: string, maxLength: number): Joi.StringSchema {
+  return Joi.string()
+    .trim()
+    .custom(limitCharacters(maxLength))
+    .messages({ 'string.empty': emptyMessage });
 }
 
 type StringFieldName<Values> = {

@@ -1,4 +1,4 @@
-import { countDaysBetween, toUtcDate } from './date-only';
+import { countDaysBetween, isSameYear, toUtcDate } from './date-only';
 import { formatCount } from './format-number';
 
 /** Keyed by style. The comments show 2027-01-12. */
@@ -24,6 +24,11 @@ export function formatDate(date: string, style: DateStyle = 'short'): string {
     timeZone: 'UTC',
   }));
   return formatter.format(toUtcDate(date));
+}
+
+/** Returns "Jan 12" in the year of `today`, and "Jan 12, 2026" in any other. */
+export function formatCompactDate(date: string, today: string): string {
+  return formatDate(date, isSameYear(date, today) ? 'short' : 'withYear');
 }
 
 /** Returns "today", "tomorrow", "yesterday", "in 3 days" or "3 days ago". */

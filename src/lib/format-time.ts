@@ -2,10 +2,9 @@ import { countDaysBetween, padTwoDigits, parseTimeOfDay } from './date-only';
 import { formatDate } from './format-date';
 import { formatCount } from './format-number';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time-units';
-import { getZonedTime, type Instant, toEpochMs, type ZonedTime } from './zoned-time';
+import { getZonedTime, type Instant, type TimeZone, toEpochMs, type ZonedTime } from './zoned-time';
 
 type ClockTime = Pick<ZonedTime, 'hours' | 'minutes'>;
-type TimeZone = string | undefined;
 
 function formatClockTime({ hours, minutes }: ClockTime): string {
   return `${hours % 12 || 12}:${padTwoDigits(minutes)} ${hours < 12 ? 'AM' : 'PM'}`;

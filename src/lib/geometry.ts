@@ -31,6 +31,14 @@ export function offsetPoint(point: Point, eastMeters: number, northMeters: numbe
   };
 }
 
+/** Returns the point at `fraction` of the way from `start` to `end`. */
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return {
+    lat: start.lat + fraction * (end.lat - start.lat),
+    lng: start.lng + fraction * (end.lng - start.lng),
+  };
+}
+
 export function getDistanceMeters(from: Point, to: Point): number {
   const x = (to.lng - from.lng) * getMetersPerLngDegree(from.lat);
   const y = (to.lat - from.lat) * METERS_PER_DEGREE;
@@ -84,11 +92,7 @@ export function getLineMidpoint(line: readonly Point[]): Point {
   let remainingMeters = segments.reduce((total, segment) => total + segment.length, 0) / 2;
   for (const { start, end, length } of segments) {
     if (remainingMeters <= length) {
-      const fraction = remainingMeters / (length || 1);
-      return {
-        lat: start.lat + fraction * (end.lat - start.lat),
-        lng: start.lng + fraction * (end.lng - start.lng),
-      };
+      return interpolatePoint(start, end, remainingMeters / (length || 1));
     }
     remainingMeters -= length;
   }

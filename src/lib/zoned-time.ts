@@ -3,6 +3,9 @@ import { buildDateOnly } from './date-only';
 /** Epoch milliseconds or an ISO 8601 string. */
 export type Instant = number | string;
 
+/** An IANA name. Undefined selects the phone's time zone. */
+export type TimeZone = string | undefined;
+
 export interface ZonedTime {
   /** `YYYY-MM-DD` */
   date: string;
@@ -10,9 +13,9 @@ export interface ZonedTime {
   minutes: number;
 }
 
-const formattersByTimeZone = new Map<string | undefined, Intl.DateTimeFormat>();
+const formattersByTimeZone = new Map<TimeZone, Intl.DateTimeFormat>();
 
-function getFormatter(timeZone: string | undefined): Intl.DateTimeFormat {
+function getFormatter(timeZone: TimeZone): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
@@ -32,8 +35,8 @@ export function toEpochMs(instant: Instant): number {
   return typeof instant === 'number' ? instant : Date.parse(instant);
 }
 
-/** Returns the wall-clock time in `timeZone`, or in the phone's zone when it is undefined. */
-export function getZonedTime(instant: Instant, timeZone: string | undefined): ZonedTime {
+/** Returns the wall-clock time in `timeZone`. */
+export function getZonedTime(instant: Instant, timeZone: TimeZone): ZonedTime {
   // Separators and the hour cycle differ between Intl implementations; the field order does not.
   const text = getFormatter(timeZone).format(toEpochMs(instant));
   const [month = 0, day = 0, year = 0, hour = 0, minutes = 0] = (text.match(/\d+/g) ?? []).map(
@@ -45,6 +48,6 @@ export function getZonedTime(instant: Instant, timeZone: string | undefined): Zo
 }
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
-export function getZonedDate(instant: Instant, timeZone: string | undefined): string {
+export function getZonedDate(instant: Instant, timeZone: TimeZone): string {
   return getZonedTime(instant, timeZone).date;
 }

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createBackend } from '@/api/backend';
 import type { KeyValueStorage } from '@/api/cache-storage';
 import { getAccountQueryKey } from '@/api/query-cache';
-import { createStore } from '@/api/store';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
+import { createStore } from '@/lib/store';
 import type { Services } from '@/services/services';
 
 import { createQueueStorage } from './queue-storage';
@@ -121,11 +122,7 @@ export function createDataLayer(services: DataServices, storage: KeyValueStorage
   };
 }
 
-const dataLayersByServices = new WeakMap<DataServices, DataLayer>();
-
 /** The app and the background task can share a runtime, and must then share one queue. */
-export function getDataLayer(services: DataServices): DataLayer {
-  const dataLayer = dataLayersByServices.get(services) ?? createDataLayer(services, AsyncStorage);
-  dataLayersByServices.set(services, dataLayer);
-  return dataLayer;
-}
+export const getDataLayer = memoizeByReference((services: DataServices) =>
+  createDataLayer(services, AsyncStorage),
+);

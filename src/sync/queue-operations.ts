@@ -1,7 +1,7 @@
-/** The ordering rules of the queue, as pure functions over its list of writes. */
-import type { QueuedWrite, Rejection } from './queued-write';
+// The ordering rules of the queue, as pure functions over its list of writes.
 
-type Writes = readonly QueuedWrite[];
+import type { QueuedWrite, Rejection, Writes } from './queued-write';
+
 type RecordKey = Pick<QueuedWrite, 'resource' | 'recordId'>;
 
 function isSameRecord(first: RecordKey, second: RecordKey): boolean {

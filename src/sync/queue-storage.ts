@@ -4,9 +4,7 @@ import Joi from 'joi';
 import { ApiError } from '@/api/api-error';
 import { type CacheStorage, MAX_VALUE_SIZE } from '@/api/cache-storage';
 
-import type { QueuedWrite } from './queued-write';
-
-type Writes = readonly QueuedWrite[];
+import type { QueuedWrite, Writes } from './queued-write';
 
 const FORMAT_VERSION = 1;
 const INSUFFICIENT_STORAGE_STATUS = 507;

@@ -1,9 +1,8 @@
-import { createStore } from '@/api/store';
+import { createSerialQueue } from '@/lib/serial-queue';
+import { createStore } from '@/lib/store';
 
 import type { QueueStorage } from './queue-storage';
-import type { QueuedWrite } from './queued-write';
-
-type Writes = readonly QueuedWrite[];
+import type { Writes } from './queued-write';
 
 const NO_WRITES: Writes = [];
 
@@ -15,7 +14,7 @@ export function createQueueStore(
   onFileReleased: (filePath: string) => void,
 ) {
   const store = createStore<Record<string, Writes>>({});
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const enqueueUpdate = createSerialQueue();
 
   async function applyUpdate(accountId: string, change: (writes: Writes) => Writes) {
     const previousWrites = store.getState()[accountId] ?? (await loadWrites(accountId));
@@ -34,9 +33,7 @@ export function createQueueStore(
 
   /** Updates run one at a time, in the order of the calls. */
   function updateWrites(accountId: string, change: (writes: Writes) => Writes): Promise<void> {
-    const update = lastUpdate.then(() => applyUpdate(accountId, change));
-    lastUpdate = update.catch(() => undefined);
-    return update;
+    return enqueueUpdate(() => applyUpdate(accountId, change));
   }
 
   return {

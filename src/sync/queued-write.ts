@@ -35,6 +35,9 @@ export interface QueuedWrite extends WriteRequest {
   rejection?: Rejection;
 }
 
+/** Oldest first. */
+export type Writes = readonly QueuedWrite[];
+
 export type SyncState =
   { status: 'synced' } | { status: 'pending' } | ({ status: 'rejected' } & Rejection);
 

@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { useAccountQuery } from '@/api/use-account-query';
 
-import { type Collection, createCollectionActions, fetchAllRows, getIdField } from './collection';
+import { type Collection, fetchAllRows, getIdField } from './collection';
+import { createCollectionActions } from './collection-actions';
 import { overlayWrites } from './overlay-writes';
 import { useDataLayer } from './use-data-layer';
 import { useQueuedWrites } from './use-queued-writes';

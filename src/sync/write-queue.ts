@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from '@/api/api-error';
 import type { Session } from '@/api/session';
-import type { ReadonlyStore } from '@/api/store';
+import { createSerialQueue } from '@/lib/serial-queue';
+import type { ReadonlyStore } from '@/lib/store';
 import type { Clock } from '@/services/clock';
 
 import { appendWrite, discardRejectedWrites, findNextWrite, rejectWrite } from './queue-operations';
@@ -43,7 +44,7 @@ export type WriteQueue = ReturnType<typeof createWriteQueue>;
 export function createWriteQueue(options: WriteQueueOptions) {
   const { store, session, isOnline, clock, sendWrite, onAcknowledged, onNotice } = options;
   const waitersByWriteId = new Map<string, Waiter>();
-  let lastReplay = Promise.resolve();
+  const enqueueReplay = createSerialQueue();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
   let isStarted = false;
@@ -128,8 +129,7 @@ export function createWriteQueue(options: WriteQueueOptions) {
 
   /** Resolves when nothing more can be sent for now. It never rejects. */
   function replayPendingWrites(): Promise<void> {
-    lastReplay = lastReplay.then(runReplay);
-    return lastReplay;
+    return enqueueReplay(runReplay);
   }
 
   function requireAccountId(): string {

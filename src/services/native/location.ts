@@ -1,9 +1,12 @@
 import * as Location from 'expo-location';
 import { AppState, type NativeEventSubscription } from 'react-native';
 
+import { createSerialQueue } from '@/lib/serial-queue';
+import { MINUTE_MS } from '@/lib/time-units';
+
 import type { LocationPermission, LocationService, LocationState } from '../location';
 
-const MAX_CACHED_FIX_AGE_MS = 2 * 60_000;
+const MAX_CACHED_FIX_AGE_MS = 2 * MINUTE_MS;
 /** With precise location off, a fix errs by kilometers and would select the wrong block. */
 const MAX_FIX_ERROR_METERS = 200;
 
@@ -19,7 +22,7 @@ export function createLocationService(): LocationService {
   let state: LocationState = { permission: 'undetermined', position: null };
   let positionSubscription: Location.LocationSubscription | null = null;
   let appStateSubscription: NativeEventSubscription | null = null;
-  let pendingUpdate = Promise.resolve();
+  const enqueueRestart = createSerialQueue();
 
   function setState(nextState: LocationState) {
     state = nextState;
@@ -54,8 +57,7 @@ export function createLocationService(): LocationService {
 
   /** Restarts run one after another, so that two of them never leave two watchers behind. */
   function scheduleRestart(): Promise<void> {
-    pendingUpdate = pendingUpdate.then(restartTracking, restartTracking);
-    return pendingUpdate;
+    return enqueueRestart(restartTracking);
   }
 
   return {

@@ -7,8 +7,8 @@ import { DAY_MS } from '@/lib/time-units';
 import { useServices } from '@/services/services';
 import { useSignOutCleanup } from '@/sync/use-sign-out-cleanup';
 
+import { deliverDueNotifications } from '../api/deliver-due-notifications';
 import { registerPushToken, unregisterPushToken } from '../api/push-token';
-import { deliverDueNotifications } from '../lib/deliver-due-notifications';
 
 /** Both steps are queries, which repeat on sign-in, on reconnect and on return to the foreground. */
 export function useAlertPush(): void {

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '@/api/api-error';
 import { useConfirm } from '@/components/confirm';
 import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { formatCount } from '@/lib/format-number';
 import { useDataLayer } from '@/sync/use-data-layer';
 
@@ -26,6 +26,7 @@ export function useSignOut(): () => Promise<boolean> {
   const { writeQueue, signOut } = useDataLayer();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return async () => {
     if (!(await confirm(describeSignOut(writeQueue.getWrites().length)))) return false;
@@ -34,7 +35,7 @@ export function useSignOut(): () => Promise<boolean> {
       showToast({ title: 'Signed out' });
       return true;
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Couldn’t sign out', message: getErrorMessage(error) });
+      showErrorToast('Couldn’t sign out', error);
       return false;
     }
   };

@@ -1,5 +1,5 @@
-import { getErrorMessage } from '@/api/api-error';
 import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 
 import {
   type Favorite,
@@ -12,14 +12,9 @@ import {
 export function useRemoveFavorite() {
   const { create, remove } = useFavorites();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
-  function showError(error: unknown) {
-    showToast({
-      title: 'Your change wasn’t saved',
-      message: getErrorMessage(error),
-      tone: 'danger',
-    });
-  }
+  const showError = (error: unknown) => showErrorToast('Your change wasn’t saved', error);
 
   return async function removeFavorite(favorite: Favorite) {
     try {

@@ -7,6 +7,7 @@ import {
   type HeatmapCell,
 } from '@/features/reports/lib/build-heatmap-cells';
 import { useBuildCurbLine } from '@/features/zones/hooks/use-build-curb-line';
+import { getClosedZoneIds } from '@/features/zones/lib/get-curbs';
 import { offsetPoint, type Point } from '@/lib/geometry';
 import { applyOpacity } from '@/theme/color';
 import { useTheme } from '@/theme/use-theme';
@@ -36,9 +37,7 @@ export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent
       return { lines: [], polygons: [] };
     }
     if (layer === 'heatmap' || detailLevel !== 'blocks') {
-      const closedIds = new Set(
-        curbs.filter(({ isClosed }) => isClosed).map(({ zone }) => zone.id),
-      );
+      const closedIds = getClosedZoneIds(curbs);
       // On the parking layer, a garage shows its own count.
       const legalItems = items.filter(
         ({ zoneId, garageName }) =>

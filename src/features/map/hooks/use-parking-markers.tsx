@@ -5,6 +5,7 @@ import { useRecentReports } from '@/features/reports/api/use-recent-reports';
 import { describeAvailability } from '@/features/reports/lib/availability';
 import { REPORT_STATUSES } from '@/features/reports/lib/report';
 import { formatRate } from '@/features/zones/lib/describe-zone';
+import { getClosedZoneIds } from '@/features/zones/lib/get-curbs';
 import { formatCount } from '@/lib/format-number';
 import { containsPoint, type Point } from '@/lib/geometry';
 import { joinDetails } from '@/lib/text';
@@ -60,7 +61,7 @@ export function useGarageMarkers({ tiles }: MapContent): LayerMarker[] {
 
 export function useReportMarkers({ viewport, curbs }: MapContent): LayerMarker[] {
   const navigation = useNavigation();
-  const closedIds = new Set(curbs.filter(({ isClosed }) => isClosed).map(({ zone }) => zone.id));
+  const closedIds = getClosedZoneIds(curbs);
   const reports = useRecentReports()
     .filter(
       (report) => containsPoint(viewport.bounds, report) && !closedIds.has(report.zoneId ?? ''),

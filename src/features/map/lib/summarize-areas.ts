@@ -1,5 +1,6 @@
 import type { Curb } from '@/features/zones/lib/get-curbs';
 import type { Point } from '@/lib/geometry';
+import { groupBy } from '@/lib/group-by';
 
 import type { Viewport } from './viewport';
 
@@ -16,9 +17,8 @@ export interface AreaSummary {
 }
 
 function getMostCommon<Value>(values: readonly Value[]): Value | undefined {
-  const counts = new Map<Value, number>();
-  values.forEach((value) => counts.set(value, (counts.get(value) ?? 0) + 1));
-  return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
+  const groups = [...groupBy(values, (value) => value).values()];
+  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
 }
 
 /** Groups the legal curbs on a grid whose size is a power of two, so that panning keeps its cells. */
@@ -28,14 +28,12 @@ export function summarizeAreas(
 ): AreaSummary[] {
   const degreesPerDp = ((bounds.east - bounds.west) / widthMeters) * metersPerDp;
   const cellDegrees = 2 ** Math.ceil(Math.log2(MIN_CELL_SIZE_DP * degreesPerDp * 0.8));
-  const zonesByCell = new Map<string, Curb['zone'][]>();
-  for (const { zone } of curbs.filter(({ isClosed }) => !isClosed)) {
-    const { lat, lng } = zone.center;
-    const id = `area/${cellDegrees}/${Math.floor(lng / cellDegrees)}/${Math.floor(lat / cellDegrees)}`;
-    const zones = zonesByCell.get(id) ?? [];
-    zones.push(zone);
-    zonesByCell.set(id, zones);
-  }
+  const legalZones = curbs.filter(({ isClosed }) => !isClosed).map(({ zone }) => zone);
+  const zonesByCell = groupBy(
+    legalZones,
+    ({ center: { lat, lng } }) =>
+      `area/${cellDegrees}/${Math.floor(lng / cellDegrees)}/${Math.floor(lat / cellDegrees)}`,
+  );
 
   return [...zonesByCell]
     .filter(([, zones]) => zones.length >= MIN_CURB_COUNT)

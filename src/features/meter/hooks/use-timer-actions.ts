@@ -1,7 +1,7 @@
-import { getErrorMessage } from '@/api/api-error';
-import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { playConfirmHaptic } from '@/lib/haptics';
-import { createCollectionActions, getCollectionRows } from '@/sync/collection';
+import { getCollectionRows } from '@/sync/collection';
+import { createCollectionActions } from '@/sync/collection-actions';
 import { useDataLayer } from '@/sync/use-data-layer';
 
 import { type MeterSession, meterSessionCollection } from '../api/use-meter-sessions';
@@ -15,7 +15,7 @@ import {
 /** Each action resolves with true once it is stored on the phone. None awaits the network. */
 export function useTimerActions() {
   const dataLayer = useDataLayer();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { clock } = dataLayer;
   const { create, update, discard } = createCollectionActions(dataLayer, meterSessionCollection);
 
@@ -25,7 +25,7 @@ export function useTimerActions() {
       playConfirmHaptic();
       return true;
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Timer not saved', message: getErrorMessage(error) });
+      showErrorToast('Timer not saved', error);
       return false;
     }
   }

@@ -1,5 +1,5 @@
-import { getErrorMessage } from '@/api/api-error';
 import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { playConfirmHaptic } from '@/lib/haptics';
 import { HOUR_MS } from '@/lib/time-units';
 import { useDataLayer } from '@/sync/use-data-layer';
@@ -16,6 +16,7 @@ const CONFIRMATIONS: Record<ModerationAction, { title: string; message: string }
 export function useModerateReport() {
   const { writeQueue, clock } = useDataLayer();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return async function moderateReport(reportId: string, action: ModerationAction) {
     try {
@@ -37,11 +38,7 @@ export function useModerateReport() {
       playConfirmHaptic();
       if (outcome.status === 'synced') showToast(CONFIRMATIONS[action]);
     } catch (error) {
-      showToast({
-        title: 'Your decision wasn’t saved',
-        message: getErrorMessage(error),
-        tone: 'danger',
-      });
+      showErrorToast('Your decision wasn’t saved', error);
     }
   };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/api-error';
 import { useToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { useOrigin } from '@/features/map/hooks/use-origin';
 import type { Point } from '@/lib/geometry';
@@ -20,6 +20,7 @@ function buildDraft({ label, lat, lng }: Point & { label: string }): PlaceDraft 
 export function usePlaceForm(kind: PlaceKind) {
   const navigation = useNavigation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const requireAccount = useRequireAccount();
   const origin = useOrigin();
   const { places, savePlace } = usePlaces();
@@ -37,7 +38,7 @@ export function usePlaceForm(kind: PlaceKind) {
     try {
       await savePlace({ kind, label: getDraftLabel(draft), ...draft.point });
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Couldn’t save', message: getErrorMessage(error) });
+      showErrorToast('Couldn’t save', error);
       setIsSaving(false);
       return;
     }

@@ -3,6 +3,8 @@ import { readTimerSources } from '@/features/meter/api/read-timer-sources';
 import { meterSessionCollection } from '@/features/meter/api/use-meter-sessions';
 import { getPlaceSchedules } from '@/features/schedules/api/use-place-schedules';
 import { ticketCollection } from '@/features/tickets/api/use-tickets';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
+import { createSerialQueue, type SerialQueue } from '@/lib/serial-queue';
 import type { PushService } from '@/services/push';
 import { getCollectionRows } from '@/sync/collection';
 import type { DataLayer } from '@/sync/data-layer';
@@ -20,12 +22,14 @@ export interface ReminderRecord extends Omit<ReminderPlan, 'notifications'> {
 }
 
 interface ReconcilerState {
-  lastRun: Promise<void>;
+  enqueueRun: SerialQueue;
   /** The permission under which this process last scheduled. */
   canScheduleExactAlarms?: boolean;
 }
 
-const statesByDataLayer = new WeakMap<DataLayer, ReconcilerState>();
+const getReconcilerState = memoizeByReference<DataLayer, ReconcilerState>(() => ({
+  enqueueRun: createSerialQueue(),
+}));
 
 /** True when the cache has lost the account's sessions, so that a timer may be running unseen. */
 function areSessionsUnknown(dataLayer: DataLayer): boolean {
@@ -88,10 +92,11 @@ async function runReconciliation(dataLayer: DataLayer, push: PushService, state:
  * It makes no request and never rejects. Concurrent calls run one after another.
  */
 export function reconcileReminders(dataLayer: DataLayer, push: PushService): Promise<void> {
-  const state = statesByDataLayer.get(dataLayer) ?? { lastRun: dataLayer.restored };
-  statesByDataLayer.set(dataLayer, state);
-  state.lastRun = state.lastRun
-    .then(() => runReconciliation(dataLayer, push, state))
+  const state = getReconcilerState(dataLayer);
+  return state
+    .enqueueRun(async () => {
+      await dataLayer.restored;
+      await runReconciliation(dataLayer, push, state);
+    })
     .catch((error) => console.warn('Reminder reconciliation failed', error));
-  return state.lastRun;
 }

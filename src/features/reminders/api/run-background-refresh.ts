@@ -1,4 +1,4 @@
-import { deliverDueNotifications } from '@/features/alerts/lib/deliver-due-notifications';
+import { deliverDueNotifications } from '@/features/alerts/api/deliver-due-notifications';
 import { getOpenZoneIds } from '@/features/meter/api/read-timer-sources';
 import { meterSessionCollection } from '@/features/meter/api/use-meter-sessions';
 import { refreshPlaceSchedules } from '@/features/schedules/api/use-place-schedules';

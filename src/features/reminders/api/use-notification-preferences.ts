@@ -1,5 +1,4 @@
-import { getErrorMessage } from '@/api/api-error';
-import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import type { Collection } from '@/sync/collection';
 import { useSyncedCollection } from '@/sync/use-synced-collection';
 
@@ -18,7 +17,7 @@ export const preferenceCollection: Collection<NotificationPreferenceRow, Notific
 
 export function useNotificationPreferences() {
   const collection = useSyncedCollection(preferenceCollection);
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const getPreference = (category: NotificationCategory) =>
     findPreference(collection.rows, category);
 
@@ -29,7 +28,7 @@ export function useNotificationPreferences() {
     try {
       await collection.update(category, { ...getPreference(category), ...changes });
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Not saved', message: getErrorMessage(error) });
+      showErrorToast('Not saved', error);
     }
   }
 

@@ -1,6 +1,7 @@
 import { buildTimers, type TimerSources } from '@/features/meter/lib/timers';
 import type { PlaceSchedules } from '@/features/schedules/api/use-place-schedules';
 import type { Ticket } from '@/features/tickets/api/use-tickets';
+import { groupBy } from '@/lib/group-by';
 import { DAY_MS } from '@/lib/time-units';
 import type { ScheduledNotification } from '@/services/push';
 
@@ -60,12 +61,7 @@ function listReminders(sources: ReminderSources, now: number): Reminder[] {
 }
 
 function groupByTime(reminders: readonly Reminder[]): ReminderGroup[] {
-  const groups = new Map<number, ReminderGroup>();
-  for (const reminder of reminders) {
-    const group = groups.get(reminder.fireAt);
-    if (group) group.push(reminder);
-    else groups.set(reminder.fireAt, [reminder]);
-  }
+  const groups = groupBy(reminders, ({ fireAt }) => fireAt);
   const getRank = ([{ channel }]: ReminderGroup) => (channel === 'parking' ? 0 : 1);
   return [...groups.values()].sort(
     (first, second) => getRank(first) - getRank(second) || first[0].fireAt - second[0].fireAt,

@@ -8,10 +8,9 @@ import {
 import type { Timer } from '@/features/meter/lib/timers';
 import { formatShortDayTime, formatTime } from '@/lib/format-time';
 import { MINUTE_MS } from '@/lib/time-units';
+import type { TimeZone } from '@/lib/zoned-time';
 
 import { getNextMinute, type Reminder } from './reminder';
-
-type TimeZone = string | undefined;
 
 function buildReminder(timer: Timer, fireAt: number, title: string, detail: string): Reminder {
   const url = `evenside://park?sessionId=${timer.session.id}`;

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '@/api/api-error';
 import { useConfirm } from '@/components/confirm';
 import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { DAY_MS } from '@/lib/time-units';
 import { useDataLayer } from '@/sync/use-data-layer';
@@ -12,6 +12,7 @@ export function useFlagReport() {
   const requireAccount = useRequireAccount();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return async function flagReport(reportId: string) {
     const isConfirmed = await confirm({
@@ -44,11 +45,7 @@ export function useFlagReport() {
             : 'We’ll send it when you’re back online.',
       });
     } catch (error) {
-      showToast({
-        title: 'Your flag wasn’t sent',
-        message: getErrorMessage(error),
-        tone: 'danger',
-      });
+      showErrorToast('Your flag wasn’t sent', error);
     }
   };
 }

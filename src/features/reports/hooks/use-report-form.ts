@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '@/api/api-error';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
-import { createFormValidator, limitCharacters } from '@/lib/form-validation';
+import { buildOptionalTextSchema, createFormValidator } from '@/lib/form-validation';
 
 import { MAX_NOTE_LENGTH, type ReportStatus } from '../lib/report';
 import type { ReportLocation } from './use-report-location';
@@ -18,7 +18,7 @@ interface ReportValues {
 const validate = createFormValidator<ReportValues>(
   Joi.object({
     status: Joi.string().messages({ 'string.base': 'Choose how parking looks.' }),
-    note: Joi.string().trim().allow('').custom(limitCharacters(MAX_NOTE_LENGTH)),
+    note: buildOptionalTextSchema(MAX_NOTE_LENGTH),
   }),
 );
 

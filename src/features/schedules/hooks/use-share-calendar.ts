@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/api-error';
 import { unwrapResponse } from '@/api/client';
 import { useApi } from '@/api/use-api';
-import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import type { Place } from '@/features/places/lib/place';
 import { useServices } from '@/services/services';
 
@@ -13,7 +12,7 @@ import { getAreaParameter } from '../api/use-place-schedules';
 export function useShareCalendar(place: Place | undefined): () => void {
   const api = useApi();
   const { share } = useServices();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       const params = { query: { area: getAreaParameter(place) } };
@@ -21,12 +20,7 @@ export function useShareCalendar(place: Place | undefined): () => void {
       const name = `evenside-${place?.kind ?? 'citywide'}.ics`;
       await share.shareFile({ name, mimeType: 'text/calendar', content });
     },
-    onError: (error) =>
-      showToast({
-        tone: 'danger',
-        title: 'Couldn’t share the calendar',
-        message: getErrorMessage(error),
-      }),
+    onError: (error) => showErrorToast('Couldn’t share the calendar', error),
   });
   return () => {
     if (!isPending) mutate();

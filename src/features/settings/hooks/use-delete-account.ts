@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/api-error';
 import { unwrapResponse } from '@/api/client';
 import { useSession } from '@/api/use-session';
 import { useConfirm } from '@/components/confirm';
 import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { useIsPremium } from '@/features/premium/hooks/use-is-premium';
 import { useDataLayer } from '@/sync/use-data-layer';
@@ -22,6 +22,7 @@ export function useDeleteAccount() {
   const requireAccount = useRequireAccount();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   const { mutate, isPending } = useMutation({
     async mutationFn() {
@@ -30,12 +31,7 @@ export function useDeleteAccount() {
       showToast({ title: 'Account deleted' });
       navigation.navigate('Tabs', { screen: 'Account' }, { pop: true });
     },
-    onError: (error) =>
-      showToast({
-        tone: 'danger',
-        title: 'Couldn’t delete your account',
-        message: getErrorMessage(error),
-      }),
+    onError: (error) => showErrorToast('Couldn’t delete your account', error),
   });
 
   async function deleteAccount() {

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/api/api-error';
 import { unwrapResponse } from '@/api/client';
 import { useApi } from '@/api/use-api';
-import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { useServices } from '@/services/services';
 
@@ -11,7 +10,7 @@ export function useExportData() {
   const api = useApi();
   const { share } = useServices();
   const requireAccount = useRequireAccount();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   const { mutate, isPending } = useMutation({
     async mutationFn() {
@@ -19,12 +18,7 @@ export function useExportData() {
       const content = JSON.stringify(await unwrapResponse(api.GET('/me/export')), null, 2);
       await share.shareFile({ name: 'evenside-data.json', mimeType: 'application/json', content });
     },
-    onError: (error) =>
-      showToast({
-        tone: 'danger',
-        title: 'Couldn’t export your data',
-        message: getErrorMessage(error),
-      }),
+    onError: (error) => showErrorToast('Couldn’t export your data', error),
   });
   return { exportData: () => mutate(), isPending };
 }

@@ -1,8 +1,11 @@
 import Joi from 'joi';
 import type { Mask } from 'react-native-mask-input';
 
-import { requireText } from '@/features/vehicles/lib/required-text';
-import { createFormValidator, limitCharacters } from '@/lib/form-validation';
+import {
+  buildOptionalTextSchema,
+  buildRequiredTextSchema,
+  createFormValidator,
+} from '@/lib/form-validation';
 import { parseAmount } from '@/lib/parse-amount';
 
 import type { Ticket, TicketInput } from '../api/use-tickets';
@@ -32,7 +35,7 @@ const validateAmount: Joi.CustomValidator<string> = (text, helpers) => {
   return text;
 };
 
-function requireDateFromIssueDate(name: string) {
+function buildDateAfterIssueSchema(name: string) {
   return Joi.date()
     .min(Joi.ref('issuedOn'))
     .messages({
@@ -43,14 +46,14 @@ function requireDateFromIssueDate(name: string) {
 
 export const validateTicket = createFormValidator<TicketFormValues>(
   Joi.object({
-    number: requireText('Enter the ticket number.', 30),
-    location: requireText('Enter where you were parked.', 100),
+    number: buildRequiredTextSchema('Enter the ticket number.', 30),
+    location: buildRequiredTextSchema('Enter where you were parked.', 100),
     amount: Joi.string().custom(validateAmount).messages({ 'string.empty': 'Enter the amount.' }),
     issuedOn: Joi.date(),
-    dueOn: requireDateFromIssueDate('due date'),
+    dueOn: buildDateAfterIssueSchema('due date'),
     status: Joi.string(),
-    paidOn: Joi.when('status', { is: 'paid', then: requireDateFromIssueDate('payment date') }),
-    notes: Joi.string().trim().allow('').custom(limitCharacters(MAX_NOTES_LENGTH)),
+    paidOn: Joi.when('status', { is: 'paid', then: buildDateAfterIssueSchema('payment date') }),
+    notes: buildOptionalTextSchema(MAX_NOTES_LENGTH),
   }),
 );
 

@@ -1,5 +1,5 @@
-import { countDaysBetween } from '@/lib/date-only';
-import { formatDate, formatRelativeDate } from '@/lib/format-date';
+import { countDaysBetween, isSameYear } from '@/lib/date-only';
+import { formatCompactDate, formatRelativeDate } from '@/lib/format-date';
 import type { Tone } from '@/theme/palettes';
 
 import type { Ticket, TicketStatus } from '../api/use-tickets';
@@ -52,18 +52,17 @@ export function getTicketTotals(tickets: readonly Ticket[], today: string) {
   };
 }
 
-const isSameYear = (first: string, second: string) => first.slice(0, 4) === second.slice(0, 4);
-
 /** Returns the date that matters for the ticket's status, such as "Due in 3 days". */
 export function describeTicketDate(ticket: Ticket, today: string): string {
-  const format = (date: string) => formatDate(date, isSameYear(date, today) ? 'short' : 'withYear');
   if (!isOpenTicket(ticket)) {
-    return ticket.paidOn ? `Paid ${format(ticket.paidOn)}` : `Issued ${format(ticket.issuedOn)}`;
+    return ticket.paidOn
+      ? `Paid ${formatCompactDate(ticket.paidOn, today)}`
+      : `Issued ${formatCompactDate(ticket.issuedOn, today)}`;
   }
   const remainingDays = countDaysBetween(today, ticket.dueOn);
   const date =
     Math.abs(remainingDays) <= RELATIVE_DATE_DAYS
       ? formatRelativeDate(ticket.dueOn, today)
-      : format(ticket.dueOn);
+      : formatCompactDate(ticket.dueOn, today);
   return remainingDays < 0 ? `Was due ${date}` : `Due ${date}`;
 }

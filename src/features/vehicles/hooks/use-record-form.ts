@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type FormikConfig, type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api/api-error';
 import { useToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { playConfirmHaptic } from '@/lib/haptics';
 
@@ -25,6 +25,7 @@ export function useRecordForm<Values extends FormikValues>({
   const navigation = useNavigation();
   const requireAccount = useRequireAccount();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [isEdited, setIsEdited] = useState(false);
   // Defaults that load late, such as the city's, apply only until the first edit.
   const form = useFormik({ ...formOptions, enableReinitialize: !isEdited, onSubmit: submitValues });
@@ -41,7 +42,7 @@ export function useRecordForm<Values extends FormikValues>({
     try {
       await saveRecord(values);
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Couldn’t save', message: getErrorMessage(error) });
+      showErrorToast('Couldn’t save', error);
       return;
     }
     playConfirmHaptic();

@@ -2,14 +2,13 @@ import Joi from 'joi';
 
 import { normalizeArea } from '@/features/zones/lib/apply-permits';
 import type { Rule } from '@/features/zones/lib/rule-set';
-import { createFormValidator } from '@/lib/form-validation';
+import { buildRequiredTextSchema, createFormValidator } from '@/lib/form-validation';
 
 import type { PermitInput } from '../api/use-permits';
-import { requireText } from './required-text';
 
 export const validatePermit = createFormValidator<PermitInput>(
   Joi.object({
-    zoneCode: requireText('Enter the area or lot printed on the permit.', 20),
+    zoneCode: buildRequiredTextSchema('Enter the area or lot printed on the permit.', 20),
     expiresOn: Joi.string().messages({ 'string.empty': 'Choose the permit’s last valid day.' }),
   }),
 );

@@ -1,16 +1,15 @@
 import Joi from 'joi';
 
-import { createFormValidator } from '@/lib/form-validation';
+import { buildRequiredTextSchema, createFormValidator } from '@/lib/form-validation';
 
 import type { VehicleInput } from '../api/use-vehicles';
-import { requireText } from './required-text';
 
 const STATE_MESSAGE = 'Use two letters, like WI.';
 
 export const validateVehicle = createFormValidator<VehicleInput>(
   Joi.object({
-    nickname: requireText('Give this vehicle a name.', 30),
-    plate: requireText('Enter the plate.', 10),
+    nickname: buildRequiredTextSchema('Give this vehicle a name.', 30),
+    plate: buildRequiredTextSchema('Enter the plate.', 10),
     plateState: Joi.string()
       .trim()
       .pattern(/^[a-z]{2}$/i)

@@ -1,4 +1,4 @@
-import { getDistanceMeters, offsetPoint, type Point } from '@/lib/geometry';
+import { getDistanceMeters, interpolatePoint, offsetPoint, type Point } from '@/lib/geometry';
 import type { MapLine } from '@/services/map';
 import type { MapColors } from '@/theme/palettes';
 
@@ -16,10 +16,7 @@ export type CurbState = keyof typeof LINE_WIDTHS;
 
 function moveToward(start: Point, end: Point, meters: number): Point {
   const fraction = Math.min(meters / (getDistanceMeters(start, end) || 1), MAX_TRIM_FRACTION);
-  return {
-    lat: start.lat + fraction * (end.lat - start.lat),
-    lng: start.lng + fraction * (end.lng - start.lng),
-  };
+  return interpolatePoint(start, end, fraction);
 }
 
 /** Shifts `line` to its right by `meters`, and shortens each end by `trimMeters`. */

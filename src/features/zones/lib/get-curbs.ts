@@ -24,3 +24,7 @@ export function getCurbsInBounds(
         .map((zone) => ({ zone, isClosed: getDeadline(group.profile).status === 'closed' })),
     );
 }
+
+export function getClosedZoneIds(curbs: readonly Curb[]): Set<string> {
+  return new Set(curbs.filter(({ isClosed }) => isClosed).map(({ zone }) => zone.id));
+}

@@ -7,6 +7,7 @@ import {
   intersectsBounds,
 } from '@/lib/geometry';
 import { getTileBounds } from '@/lib/geometry-tiles';
+import { groupBy } from '@/lib/group-by';
 import { memoizeByReference } from '@/lib/memoize-by-reference';
 
 import { parseZone, type Zone, type ZoneFeature } from './zone';
@@ -21,14 +22,7 @@ export interface ZoneGroup {
 }
 
 function groupZones(zones: readonly Zone[]): ZoneGroup[] {
-  const zonesByProfile = new Map<ZoneProfile, Zone[]>();
-  for (const zone of zones) {
-    const profile = getZoneProfile(zone);
-    const groupedZones = zonesByProfile.get(profile) ?? [];
-    groupedZones.push(zone);
-    zonesByProfile.set(profile, groupedZones);
-  }
-  return Array.from(zonesByProfile, ([profile, groupedZones]) => ({
+  return Array.from(groupBy(zones, getZoneProfile), ([profile, groupedZones]) => ({
     profile,
     zones: groupedZones,
   }));

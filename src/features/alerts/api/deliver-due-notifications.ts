@@ -1,7 +1,9 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
+import { memoizeByReference } from '@/lib/memoize-by-reference';
+import { createSerialQueue, type SerialQueue } from '@/lib/serial-queue';
 import type { PushService } from '@/services/push';
 
-import { registerPushToken } from '../api/push-token';
+import { registerPushToken } from './push-token';
 
 interface DeliveryOptions {
   api: ApiClient;
@@ -9,17 +11,15 @@ interface DeliveryOptions {
   userId: string;
 }
 
-const latestRuns = new WeakMap<PushService, Promise<number>>();
+const getDeliveryQueue = memoizeByReference<PushService, SerialQueue>(createSerialQueue);
 
 /**
  * Shows the alert notifications that are due, and resolves with their count. Calls run one after
  * another, because a live event and a return to the foreground often coincide.
  */
 export function deliverDueNotifications(options: DeliveryOptions): Promise<number> {
-  const startRun = () => collectAndShowNotifications(options);
-  const run = latestRuns.get(options.push)?.then(startRun, startRun) ?? startRun();
-  latestRuns.set(options.push, run);
-  return run;
+  const enqueueDelivery = getDeliveryQueue(options.push);
+  return enqueueDelivery(() => collectAndShowNotifications(options));
 }
 
 async function collectAndShowNotifications({ api, push, userId }: DeliveryOptions) {
