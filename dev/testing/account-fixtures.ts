@@ -17,7 +17,7 @@ export function buildProfile(fields: Partial<Profile> = {}): Profile {
   };
 }
 
-export function buildMonth(month: string, fields: Partial<HistoryMonth> = {}): HistoryMonth {
+function buildMonth(month: string, fields: Partial<HistoryMonth> = {}): HistoryMonth {
   return {
     month,
     sessionCount: 2,

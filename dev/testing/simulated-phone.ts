@@ -8,7 +8,7 @@ import { createFakeShareService } from '../fakes/share';
 import { createMemoryTokenStorage, createUnsignedToken } from '../fakes/token-storage';
 import { CollectionServer, type Note } from './collection-server';
 
-export const notesCollection: Collection<Note & { photos?: object[] }, Omit<Note, 'id'>> = {
+const notesCollection: Collection<Note & { photos?: object[] }, Omit<Note, 'id'>> = {
   path: '/notes',
   parentField: 'parentId',
   buildRow: (input) => input,

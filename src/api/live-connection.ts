@@ -10,8 +10,6 @@ export type LiveEventName =
 /** A null payload means that events may have been missed, and the handler should refetch. */
 type LiveEventHandler = (payload: unknown) => void;
 
-export type LiveConnection = ReturnType<typeof createLiveConnection>;
-
 export function createLiveConnection(
   apiUrl: string,
   session: Session,

@@ -1,14 +1,11 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import type { QueuedWrite } from './queued-write';
+import type { Writes } from './queued-write';
 import { useDataLayer } from './use-data-layer';
 
-/** The current account's unsent writes, oldest first: all of them, or those of one `resource`. */
-export function useQueuedWrites(resource?: string): readonly QueuedWrite[] {
+/** The current account's unsent writes to `resource`, oldest first. */
+export function useQueuedWrites(resource: string): Writes {
   const { writeQueue } = useDataLayer();
   const writes = useSyncExternalStore(writeQueue.subscribe, writeQueue.getWrites);
-  return useMemo(
-    () => (resource ? writes.filter((write) => write.resource === resource) : writes),
-    [writes, resource],
-  );
+  return useMemo(() => writes.filter((write) => write.resource === resource), [writes, resource]);
 }

@@ -15,7 +15,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 // Earlier writes, such as photo uploads, must not keep a form waiting.
 const MAX_OUTCOME_WAIT_MS = 8000;
 
-export type WriteOutcome<Data = unknown> = { status: 'synced'; data: Data } | { status: 'queued' };
+type WriteOutcome = { status: 'synced' } | { status: 'queued' };
 
 export interface WriteOptions {
   /** While online, waits for the first response; a rejection is then thrown instead of kept. */
@@ -37,8 +37,6 @@ interface WriteQueueOptions {
   onAcknowledged(accountId: string, write: QueuedWrite, response: unknown): Promise<void>;
   onNotice(message: string): void;
 }
-
-export type WriteQueue = ReturnType<typeof createWriteQueue>;
 
 /** Sends the current account's writes in order, one at a time, until each is acknowledged. */
 export function createWriteQueue(options: WriteQueueOptions) {
@@ -95,7 +93,7 @@ export function createWriteQueue(options: WriteQueueOptions) {
     }
     if (session.getState().accountId === accountId) await onAcknowledged(accountId, write, data);
     await removeWrite(accountId, write.id);
-    takeWaiter(write.id)?.resolve({ status: 'synced', data });
+    takeWaiter(write.id)?.resolve({ status: 'synced' });
   }
 
   async function deliverNextWrite(): Promise<boolean> {
@@ -139,10 +137,10 @@ export function createWriteQueue(options: WriteQueueOptions) {
   }
 
   /** Resolves once the write is persisted, and throws ApiError if it could not be. */
-  async function enqueueWrite<Data = unknown>(
+  async function enqueueWrite(
     request: WriteRequest,
     { awaitOutcome = false }: WriteOptions = {},
-  ): Promise<WriteOutcome<Data>> {
+  ): Promise<WriteOutcome> {
     const write = { ...request, id: randomUUID() };
     let outcome = Promise.resolve<WriteOutcome>({ status: 'queued' });
     await store.updateWrites(requireAccountId(), (writes) => {
@@ -161,7 +159,7 @@ export function createWriteQueue(options: WriteQueueOptions) {
       clearTimeout(waitTimer);
       stopWaiting();
     });
-    return outcome as Promise<WriteOutcome<Data>>;
+    return outcome;
   }
 
   async function discardRecord(resource: string, recordId: string) {

@@ -11,7 +11,7 @@ import type { MapMarker } from '@/services/map';
 
 /** Each overlay is a native view, and the map slows down beyond about 300 of them. */
 export const MAX_SHAPE_COUNT = 250;
-export const MAX_MARKER_COUNT = 50;
+const MAX_MARKER_COUNT = 50;
 
 const MARKER_SPACING_DP = 34;
 const LABEL_SPACING_DP = 92;

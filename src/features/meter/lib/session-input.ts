@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/lib/time-units';
 
 import type { MeterSession, MeterSessionInput } from '../api/use-meter-sessions';
 
-export const MAX_PAID_MINUTES = 24 * 60;
+const MAX_PAID_MINUTES = 24 * 60;
 
 export const paidMinutesSchema = Joi.number()
   .integer()

@@ -1,6 +1,6 @@
 import { getDistanceMeters, type Point } from '@/lib/geometry';
 
-export const PIN_LABEL = 'Dropped pin';
+const PIN_LABEL = 'Dropped pin';
 /** Moving the pin further than this leaves the lot of the selected address. */
 const MAX_ADJUSTMENT_METERS = 40;
 

@@ -4,7 +4,7 @@ export type NotificationPreferenceRow = Schema<'NotificationPreferenceResponse'>
 export type NotificationCategory = NotificationPreferenceRow['category'];
 export type NotificationPreference = Omit<NotificationPreferenceRow, 'category'>;
 
-export const DEFAULT_PREFERENCE: NotificationPreference = { enabled: true, time: '19:00' };
+const DEFAULT_PREFERENCE: NotificationPreference = { enabled: true, time: '19:00' };
 
 /** Falls back to the server's default, so that reminders work before the first sync. */
 export function findPreference(

@@ -49,9 +49,9 @@ test.each([300, 1000, 3000, 10_000])('a view of radius %i m has at most 220 cell
 });
 
 test.each([
-  [0, '#E5484D8C'],
-  [0.45, '#E9990C8C'],
-  [1, '#10A8748C'],
+  [0, '#E5484D'],
+  [0.45, '#E9990C'],
+  [1, '#10A874'],
 ])('a score of %d has the color %s', (score, expectedColor) => {
   expect(getHeatmapColor(score, themes.light.map)).toBe(expectedColor);
 });

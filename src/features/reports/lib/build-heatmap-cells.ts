@@ -6,14 +6,13 @@ import {
   offsetPoint,
   type Point,
 } from '@/lib/geometry';
-import { applyOpacity, blendColors } from '@/theme/color';
+import { blendColors } from '@/theme/color';
 import type { Theme } from '@/theme/themes';
 
 const MIN_CELL_SIZE_METERS = 100;
 const CELL_SIZE_STEP = 1.5;
 const MAX_CELL_COUNT = 220;
 const ROW_HEIGHT_RATIO = Math.sqrt(3) / 2;
-const CELL_OPACITY = 0.55;
 /** The scores at which the color is that of a limited zone and that of an open zone. */
 const LIMITED_SCORE = 0.45;
 const OPEN_SCORE = 0.8;
@@ -35,7 +34,7 @@ function getCellSize(bounds: Bounds): number {
   return size;
 }
 
-/** Groups scored zones into at most 220 circles on a hexagonal grid that panning does not move. */
+/** Groups scored zones into at most 220 cells of a hexagonal grid that panning does not move. */
 export function buildHeatmapCells(
   items: readonly (Point & { score: number | null })[],
   bounds: Bounds,
@@ -64,15 +63,13 @@ export function buildHeatmapCells(
   }));
 }
 
-/** Returns a translucent color from red at a `score` of 0, through amber, to green. */
+/** Returns a color from red at a `score` of 0, through amber, to green. */
 export function getHeatmapColor(score: number, { full, limited, open }: Theme['map']): string {
-  const color =
-    score < LIMITED_SCORE
-      ? blendColors(limited, full, score / LIMITED_SCORE)
-      : blendColors(
-          open,
-          limited,
-          Math.min((score - LIMITED_SCORE) / (OPEN_SCORE - LIMITED_SCORE), 1),
-        );
-  return applyOpacity(color, CELL_OPACITY);
+  return score < LIMITED_SCORE
+    ? blendColors(limited, full, score / LIMITED_SCORE)
+    : blendColors(
+        open,
+        limited,
+        Math.min((score - LIMITED_SCORE) / (OPEN_SCORE - LIMITED_SCORE), 1),
+      );
 }

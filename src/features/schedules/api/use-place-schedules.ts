@@ -20,8 +20,6 @@ export interface PlaceSchedules {
   place: Place;
   /** Undefined until the place has synced and its schedules have loaded. */
   schedules: Schedule[] | undefined;
-  /** The last date that `schedules` covers. */
-  lastDate: string | undefined;
   fetchedAt: number | undefined;
   error: Error | null;
 }
@@ -50,7 +48,6 @@ function buildPlaceSchedules(
   return {
     place,
     schedules: state?.data?.items,
-    lastDate: state?.data?.lastDate,
     fetchedAt: state?.data && state.dataUpdatedAt,
     error: state?.error ?? null,
   };

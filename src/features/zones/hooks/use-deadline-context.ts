@@ -18,9 +18,9 @@ export interface CityDeadlineContext extends DeadlineContext {
 
 /**
  * Returns the arguments of `getParkingDeadline` for a car that arrives in the current minute, or
- * null until the city and its rules have loaded. `vehicleId` limits the permits to that vehicle's.
+ * null until the city and its rules have loaded.
  */
-export function useDeadlineContext(vehicleId?: string | null): CityDeadlineContext | null {
+export function useDeadlineContext(): CityDeadlineContext | null {
   const { data: city } = useCity();
   const { data: ruleSet } = useRules();
   const { rows: permitRows } = usePermits();
@@ -32,8 +32,7 @@ export function useDeadlineContext(vehicleId?: string | null): CityDeadlineConte
       return null;
     }
     const { timeZone, maxParkingHours } = city;
-    const heldPermits = permitRows.filter((permit) => !vehicleId || permit.vehicleId === vehicleId);
-    const permits = buildParkingPermits(heldPermits, vehicles, timeZone);
+    const permits = buildParkingPermits(permitRows, vehicles, timeZone);
     return { ruleSet, now, permits, maxParkingHours, timeZone };
-  }, [city, ruleSet, now, permitRows, vehicles, vehicleId]);
+  }, [city, ruleSet, now, permitRows, vehicles]);
 }

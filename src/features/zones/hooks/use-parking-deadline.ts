@@ -11,9 +11,8 @@ import { useDeadlineContext } from './use-deadline-context';
 /** Returns the deadline for a car that arrives now, or null while the zone or the rules load. */
 export function useParkingDeadline(
   zone: DeadlineZone | null | undefined,
-  vehicleId?: string | null,
 ): (ParkingDeadline & { text: DeadlineText }) | null {
-  const context = useDeadlineContext(vehicleId);
+  const context = useDeadlineContext();
   return useMemo(() => {
     if (!zone || !context) {
       return null;

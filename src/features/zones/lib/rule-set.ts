@@ -38,7 +38,7 @@ export function findNextWindow(rule: Rule, instant: number): TimeWindow | undefi
 }
 
 /** Sorts `windows` and joins those that overlap or touch. */
-export function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
+function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
   const merged: TimeWindow[] = [];
   for (const { startsAt, endsAt } of [...windows].sort((a, b) => a.startsAt - b.startsAt)) {
     const previous = merged.at(-1);
