@@ -18,7 +18,7 @@ const isTileKey = (key: string) => key.startsWith(TILE_KEY_PREFIX);
 
 export type CacheStorage = ReturnType<typeof createCacheStorage>;
 
-/** The part of `storage` that holds cached queries: bounded in size, and free to lose entries. */
+/** The part of `storage` that holds cached queries: bounded in size, with eviction. */
 export function createCacheStorage(storage: KeyValueStorage) {
   /** In order of writing, oldest first. */
   const sizesByKey = new Map<string, number>();

@@ -2,7 +2,7 @@ import { countDaysBetween, isSameYear, toUtcDate } from './date-only';
 import { formatCount } from './format-number';
 
 /** Keyed by style. The comments show 2027-01-12. */
-const dateFormatOptions = {
+const DATE_FORMAT_OPTIONS = {
   short: { month: 'short', day: 'numeric' }, // Jan 12
   medium: { weekday: 'short', month: 'short', day: 'numeric' }, // Tue, Jan 12
   long: { weekday: 'long', month: 'long', day: 'numeric' }, // Tuesday, January 12
@@ -13,14 +13,14 @@ const dateFormatOptions = {
   monthYear: { month: 'long', year: 'numeric' }, // January 2027
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof dateFormatOptions;
+export type DateStyle = keyof typeof DATE_FORMAT_OPTIONS;
 
 const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
 /** Formats a `YYYY-MM-DD` date. The result does not depend on the phone's time zone. */
 export function formatDate(date: string, style: DateStyle = 'short'): string {
   const formatter = (formatters[style] ??= new Intl.DateTimeFormat('en-US', {
-    ...dateFormatOptions[style],
+    ...DATE_FORMAT_OPTIONS[style],
     timeZone: 'UTC',
   }));
   return formatter.format(toUtcDate(date));

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AccountScreen } from '@/features/account/screens/account-screen';
-import { useUnreadAlertCount } from '@/features/alerts/hooks/use-unread-alert-count';
+import { useUnreadAlertCount } from '@/features/alerts/hooks/use-read-alerts';
 import { AlertsScreen } from '@/features/alerts/screens/alerts-screen';
 import { MapScreen } from '@/features/map/screens/map-screen';
 import { ParkTabLabel } from '@/features/meter/components/park-tab-label';

@@ -28,14 +28,14 @@ export function useSyncedCollection<Row extends object, Input extends object>(
     [dataLayer, collection],
   );
 
-  const hasNothingToShow = data === undefined && rows.length === 0;
+  const hasNoData = data === undefined && rows.length === 0;
   return {
     rows,
     /** False until the server's rows have been fetched or restored from the cache. */
     isLoaded: data !== undefined,
-    isLoading: hasNothingToShow && isLoading,
+    isLoading: hasNoData && isLoading,
     /** A failed refresh is not an error while there are rows to show. */
-    error: hasNothingToShow ? error : null,
+    error: hasNoData ? error : null,
     dataUpdatedAt,
     refetch,
     ...actions,

@@ -13,7 +13,7 @@ import type { QueuedWrite, WriteRequest } from './queued-write';
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 // Earlier writes, such as photo uploads, must not keep a form waiting.
-const MAX_OUTCOME_WAIT_MS = 8000;
+const OUTCOME_TIMEOUT_MS = 8000;
 
 type WriteOutcome = { status: 'synced' } | { status: 'queued' };
 
@@ -154,9 +154,9 @@ export function createWriteQueue(options: WriteQueueOptions) {
       return nextWrites;
     });
     const stopWaiting = () => takeWaiter(write.id)?.resolve({ status: 'queued' });
-    const waitTimer = setTimeout(stopWaiting, MAX_OUTCOME_WAIT_MS);
+    const outcomeTimer = setTimeout(stopWaiting, OUTCOME_TIMEOUT_MS);
     void replayPendingWrites().then(() => {
-      clearTimeout(waitTimer);
+      clearTimeout(outcomeTimer);
       stopWaiting();
     });
     return outcome;

@@ -16,7 +16,7 @@ import { useChartMonthCount } from '@/features/history/hooks/use-chart-month-cou
 import { selectChartMonths } from '@/features/history/lib/chart';
 import { formatParkedTime, METRICS } from '@/features/history/lib/metrics';
 import { useTickets } from '@/features/tickets/api/use-tickets';
-import { getTicketTotals } from '@/features/tickets/lib/tickets';
+import { getTicketTotals } from '@/features/tickets/lib/ticket';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { useToday } from '@/features/zones/hooks/use-today';
 import { formatCount, formatShortMoney } from '@/lib/format-number';

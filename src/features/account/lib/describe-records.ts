@@ -1,7 +1,7 @@
 import type { Ticket } from '@/features/tickets/api/use-tickets';
-import { describeTicketDate, isOverdue } from '@/features/tickets/lib/tickets';
+import { describeTicketDate, isOverdue } from '@/features/tickets/lib/ticket';
 import type { Permit } from '@/features/vehicles/api/use-permits';
-import { describePermitExpiry, formatPermitZone } from '@/features/vehicles/lib/permits';
+import { describePermitExpiry, formatPermitZone } from '@/features/vehicles/lib/permit';
 import { formatRelativeDate } from '@/lib/format-date';
 import { formatCount } from '@/lib/format-number';
 import { joinDetails } from '@/lib/text';

@@ -23,7 +23,7 @@ export function deliverDueNotifications(options: DeliveryOptions): Promise<numbe
 }
 
 async function collectAndShowNotifications({ api, push, userId }: DeliveryOptions) {
-  // They stay due, so the active ones arrive once the user allows notifications.
+  // Unacknowledged notifications stay due, so active ones arrive once the permission is granted.
   if ((await push.getPermission()).status !== 'granted') return 0;
 
   const { token } = await push.register();

@@ -1,20 +1,19 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { unwrapResponse } from '@/api/client';
 import { useApi } from '@/api/use-api';
-import { useLiveEvent } from '@/api/use-live-event';
 import { MINUTE_MS } from '@/lib/time-units';
 import { useNow } from '@/lib/use-now';
 
-const QUERY_KEY = ['alerts'];
+export const ALERTS_QUERY_KEY = ['alerts'];
 
 /** Returns the active alerts, newest first. A cached alert leaves the list when it expires. */
 export function useAlerts({ refetchInterval = 5 * MINUTE_MS } = {}) {
   const api = useApi();
   const now = useNow(MINUTE_MS);
   const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: ALERTS_QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET('/alerts')),
     // Live events announce changed alerts, but not a check that found none.
     refetchInterval,
@@ -24,10 +23,4 @@ export function useAlerts({ refetchInterval = 5 * MINUTE_MS } = {}) {
     [data, now],
   );
   return { alerts, checkTimes: data?.checkedAt, fetchedAt: dataUpdatedAt, error, refetch };
-}
-
-/** Keeps the alerts current. Mount it once. */
-export function useAlertUpdates(): void {
-  const queryClient = useQueryClient();
-  useLiveEvent('alerts', () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }));
 }

@@ -9,7 +9,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 
 import { useAlerts } from '../api/use-alerts';
 import { AlertDetails } from '../components/alert-details';
-import { useMarkAlertsRead } from '../hooks/use-unread-alert-count';
+import { useMarkAlertsRead } from '../hooks/use-read-alerts';
 
 export function AlertDetailScreen({ navigation, route }: StackScreenProps<'AlertDetail'>) {
   const { alertId } = route.params;

@@ -19,7 +19,7 @@ import { useNow } from '@/lib/use-now';
 import { useAlerts } from '../api/use-alerts';
 import { AlertCard } from '../components/alert-card';
 import { AlertPushStatus } from '../components/alert-push-status';
-import { useMarkAlertsRead } from '../hooks/use-unread-alert-count';
+import { useMarkAlertsRead } from '../hooks/use-read-alerts';
 import { type AlertFilter, getCheckTime, isEmergency, matchesFilter } from '../lib/alert';
 import { describeOverdueChecks } from '../lib/describe-alert';
 

@@ -8,7 +8,7 @@ import { useDataLayer } from '@/sync/use-data-layer';
 
 export type Provider = Schema<'OAuthStartRequest'>['provider'];
 
-const callbackErrorMessages: Record<string, string> = {
+const CALLBACK_ERROR_MESSAGES: Record<string, string> = {
   unverified_email: 'That account’s email isn’t verified. Sign in with an emailed code instead.',
   expired: 'That sign-in took too long. Please try again.',
 };
@@ -19,7 +19,8 @@ function parseReturnUrl(returnUrl: string): string | null {
   const errorCode = searchParams.get('error');
   if (errorCode === null) return searchParams.get('code');
   if (errorCode === 'cancelled') return null;
-  const message = callbackErrorMessages[errorCode] ?? 'That sign-in didn’t work. Please try again.';
+  const message =
+    CALLBACK_ERROR_MESSAGES[errorCode] ?? 'That sign-in didn’t work. Please try again.';
   throw new ApiError(400, { code: errorCode, message });
 }
 

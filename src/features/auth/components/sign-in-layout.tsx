@@ -6,10 +6,9 @@ import { BrandMark } from '@/components/brand-mark';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
+import { useIsKeyboardVisible } from '@/lib/use-is-keyboard-visible';
 import { applyOpacity } from '@/theme/color';
 import { createStyles } from '@/theme/create-styles';
-
-import { useIsKeyboardVisible } from '../hooks/use-is-keyboard-visible';
 
 export function SignInLayout({ onBack, children }: PropsWithChildren<{ onBack(): void }>) {
   const styles = useStyles();

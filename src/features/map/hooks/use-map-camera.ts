@@ -29,10 +29,10 @@ export function useMapCamera(origin: Pick<Origin, 'kind' | 'point'>) {
     [streetWidthMeters],
   );
 
-  const visitedKinds = useRef(new Set<OriginKind>([origin.kind, 'center']));
+  const seenKindsRef = useRef(new Set<OriginKind>([origin.kind, 'center']));
   useEffect(() => {
-    if (!visitedKinds.current.has(origin.kind) && !visitedKinds.current.has('position')) {
-      visitedKinds.current.add(origin.kind);
+    if (!seenKindsRef.current.has(origin.kind) && !seenKindsRef.current.has('position')) {
+      seenKindsRef.current.add(origin.kind);
       moveCamera(origin.point);
     }
   }, [origin, moveCamera]);

@@ -7,7 +7,7 @@ export interface ParkedCar {
   name: string;
 }
 
-/** Returns the cars whose timer knows where they stand. */
+/** Returns the cars whose session has coordinates. */
 export function useParkedCars(): ParkedCar[] {
   return useTimers().timers.flatMap(({ session: { id, lat, lng }, vehicle }) =>
     lat === null || lng === null

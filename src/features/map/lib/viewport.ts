@@ -76,10 +76,10 @@ export function selectMarkers(groups: readonly LayerMarker[][], viewport: Viewpo
   );
   const selected: LayerMarker[] = [];
   for (const marker of candidates) {
-    const hasRoom =
+    const canAddMarker =
       selected.length < MAX_MARKER_COUNT &&
       !selected.some((other) => isOverlapping(marker, other, viewport.metersPerDp));
-    if (hasRoom) {
+    if (canAddMarker) {
       selected.push(marker);
     }
   }

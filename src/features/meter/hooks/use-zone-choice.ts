@@ -8,7 +8,7 @@ const SUGGESTION_RADIUS_METERS = 60;
 
 /** The zone of a new timer: the user's choice, or else `initialZoneId`, or else the nearest. */
 export function useZoneChoice(initialZoneId: string | undefined) {
-  // Undefined follows the position, and null is the choice of no zone.
+  // Undefined selects the zone nearest to the position, and null selects no zone.
   const [chosenZoneId, chooseZone] = useState<string | null | undefined>(initialZoneId);
   const { position } = useLocation();
   const nearest = useNearbyZones(position, SUGGESTION_RADIUS_METERS, 1);

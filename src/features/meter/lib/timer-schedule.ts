@@ -28,7 +28,7 @@ export function getMoveTime({ session, endsAt, restriction }: Timer): number | n
   return restriction && restriction.startsAt < endsAt ? restriction.startsAt : null;
 }
 
-/** Returns `eveningTime` (`HH:mm`) on the evening before a deadline that a driver could sleep through. */
+/** Returns `eveningTime` (`HH:mm`) on the evening before an overnight `moveTime`, or null. */
 export function getEveningReminderTime(
   moveTime: number,
   eveningTime: string,

@@ -17,7 +17,7 @@ export const hasStreetName = (text: string) => /[a-z]/i.test(text);
 export function useAddressSearch(text: string) {
   const api = useApi();
   const [debouncedText, setDebouncedText] = useState(text);
-  const q = debouncedText.trim();
+  const searchText = debouncedText.trim();
 
   useEffect(() => {
     const timeout = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
@@ -25,10 +25,11 @@ export function useAddressSearch(text: string) {
   }, [text]);
 
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['addresses', q],
+    queryKey: ['addresses', searchText],
     queryFn: async () =>
-      hasStreetName(q)
-        ? (await unwrapResponse(api.GET('/addresses', { params: { query: { q } } }))).items
+      hasStreetName(searchText)
+        ? (await unwrapResponse(api.GET('/addresses', { params: { query: { q: searchText } } })))
+            .items
         : [],
     placeholderData: keepPreviousData,
     gcTime: MINUTE_MS,

@@ -5,7 +5,7 @@ import { useSyncedCollection } from '@/sync/use-synced-collection';
 
 import { type PlaceInput, type PlaceRow, selectPlaces } from '../lib/place';
 
-export const placesCollection: Collection<PlaceRow, PlaceInput> = {
+export const placeCollection: Collection<PlaceRow, PlaceInput> = {
   path: '/places',
   buildRow: (input, now) => ({
     ...input,
@@ -18,7 +18,7 @@ export const placesCollection: Collection<PlaceRow, PlaceInput> = {
 };
 
 export function usePlaces() {
-  const { rows, create, update, ...collection } = useSyncedCollection(placesCollection);
+  const { rows, create, update, ...collection } = useSyncedCollection(placeCollection);
   const places = useMemo(() => selectPlaces(rows), [rows]);
 
   return {

@@ -1,9 +1,9 @@
 import { unwrapResponse } from '@/api/client';
 import { getAccountQueryKey } from '@/api/query-cache';
-import { PROFILE_RESOURCE, type Profile } from '@/features/auth/api/use-profile';
+import { type Profile, PROFILE_RESOURCE } from '@/features/auth/api/use-profile';
 import type { DataLayer } from '@/sync/data-layer';
 
-/** Has the server verify `receipt`, and caches the profile that it returns. */
+/** Sends `receipt` to the server for verification, and caches the profile that it returns. */
 export async function redeemReceipt(
   { api, queryClient, session }: DataLayer,
   receipt: string,

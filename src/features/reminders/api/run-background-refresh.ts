@@ -47,7 +47,7 @@ async function refreshSources(dataLayer: DataLayer) {
   await refreshParkingRules(dataLayer);
 }
 
-/** The work of a closed app: keep the reminders current, and collect due alert pushes. */
+/** The background task: reconciles the reminders and delivers due alert notifications. */
 export async function runBackgroundRefresh(dataLayer: DataLayer, push: PushService) {
   // First from the cache, since the system may stop the task while it waits for the network.
   await reconcileReminders(dataLayer, push);

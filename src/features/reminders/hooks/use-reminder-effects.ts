@@ -39,15 +39,15 @@ function useReconciliation(): void {
 /** Prompts when the first reminder is waiting for the permission, at most once per launch. */
 function usePermissionPrompt(): void {
   const isUndetermined = useNotificationPermission()?.status === 'undetermined';
-  const hasWaitingReminders = useReminderRecord()?.isComplete === false;
+  const hasUnscheduledReminders = useReminderRecord()?.isComplete === false;
   const requestPermission = useRequestNotificationPermission();
   const hasPrompted = useRef(false);
 
   useEffect(() => {
-    if (!isUndetermined || !hasWaitingReminders || hasPrompted.current) return;
+    if (!isUndetermined || !hasUnscheduledReminders || hasPrompted.current) return;
     hasPrompted.current = true;
     void requestPermission();
-  }, [isUndetermined, hasWaitingReminders, requestPermission]);
+  }, [isUndetermined, hasUnscheduledReminders, requestPermission]);
 }
 
 function useNotificationTaps(): void {

@@ -13,7 +13,7 @@ interface ScheduleOptions {
   shouldKeepParking?: boolean;
 }
 
-/** Makes the system's pending notifications equal to `expected`, with as few calls as it takes. */
+/** Makes the system's pending notifications equal to `expected`, with the minimum number of calls. */
 export async function applySchedule(
   push: PushService,
   expected: readonly ScheduledNotification[],
@@ -33,7 +33,7 @@ export async function applySchedule(
   const errors: unknown[] = [];
   for (const notification of expected) {
     if (shouldReplaceAll || !isPending(notification)) {
-      // One refusal must not cost the remaining reminders.
+      // One rejection must not prevent scheduling the remaining notifications.
       await push.schedule(notification).catch((error) => errors.push(error));
     }
   }

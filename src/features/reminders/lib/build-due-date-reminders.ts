@@ -1,8 +1,8 @@
 import type { Ticket } from '@/features/tickets/api/use-tickets';
-import { TICKET_REMINDER_DAYS } from '@/features/tickets/lib/tickets';
+import { TICKET_REMINDER_DAYS } from '@/features/tickets/lib/ticket';
 import type { Permit } from '@/features/vehicles/api/use-permits';
 import type { Vehicle } from '@/features/vehicles/api/use-vehicles';
-import { formatPermitZone, PERMIT_REMINDER_DAYS } from '@/features/vehicles/lib/permits';
+import { formatPermitZone, PERMIT_REMINDER_DAYS } from '@/features/vehicles/lib/permit';
 import { addDays, toLocalDate } from '@/lib/date-only';
 import { formatDate, formatRelativeDate } from '@/lib/format-date';
 import { formatShortMoney } from '@/lib/format-number';
@@ -10,7 +10,7 @@ import { formatShortMoney } from '@/lib/format-number';
 import type { Reminder } from './reminder';
 
 /** Returns the first `time` after `now` in the `leadDays` before `dueDate`, or on that date. */
-function findReminderTime(dueDate: string, leadDays: number, time: string, now: number) {
+function findReminderTiming(dueDate: string, leadDays: number, time: string, now: number) {
   for (let remainingDays = leadDays; remainingDays >= 0; remainingDays--) {
     const date = addDays(dueDate, -remainingDays);
     const fireAt = toLocalDate(date, time).getTime();
@@ -21,16 +21,17 @@ function findReminderTime(dueDate: string, leadDays: number, time: string, now: 
 
 export function buildTicketReminders(tickets: readonly Ticket[], time: string, now: number) {
   return tickets.flatMap(({ id, status, dueOn, amount, location }): Reminder[] => {
-    const found = status === 'unpaid' && findReminderTime(dueOn, TICKET_REMINDER_DAYS, time, now);
-    if (!found) return [];
+    const timing =
+      status === 'unpaid' && findReminderTiming(dueOn, TICKET_REMINDER_DAYS, time, now);
+    if (!timing) return [];
     const dueDate = formatDate(dueOn, 'medium');
     return [
       {
         channel: 'schedules',
         url: `evenside://tickets/${id}`,
-        fireAt: found.fireAt,
+        fireAt: timing.fireAt,
         deduplicationKey: `ticket:${id}:${dueOn}`,
-        title: `Parking ticket due ${found.relativeDate}`,
+        title: `Parking ticket due ${timing.relativeDate}`,
         body: `Your ${formatShortMoney(amount)} ticket from ${location} is due ${dueDate}.`,
       },
     ];
@@ -45,8 +46,8 @@ export function buildPermitReminders(
 ) {
   return permits.flatMap((permit): Reminder[] => {
     const { id, expiresOn, vehicleId } = permit;
-    const found = findReminderTime(expiresOn, PERMIT_REMINDER_DAYS, time, now);
-    if (!found) return [];
+    const timing = findReminderTiming(expiresOn, PERMIT_REMINDER_DAYS, time, now);
+    if (!timing) return [];
     const vehicleName =
       vehicles.find((vehicle) => vehicle.id === vehicleId)?.nickname ?? 'your car';
     const lastDate = formatDate(expiresOn, 'medium');
@@ -54,9 +55,9 @@ export function buildPermitReminders(
       {
         channel: 'schedules',
         url: 'evenside://vehicles',
-        fireAt: found.fireAt,
+        fireAt: timing.fireAt,
         deduplicationKey: `permit:${id}:${expiresOn}`,
-        title: `Parking permit expires ${found.relativeDate}`,
+        title: `Parking permit expires ${timing.relativeDate}`,
         body: `The ${formatPermitZone(permit)} permit for ${vehicleName} ends ${lastDate}.`,
       },
     ];

@@ -13,7 +13,7 @@ import type { Reminder } from './reminder';
 
 /** iOS keeps 64 pending notifications. */
 const MAX_PENDING_COUNT = 60;
-/** Longer than any reminder's lead, so a key outlives every chance of a repeat. */
+/** Exceeds every reminder's lead time, so a key is kept for as long as it could fire again. */
 const FIRE_TIME_RETENTION_MS = 30 * DAY_MS;
 const OPEN_APP_NOTICE = 'Open Evenside to keep your reminders coming.';
 

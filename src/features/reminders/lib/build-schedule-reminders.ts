@@ -9,7 +9,7 @@ import { DAY_MS } from '@/lib/time-units';
 import { findPreference, type NotificationPreferenceRow } from './notification-preferences';
 import { getNextMinute, type Reminder } from './reminder';
 
-/** The kinds that can cost a ticket lead a merged notification. */
+/** The kinds that carry a fine come first in a merged notification. */
 const KIND_ORDER: ScheduleKind[] = ['alt_side', 'sweeping', 'garbage', 'recycling'];
 
 interface ScheduleEvent {

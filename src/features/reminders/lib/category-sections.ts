@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/icon';
 import { SCHEDULE_KINDS } from '@/features/schedules/lib/schedule';
-import { TICKET_REMINDER_DAYS } from '@/features/tickets/lib/tickets';
-import { PERMIT_REMINDER_DAYS } from '@/features/vehicles/lib/permits';
+import { TICKET_REMINDER_DAYS } from '@/features/tickets/lib/ticket';
+import { PERMIT_REMINDER_DAYS } from '@/features/vehicles/lib/permit';
 import type { Tone } from '@/theme/palettes';
 
 import type { NotificationCategory } from './notification-preferences';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/lib/time-units';
 import type { ScheduledNotification } from '@/services/push';
 
-/** One thing to remind of, before reminders of the same time are merged. */
+/** One event to notify about. Reminders with the same `fireAt` are merged into one notification. */
 export interface Reminder extends Omit<ScheduledNotification, 'id'> {
   /** Set when `fireAt` depends on the current time, so that the reminder fires only once. */
   deduplicationKey?: string;

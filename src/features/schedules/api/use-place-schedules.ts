@@ -6,7 +6,7 @@ import { getAccountQueryKey } from '@/api/query-cache';
 import type { Schema } from '@/api/types';
 import { useApi } from '@/api/use-api';
 import { useSession } from '@/api/use-session';
-import { placesCollection, usePlaces } from '@/features/places/api/use-places';
+import { placeCollection, usePlaces } from '@/features/places/api/use-places';
 import { type Place, selectPlaces } from '@/features/places/lib/place';
 import { CITY_DATA_STALE_TIME_MS } from '@/features/zones/api/use-city';
 import { getCollectionRows, refreshCollection } from '@/sync/collection';
@@ -71,7 +71,7 @@ export function usePlaceSchedules(): PlaceSchedules[] {
 /** The counterpart of `usePlaceSchedules` outside React. It reads the cache only. */
 export function getPlaceSchedules(dataLayer: DataLayer): PlaceSchedules[] {
   const { api, queryClient, session } = dataLayer;
-  return selectPlaces(getCollectionRows(dataLayer, placesCollection)).map((place) => {
+  return selectPlaces(getCollectionRows(dataLayer, placeCollection)).map((place) => {
     const { queryKey } = buildSchedulesQuery(api, session.getState().accountId, place);
     return buildPlaceSchedules(place, queryClient.getQueryState(queryKey));
   });
@@ -82,9 +82,9 @@ export async function refreshPlaceSchedules(dataLayer: DataLayer): Promise<void>
   const { api, queryClient, session } = dataLayer;
   const { accountId, token } = session.getState();
   if (token === null) return;
-  await refreshCollection(dataLayer, placesCollection);
+  await refreshCollection(dataLayer, placeCollection);
   await Promise.all(
-    selectPlaces(getCollectionRows(dataLayer, placesCollection))
+    selectPlaces(getCollectionRows(dataLayer, placeCollection))
       .filter(({ areas }) => areas !== null)
       .map((place) =>
         queryClient.prefetchQuery({ ...buildSchedulesQuery(api, accountId, place), staleTime: 0 }),

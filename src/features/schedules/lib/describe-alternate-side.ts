@@ -42,7 +42,7 @@ export function describeAlternateSide(input: AlternateSideInput): AlternateSideS
   const nights = listNights(input);
   const night = nights.find(({ endsAt }) => Date.parse(endsAt) > now);
   if (!night || Date.parse(night.startsAt) - now >= DAY_MS) {
-    return { ...describeFreeNight(input, night), night: null, sweepingNote: null };
+    return { ...describeUnrestrictedNight(input, night), night: null, sweepingNote: null };
   }
 
   const { fine, snowEmergencyFine } = city.alternateSide;
@@ -62,7 +62,7 @@ export function describeAlternateSide(input: AlternateSideInput): AlternateSideS
   };
 }
 
-function describeFreeNight(input: AlternateSideInput, nextNight: Night | undefined) {
+function describeUnrestrictedNight(input: AlternateSideInput, nextNight: Night | undefined) {
   const { city, cityFetchedAt, areas, now } = input;
   const { seasonText, hoursText } = city.alternateSide;
   const headline = 'No side rule tonight';

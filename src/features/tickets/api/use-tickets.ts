@@ -5,7 +5,7 @@ import { useVehicles } from '@/features/vehicles/api/use-vehicles';
 import type { Collection } from '@/sync/collection';
 import { useSyncedCollection } from '@/sync/use-synced-collection';
 
-import { compareTickets } from '../lib/tickets';
+import { compareTickets } from '../lib/ticket';
 
 export type Ticket = Schema<'TicketResponse'>;
 export type TicketStatus = Ticket['status'];

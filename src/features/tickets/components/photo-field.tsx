@@ -6,8 +6,8 @@ import { Field } from '@/components/field';
 import { Row } from '@/components/row';
 import { useServices } from '@/services/services';
 
+import { MAX_PHOTO_COUNT } from '../lib/ticket';
 import type { TicketPhoto } from '../lib/ticket-photos';
-import { MAX_PHOTO_COUNT } from '../lib/tickets';
 import { FullScreenModal } from './full-screen-modal';
 import { PhotoGrid } from './photo-grid';
 

@@ -12,7 +12,7 @@ import { spacing } from '@/theme/metrics';
 
 import type { Ticket } from '../api/use-tickets';
 import { useTicketPhotos } from '../hooks/use-ticket-photos';
-import { describeTicketDate } from '../lib/tickets';
+import { describeTicketDate } from '../lib/ticket';
 import { PhotoThumbnail } from './photo-thumbnail';
 import { TicketStatusChip } from './ticket-status-chip';
 

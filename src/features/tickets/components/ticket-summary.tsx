@@ -13,7 +13,7 @@ import { SyncBadge } from '@/sync/components/sync-badge';
 import type { Synced } from '@/sync/overlay-writes';
 
 import type { Ticket } from '../api/use-tickets';
-import { describeTicketDate, isOverdue } from '../lib/tickets';
+import { describeTicketDate, isOverdue } from '../lib/ticket';
 import { TicketStatusChip } from './ticket-status-chip';
 
 export function TicketSummary({ ticket, today }: { ticket: Synced<Ticket>; today: string }) {

@@ -3,7 +3,7 @@ import { TileGrid } from '@/components/tile-grid';
 import { formatCount, formatShortMoney } from '@/lib/format-number';
 
 import type { Ticket } from '../api/use-tickets';
-import { getTicketTotals } from '../lib/tickets';
+import { getTicketTotals } from '../lib/ticket';
 
 /** Cents would not fit the tile of a narrow phone from $1,000 on. */
 const formatTotal = (amount: number) =>

@@ -20,7 +20,7 @@ import { PhotoGrid } from '../components/photo-grid';
 import { TicketSessions } from '../components/ticket-sessions';
 import { TicketSummary } from '../components/ticket-summary';
 import { useTicketPhotos } from '../hooks/use-ticket-photos';
-import { hasDueReminder, isOpenTicket, isOverdue } from '../lib/tickets';
+import { hasDueReminder, isOpenTicket, isOverdue } from '../lib/ticket';
 
 export function TicketDetailScreen({ navigation, route }: StackScreenProps<'TicketDetail'>) {
   const { ticketId } = route.params;

@@ -13,8 +13,8 @@ import { useTickets } from '../api/use-tickets';
 import { PhotoField } from '../components/photo-field';
 import { VehicleField } from '../components/vehicle-field';
 import { useTicketForm } from '../hooks/use-ticket-form';
+import { TICKET_STATUS_OPTIONS } from '../lib/ticket';
 import { amountMask, MAX_NOTES_LENGTH } from '../lib/ticket-form';
-import { ticketStatusOptions } from '../lib/tickets';
 
 export function TicketFormScreen({ route }: StackScreenProps<'TicketForm'>) {
   const ticketId = route.params?.ticketId;
@@ -75,7 +75,7 @@ function TicketForm({ ticketId }: { ticketId?: string }) {
           <FilterChips
             label="Status"
             isWrapping
-            options={ticketStatusOptions}
+            options={TICKET_STATUS_OPTIONS}
             value={form.values.status}
             onChange={(status) => form.setFieldValue('status', status)}
           />

@@ -15,10 +15,10 @@ import { CollectionPlaceholder } from '@/sync/components/collection-placeholder'
 import { type TicketStatus, useTickets } from '../api/use-tickets';
 import { TicketRow } from '../components/ticket-row';
 import { TicketTotals } from '../components/ticket-totals';
-import { hasDueReminder, ticketStatuses, ticketStatusOptions } from '../lib/tickets';
+import { hasDueReminder, TICKET_STATUS_OPTIONS, TICKET_STATUSES } from '../lib/ticket';
 
 const BENEFIT = 'Keep its photos in one place, and get a reminder before it’s due.';
-const filterOptions = [{ value: null, label: 'All' }, ...ticketStatusOptions];
+const filterOptions = [{ value: null, label: 'All' }, ...TICKET_STATUS_OPTIONS];
 
 export function TicketsScreen({ navigation }: StackScreenProps<'Tickets'>) {
   const tickets = useTickets();
@@ -75,7 +75,7 @@ export function TicketsScreen({ navigation }: StackScreenProps<'Tickets'>) {
           <EmptyState
             icon="receipt-outline"
             tone="neutral"
-            title={`No ${ticketStatuses[status].label.toLowerCase()} tickets`}
+            title={`No ${TICKET_STATUSES[status].label.toLowerCase()} tickets`}
             action={{ label: 'Show all tickets', onPress: () => setStatus(null) }}
           />
         ) : (

@@ -29,8 +29,8 @@ export function usePermits() {
   const { rows: vehicles } = useVehicles();
   const rows = useMemo(
     () =>
-      excludeOrphanedPermits(collection.rows, vehicles).sort((a, b) =>
-        a.expiresOn.localeCompare(b.expiresOn),
+      excludeOrphanedPermits(collection.rows, vehicles).sort((first, second) =>
+        first.expiresOn.localeCompare(second.expiresOn),
       ),
     [collection.rows, vehicles],
   );

@@ -17,7 +17,10 @@ export const vehicleCollection: Collection<Vehicle, VehicleInput> = {
 export function useVehicles() {
   const collection = useSyncedCollection(vehicleCollection);
   const rows = useMemo(
-    () => [...collection.rows].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
+    () =>
+      [...collection.rows].sort(
+        (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+      ),
     [collection.rows],
   );
   return { ...collection, rows };

@@ -14,7 +14,7 @@ import { spacing } from '@/theme/metrics';
 
 import type { Permit } from '../api/use-permits';
 import type { Vehicle } from '../api/use-vehicles';
-import { describePermitExpiry, formatPermitZone } from '../lib/permits';
+import { describePermitExpiry, formatPermitZone } from '../lib/permit';
 import { LicensePlate } from './license-plate';
 
 interface VehicleCardProps {

@@ -18,8 +18,8 @@ import { MissingRecordScreen } from '../components/missing-record-screen';
 import { PermitAreaNotice } from '../components/permit-area-notice';
 import { SaveFooter } from '../components/save-footer';
 import { useRecordForm } from '../hooks/use-record-form';
+import { isStreetPermit, PERMIT_REMINDER_DAYS, PERMIT_TYPES } from '../lib/permit';
 import { validatePermit } from '../lib/permit-form';
-import { isStreetPermit, PERMIT_REMINDER_DAYS, PERMIT_TYPES } from '../lib/permits';
 
 const typeOptions = PERMIT_TYPES.map((type) => ({ value: type, label: type }));
 

@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/use-theme';
 import { buildCurbLine } from '../lib/build-curb-line';
 import type { Curb } from '../lib/get-curbs';
 
-/** Returns a function that styles a curb by availability. A closed curb is closed however empty. */
+/** Returns a function that styles a curb by availability. A closure overrides availability. */
 export function useBuildCurbLine(metersPerDp: number): (curb: Curb) => MapLine {
   const colors = useTheme().map;
   const { getAvailability } = useAvailability();

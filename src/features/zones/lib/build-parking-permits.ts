@@ -1,6 +1,6 @@
 import type { Permit } from '@/features/vehicles/api/use-permits';
 import type { Vehicle } from '@/features/vehicles/api/use-vehicles';
-import { isStreetPermit } from '@/features/vehicles/lib/permits';
+import { isStreetPermit } from '@/features/vehicles/lib/permit';
 
 import type { ParkingPermit } from './apply-permits';
 import { getPermitExpiry } from './get-permit-expiry';

@@ -74,7 +74,7 @@ export function findNearestZones(
   return results;
 }
 
-/** A curb's line is too thin to hit, so a tap selects the nearest zone within a thumb's width. */
+/** A curb's line is too thin to hit, so a tap selects the nearest zone within `TAP_TOLERANCE_DP`. */
 export function findTappedZone(
   tiles: readonly ZoneTile[],
   origin: Point,

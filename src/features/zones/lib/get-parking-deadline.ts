@@ -115,7 +115,7 @@ function findLimitExpiry({ timeLimitMin, windows }: Rule, now: number): Restrict
   return null;
 }
 
-function getLongestStay(zone: DeadlineZone, context: DeadlineContext): Restriction | null {
+function getMaximumStay(zone: DeadlineZone, context: DeadlineContext): Restriction | null {
   const { now, maxParkingHours: hours } = context;
   const { kind, timeLimitMin } = zone;
   if (kind === 'curb') {
@@ -173,7 +173,7 @@ export function getParkingDeadline(zone: DeadlineZone, context: DeadlineContext)
   const [restriction = null] = [
     findClosure(rules, context),
     ...rules.map((rule) => findLimitExpiry(rule, now)),
-    getLongestStay(zone, context),
+    getMaximumStay(zone, context),
   ]
     .filter((candidate) => candidate !== null)
     .sort((first, second) => first.startsAt - second.startsAt);

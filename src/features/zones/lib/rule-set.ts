@@ -40,7 +40,9 @@ export function findNextWindow(rule: Rule, instant: number): TimeWindow | undefi
 /** Sorts `windows` and joins those that overlap or touch. */
 function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
   const merged: TimeWindow[] = [];
-  for (const { startsAt, endsAt } of [...windows].sort((a, b) => a.startsAt - b.startsAt)) {
+  for (const { startsAt, endsAt } of [...windows].sort(
+    (first, second) => first.startsAt - second.startsAt,
+  )) {
     const previous = merged.at(-1);
     if (previous && startsAt <= previous.endsAt) {
       previous.endsAt = Math.max(previous.endsAt, endsAt);

@@ -6,7 +6,7 @@ import {
   getParkingDeadline,
 } from './get-parking-deadline';
 
-/** What decides a zone's deadline. Equal profiles are one object, so they serve as cache keys. */
+/** The fields that determine a zone's deadline. Equal profiles are one object, so they serve as cache keys. */
 export type ZoneProfile = DeadlineZone;
 
 /** A city has a few thousand distinct profiles, however many zones it has. */

@@ -8,15 +8,15 @@ export const MAX_PHOTO_COUNT = 5;
 export const TICKET_REMINDER_DAYS = 3;
 const RELATIVE_DATE_DAYS = 7;
 
-export const ticketStatuses: Record<TicketStatus, { label: string; tone: Tone; rank: number }> = {
+export const TICKET_STATUSES: Record<TicketStatus, { label: string; tone: Tone; rank: number }> = {
   unpaid: { label: 'Unpaid', tone: 'danger', rank: 0 },
   contested: { label: 'Contested', tone: 'warning', rank: 1 },
   paid: { label: 'Paid', tone: 'success', rank: 2 },
   dismissed: { label: 'Dismissed', tone: 'neutral', rank: 2 },
 };
 
-export const ticketStatusOptions = (['unpaid', 'contested', 'paid', 'dismissed'] as const).map(
-  (value) => ({ value, label: ticketStatuses[value].label }),
+export const TICKET_STATUS_OPTIONS = (['unpaid', 'contested', 'paid', 'dismissed'] as const).map(
+  (value) => ({ value, label: TICKET_STATUSES[value].label }),
 );
 
 export const isOpenTicket = ({ status }: Ticket) => status === 'unpaid' || status === 'contested';
@@ -30,7 +30,7 @@ export const hasDueReminder = (ticket: Pick<Ticket, 'status' | 'dueOn'>, today: 
 /** Unpaid and then contested tickets by due date, followed by the rest, newest first. */
 export function compareTickets(first: Ticket, second: Ticket): number {
   return (
-    ticketStatuses[first.status].rank - ticketStatuses[second.status].rank ||
+    TICKET_STATUSES[first.status].rank - TICKET_STATUSES[second.status].rank ||
     (isOpenTicket(first)
       ? countDaysBetween(second.dueOn, first.dueOn)
       : countDaysBetween(first.issuedOn, second.issuedOn))

@@ -1,5 +1,5 @@
+import { describePermitExpiry, formatPermitZone, isStreetPermit, PERMIT_TYPES } from './permit';
 import { findPermitArea } from './permit-form';
-import { describePermitExpiry, formatPermitZone, isStreetPermit, PERMIT_TYPES } from './permits';
 
 test.each([
   ['3', '3'],

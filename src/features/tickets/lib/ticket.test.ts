@@ -1,5 +1,5 @@
 import { buildTicket } from '../../../../dev/testing/ticket-fixtures';
-import { compareTickets, describeTicketDate, getTicketTotals, isOverdue } from './tickets';
+import { compareTickets, describeTicketDate, getTicketTotals, isOverdue } from './ticket';
 
 const TODAY = '2027-01-11';
 
