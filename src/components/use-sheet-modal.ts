@@ -1,6 +1,8 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useBackHandler } from '@/lib/use-back-handler';
 
 import { useHideCoveredContent } from './sheet-provider';
 import { useIsScreenFocused } from './use-is-screen-focused';
@@ -29,14 +31,7 @@ export function useSheetModal(isOpen: boolean, onClose: () => void) {
     }
   }, [isVisible, dismissCount]);
 
-  useEffect(() => {
-    if (!isVisible) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useBackHandler(isVisible, onClose);
 
   function handleDismiss() {
     const isUserDismissal = statusRef.current === 'presented';

@@ -38,7 +38,7 @@ type StringFieldName<Values> = {
   [Name in keyof Values & string]: Values[Name] extends string ? Name : never;
 }[keyof Values & string];
 
-/** Returns the props that bind a `TextField`, `DateField` or `TimeField` to a Formik field. */
+/** Returns the props that bind a `TextField` or `DateField` to a Formik field. */
 export function getFieldProps<Values>(
   form: Pick<FormikProps<Values>, 'getFieldMeta' | 'setFieldValue' | 'setFieldTouched'>,
   name: StringFieldName<Values>,

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import { useSession } from '@/api/use-session';
 import { playConfirmHaptic } from '@/lib/haptics';
+import { useBackHandler } from '@/lib/use-back-handler';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import type { SentCode } from '../api/use-email-sign-in';
@@ -24,14 +24,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
     navigation.goBack();
   }, [token, navigation]);
 
-  useEffect(() => {
-    if (!sentCode) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSentCode(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [sentCode]);
+  useBackHandler(sentCode !== null, showEmailStep);
 
   function showCodeStep(nextSentCode: SentCode) {
     setLastEmail(nextSentCode.email);

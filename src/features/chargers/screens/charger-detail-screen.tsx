@@ -3,8 +3,8 @@ import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { SkeletonList } from '@/components/skeleton';
+import { useOpenDirections } from '@/components/use-open-directions';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
-import { openDirections } from '@/lib/open-directions';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { useChargers } from '../api/use-chargers';
@@ -12,6 +12,7 @@ import { ChargerDetails } from '../components/charger-details';
 
 export function ChargerDetailScreen({ navigation, route }: StackScreenProps<'ChargerDetail'>) {
   const { data, fetchedAt, error, refetch } = useChargers();
+  const openDirections = useOpenDirections();
   const charger = data?.items.find(({ id }) => id === route.params.chargerId);
 
   function renderContent() {

@@ -6,13 +6,13 @@ import { getErrorMessage } from '@/api/api-error';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { createFormValidator, getFieldProps, limitCharacters } from '@/lib/form-validation';
+import { buildOptionalTextSchema, createFormValidator, getFieldProps } from '@/lib/form-validation';
 import { playConfirmHaptic } from '@/lib/haptics';
 
 const MAX_LABEL_LENGTH = 30;
 
 const validate = createFormValidator<{ label: string }>(
-  Joi.object({ label: Joi.string().trim().allow('').custom(limitCharacters(MAX_LABEL_LENGTH)) }),
+  Joi.object({ label: buildOptionalTextSchema(MAX_LABEL_LENGTH) }),
 );
 
 interface FavoriteSheetProps {

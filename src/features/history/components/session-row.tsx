@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
-import { formatDate } from '@/lib/format-date';
+import { formatCompactDate } from '@/lib/format-date';
 import { formatDuration } from '@/lib/format-duration';
 import { formatMoney } from '@/lib/format-number';
 import { formatTime } from '@/lib/format-time';
@@ -22,8 +22,7 @@ interface SessionRowProps {
 export function SessionRow({ session, today, timeZone }: SessionRowProps) {
   const navigation = useNavigation();
   const { zoneId, cost, startedAt, isRunning } = session;
-  const date = getZonedDate(startedAt, timeZone);
-  const dateText = formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear');
+  const dateText = formatCompactDate(getZonedDate(startedAt, timeZone), today);
 
   return (
     <ListGroup>

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
-import { VehicleField } from '@/features/tickets/components/vehicle-field';
+import { VehicleField } from '@/features/vehicles/components/vehicle-field';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { getFieldProps } from '@/lib/form-validation';
 import { formatShortDayTime } from '@/lib/format-time';

@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '@/components/icon-button';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
-import { useToast } from '@/components/toast';
+import { useOpenDirections } from '@/components/use-open-directions';
 import { useNotificationPreferences } from '@/features/reminders/api/use-notification-preferences';
 import { useNotificationPermission } from '@/features/reminders/hooks/use-notification-permission';
 import { buildTimerReminders } from '@/features/reminders/lib/build-timer-reminders';
 import { formatShortDayTime } from '@/lib/format-time';
-import { openDirections } from '@/lib/open-directions';
 
 import { describeMoveWarning, describeSpot } from '../lib/describe-timer';
 import type { Timer } from '../lib/timers';
@@ -21,7 +20,7 @@ interface TimerDetailsProps {
 
 export function TimerDetails({ timer, now, timeZone }: TimerDetailsProps) {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const openDirections = useOpenDirections();
   const permission = useNotificationPermission();
   const preference = useNotificationPreferences().getPreference('meter');
   const { zoneId, zoneName, lat, lng } = timer.session;
@@ -36,11 +35,7 @@ export function TimerDetails({ timer, now, timeZone }: TimerDetailsProps) {
     <IconButton
       icon="walk-outline"
       label="Walk back to the car"
-      onPress={() =>
-        openDirections({ lat, lng }, 'walking').catch(() =>
-          showToast({ tone: 'danger', title: 'Couldn’t open a maps app' }),
-        )
-      }
+      onPress={() => openDirections({ lat, lng }, 'walking')}
     />
   );
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import { useDevicePreferences } from '@/lib/device-preferences';
+import { useBackHandler } from '@/lib/use-back-handler';
 
 import { AccountStep } from '../components/account-step';
 import { LocationStep } from '../components/location-step';
@@ -13,14 +13,7 @@ export function OnboardingScreen() {
   const { updatePreferences } = useDevicePreferences();
   const [stepIndex, setStepIndex] = useState(0);
 
-  useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
+  useBackHandler(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   function finishOnboarding(routeNames: ('Tabs' | 'SignIn')[]) {
     updatePreferences({ hasSeenOnboarding: true });

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/api-error';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { useConfirm } from '@/components/confirm';
 import { IconTile } from '@/components/icon-tile';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { PinPicker } from '@/features/map/components/pin-picker';
 import { RejectedWriteNotice } from '@/sync/components/rejected-write-notice';
 import { SyncBadge } from '@/sync/components/sync-badge';
@@ -22,7 +21,7 @@ export function PlaceCard({ place }: { place: Place }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { remove, discard } = usePlaces();
   const { id, kind, lat, lng, sync } = place;
   const title = PLACE_TITLES[kind];
@@ -37,9 +36,7 @@ export function PlaceCard({ place }: { place: Place }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await remove(id).catch((error) =>
-      showToast({ tone: 'danger', title: 'Couldn’t remove', message: getErrorMessage(error) }),
-    );
+    await remove(id).catch((error) => showErrorToast('Couldn’t remove', error));
   }
 
   return (

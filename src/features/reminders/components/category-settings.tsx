@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { TimeDialog } from '@/components/time-field';
+import { TimeDialog } from '@/components/time-dialog';
 import { formatTimeOfDay } from '@/lib/format-time';
 import { createStyles } from '@/theme/create-styles';
 

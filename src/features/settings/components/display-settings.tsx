@@ -1,8 +1,7 @@
-import { getErrorMessage } from '@/api/api-error';
 import { ListGroup } from '@/components/list-group';
 import { RadioRow } from '@/components/radio-row';
 import { SectionLabel } from '@/components/section-label';
-import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useProfile } from '@/features/auth/api/use-profile';
 import { useDevicePreferences } from '@/lib/device-preferences';
 import type { ThemePreference, Units } from '@/lib/device-preferences-storage';
@@ -20,17 +19,13 @@ const UNIT_OPTIONS: { value: Units; title: string }[] = [
 export function DisplaySettings() {
   const { preferences, updatePreferences } = useDevicePreferences();
   const { profile, updateProfile } = useProfile();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   function selectTheme(theme: ThemePreference) {
     updatePreferences({ theme });
     if (!profile || profile.theme === theme) return;
     updateProfile({ theme }).catch((error: unknown) =>
-      showToast({
-        tone: 'danger',
-        title: 'Couldn’t save the theme',
-        message: getErrorMessage(error),
-      }),
+      showErrorToast('Couldn’t save the theme', error),
     );
   }
 

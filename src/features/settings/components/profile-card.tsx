@@ -14,7 +14,7 @@ import { SkeletonList } from '@/components/skeleton';
 import { TextField } from '@/components/text-field';
 import { PROFILE_RESOURCE, useProfile } from '@/features/auth/api/use-profile';
 import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
-import { createFormValidator, getFieldProps, limitCharacters } from '@/lib/form-validation';
+import { buildOptionalTextSchema, createFormValidator, getFieldProps } from '@/lib/form-validation';
 import { playConfirmHaptic } from '@/lib/haptics';
 import { SyncBadge } from '@/sync/components/sync-badge';
 import { useQueuedWrites } from '@/sync/use-queued-writes';
@@ -22,7 +22,7 @@ import { useQueuedWrites } from '@/sync/use-queued-writes';
 const MAX_NAME_LENGTH = 50;
 
 const validate = createFormValidator<{ name: string }>(
-  Joi.object({ name: Joi.string().trim().allow('').custom(limitCharacters(MAX_NAME_LENGTH)) }),
+  Joi.object({ name: buildOptionalTextSchema(MAX_NAME_LENGTH) }),
 );
 
 export function ProfileCard() {

@@ -1,10 +1,10 @@
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '@/api/api-error';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { useToast } from '@/components/toast';
+import { useErrorToast } from '@/components/use-error-toast';
 import { useCity } from '@/features/zones/api/use-city';
 import { playConfirmHaptic } from '@/lib/haptics';
 
@@ -15,13 +15,14 @@ export function PaymentActions({ ticket, today }: { ticket: Ticket; today: strin
   const { update } = useTickets();
   const paymentUrl = useCity().data?.tickets.paymentUrl;
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   async function saveTicket(input: TicketInput): Promise<boolean> {
     try {
       await update(ticket.id, input);
       return true;
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Couldn’t save', message: getErrorMessage(error) });
+      showErrorToast('Couldn’t save', error);
       return false;
     }
   }

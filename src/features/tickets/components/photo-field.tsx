@@ -3,12 +3,12 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
+import { FullScreenModal } from '@/components/full-screen-modal';
 import { Row } from '@/components/row';
 import { useServices } from '@/services/services';
 
 import { MAX_PHOTO_COUNT } from '../lib/ticket';
 import type { TicketPhoto } from '../lib/ticket-photos';
-import { FullScreenModal } from './full-screen-modal';
 import { PhotoGrid } from './photo-grid';
 
 const LIMIT_MESSAGE = `A ticket holds up to ${MAX_PHOTO_COUNT} photos.`;

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
+import { FullScreenModal } from '@/components/full-screen-modal';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { ZoomableView } from '@/components/zoomable-view';
 
 import type { TicketPhoto } from '../lib/ticket-photos';
-import { FullScreenModal } from './full-screen-modal';
 import { PhotoImage } from './photo-image';
-import { ZoomableView } from './zoomable-view';
 
 interface PhotoViewerProps {
   photos: TicketPhoto[];

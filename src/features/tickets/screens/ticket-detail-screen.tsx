@@ -1,5 +1,6 @@
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
+import { DeleteRecordButton } from '@/components/delete-record-button';
 import { IconButton } from '@/components/icon-button';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
@@ -7,7 +8,6 @@ import { Screen } from '@/components/screen';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 import { ReminderStatus } from '@/features/reminders/components/reminder-status';
-import { DeleteRecordButton } from '@/features/vehicles/components/delete-record-button';
 import { MissingRecordScreen } from '@/features/vehicles/components/missing-record-screen';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
 import { useToday } from '@/features/zones/hooks/use-today';

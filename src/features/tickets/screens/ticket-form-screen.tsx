@@ -2,16 +2,16 @@ import { Card } from '@/components/card';
 import { DateField } from '@/components/date-field';
 import { Field } from '@/components/field';
 import { FilterChips } from '@/components/filter-chips';
+import { SaveFooter } from '@/components/save-footer';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
 import { MissingRecordScreen } from '@/features/vehicles/components/missing-record-screen';
-import { SaveFooter } from '@/features/vehicles/components/save-footer';
+import { VehicleField } from '@/features/vehicles/components/vehicle-field';
 import { getFieldProps } from '@/lib/form-validation';
 import type { StackScreenProps } from '@/navigation/routes';
 
 import { useTickets } from '../api/use-tickets';
 import { PhotoField } from '../components/photo-field';
-import { VehicleField } from '../components/vehicle-field';
 import { useTicketForm } from '../hooks/use-ticket-form';
 import { TICKET_STATUS_OPTIONS } from '../lib/ticket';
 import { amountMask, MAX_NOTES_LENGTH } from '../lib/ticket-form';

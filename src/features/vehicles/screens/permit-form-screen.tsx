@@ -1,8 +1,10 @@
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { DateField } from '@/components/date-field';
+import { DeleteRecordButton } from '@/components/delete-record-button';
 import { Field } from '@/components/field';
 import { FilterChips } from '@/components/filter-chips';
+import { SaveFooter } from '@/components/save-footer';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
 import { useToday } from '@/features/zones/hooks/use-today';
@@ -13,10 +15,8 @@ import type { Synced } from '@/sync/overlay-writes';
 
 import { type Permit, type PermitInput, usePermits } from '../api/use-permits';
 import { useVehicles, type Vehicle } from '../api/use-vehicles';
-import { DeleteRecordButton } from '../components/delete-record-button';
 import { MissingRecordScreen } from '../components/missing-record-screen';
 import { PermitAreaNotice } from '../components/permit-area-notice';
-import { SaveFooter } from '../components/save-footer';
 import { useRecordForm } from '../hooks/use-record-form';
 import { isStreetPermit, PERMIT_REMINDER_DAYS, PERMIT_TYPES } from '../lib/permit';
 import { validatePermit } from '../lib/permit-form';

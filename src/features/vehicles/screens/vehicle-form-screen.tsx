@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
+import { DeleteRecordButton } from '@/components/delete-record-button';
 import { ListGroup } from '@/components/list-group';
 import { Row } from '@/components/row';
+import { SaveFooter } from '@/components/save-footer';
 import { Screen } from '@/components/screen';
 import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
@@ -13,9 +15,7 @@ import { RejectedWriteNotice } from '@/sync/components/rejected-write-notice';
 import type { Synced } from '@/sync/overlay-writes';
 
 import { useVehicles, type Vehicle, type VehicleInput } from '../api/use-vehicles';
-import { DeleteRecordButton } from '../components/delete-record-button';
 import { MissingRecordScreen } from '../components/missing-record-screen';
-import { SaveFooter } from '../components/save-footer';
 import { useRecordForm } from '../hooks/use-record-form';
 import { toVehicleInput, validateVehicle } from '../lib/vehicle-form';
 

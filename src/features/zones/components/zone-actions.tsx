@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
-import { useToast } from '@/components/toast';
-import { openDirections } from '@/lib/open-directions';
+import { useOpenDirections } from '@/components/use-open-directions';
 import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 
 import type { Zone } from '../lib/zone';
@@ -19,14 +18,12 @@ interface ZoneActionsProps {
 
 export function ZoneActions({ zone, isClosed, onSelectZone }: ZoneActionsProps) {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const openDirections = useOpenDirections();
   const isCompact = useIsCompactWidth();
   const isFree = zone.ratePerHour === 0;
 
   function navigateToZone() {
-    openDirections(zone.center, 'driving').catch(() =>
-      showToast({ tone: 'danger', title: 'Couldn’t open a maps app' }),
-    );
+    openDirections(zone.center, 'driving');
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { FormikProps } from 'formik';
 
-import { Button } from '@/components/button';
-import { Text } from '@/components/text';
+import { Button } from './button';
+import { Text } from './text';
 
 interface SaveFooterProps {
   label: string;

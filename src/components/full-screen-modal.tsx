@@ -3,10 +3,11 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/icon-button';
-import { ScreenHeader } from '@/components/screen-header';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/metrics';
+
+import { IconButton } from './icon-button';
+import { ScreenHeader } from './screen-header';
 
 interface FullScreenModalProps extends PropsWithChildren {
   title: string;

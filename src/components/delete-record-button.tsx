@@ -1,8 +1,9 @@
-import { getErrorMessage } from '@/api/api-error';
-import { Button } from '@/components/button';
-import { useConfirm } from '@/components/confirm';
-import { useToast } from '@/components/toast';
 import { capitalizeFirst } from '@/lib/text';
+
+import { Button } from './button';
+import { useConfirm } from './confirm';
+import { useToast } from './toast';
+import { useErrorToast } from './use-error-toast';
 
 interface DeleteRecordButtonProps {
   recordName: string;
@@ -20,6 +21,7 @@ export function DeleteRecordButton({
 }: DeleteRecordButtonProps) {
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   async function deleteRecord() {
     const title = `Delete this ${recordName}?`;
@@ -30,7 +32,7 @@ export function DeleteRecordButton({
       await onDelete();
       showToast({ title: `${capitalizeFirst(recordName)} deleted` });
     } catch (error) {
-      showToast({ tone: 'danger', title: 'Couldn’t delete', message: getErrorMessage(error) });
+      showErrorToast('Couldn’t delete', error);
     }
   }
 

@@ -3,17 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { TimePicker } from 'react-native-paper-dates';
 
 import { padTwoDigits, parseTimeOfDay } from '@/lib/date-only';
-import { formatTimeOfDay } from '@/lib/format-time';
 import { spacing } from '@/theme/metrics';
 
 import { Dialog } from './dialog';
 import { InlineAction } from './inline-action';
-import {
-  PICKER_LOCALE,
-  PickerField,
-  type PickerDialogProps,
-  type PickerValueProps,
-} from './picker-field';
+import { PICKER_LOCALE, type PickerDialogProps } from './picker-field';
 
 export function TimeDialog({ title, initialValue, onConfirm, onCancel }: PickerDialogProps) {
   const [time, setTime] = useState(parseTimeOfDay(initialValue));
@@ -47,19 +41,6 @@ export function TimeDialog({ title, initialValue, onConfirm, onCancel }: PickerD
         />
       </View>
     </Dialog>
-  );
-}
-
-/** `value` is `HH:mm` on a 24-hour clock. */
-export function TimeField(props: PickerValueProps) {
-  return (
-    <PickerField
-      {...props}
-      icon="time-outline"
-      valueText={props.value && formatTimeOfDay(props.value)}
-      placeholder="Choose a time"
-      PickerDialog={TimeDialog}
-    />
   );
 }
 

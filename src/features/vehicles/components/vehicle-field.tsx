@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { FilterChips } from '@/components/filter-chips';
-import { useVehicles } from '@/features/vehicles/api/use-vehicles';
+
+import { useVehicles } from '../api/use-vehicles';
 
 interface VehicleFieldProps {
   value: string | null;
