@@ -1,4 +1,5 @@
 import type { Point } from '@/lib/geometry';
+import { createStore } from '@/lib/store';
 import type { LocationPermission, LocationService, LocationState } from '@/services/location';
 
 /** The 300 block of W Mifflin St, inside the sample district. */
@@ -13,25 +14,20 @@ export interface FakeLocationService extends LocationService {
 export function createFakeLocationService(
   initialState: Partial<LocationState> = {},
 ): FakeLocationService {
-  const listeners = new Set<() => void>();
   let { permission = 'granted', position = DEFAULT_POSITION } = initialState;
-  let state = buildState();
+  const store = createStore(buildState());
 
   function buildState(): LocationState {
     return { permission, position: permission === 'granted' ? position : null };
   }
 
   function publishState() {
-    state = buildState();
-    listeners.forEach((listener) => listener());
+    store.setState(buildState());
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: store.getState,
+    subscribe: store.subscribe,
     async requestPermission() {
       if (permission === 'undetermined') {
         permission = 'granted';

@@ -33,7 +33,7 @@ export function buildSession(
 }
 
 /** The sessions' zone has `rules`. */
-export function buildSources(
+export function buildReminderSources(
   fields: Partial<ReminderSources>,
   rules: Schema<'RuleResponse'>[] = [],
 ): ReminderSources {

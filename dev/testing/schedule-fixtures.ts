@@ -106,3 +106,10 @@ export function buildSweepingSchedule(side: Night['side'], dates: string[]): Sch
   );
   return buildSchedule('sweeping', occurrences, { id: `sweeping:${side}`, side });
 }
+
+export function buildAlternateSideSchedule(nights: Night[]): Schedule {
+  const occurrences = nights.map(({ side, ...night }) =>
+    buildOccurrence(night.date, { ...night, parkingSide: side }),
+  );
+  return buildSchedule('alt_side', occurrences);
+}

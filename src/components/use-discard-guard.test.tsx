@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../dev/testing/press-button';
 import { renderComponent } from '../../dev/testing/render-component';
 import { Button } from './button';
 import { Screen } from './screen';
@@ -16,10 +17,6 @@ function DirtyForm() {
   }
 
   return <Screen title="Form" footer={<Button label="Save" onPress={saveForm} />} />;
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 beforeEach(() => renderComponent(DirtyForm));

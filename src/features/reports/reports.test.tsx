@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getTileKey } from '@/lib/geometry-tiles';
 
 import { DEFAULT_POSITION } from '../../../dev/fakes/location';
+import { pressButton } from '../../../dev/testing/press-button';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildCity } from '../../../dev/testing/schedule-fixtures';
 import { buildRuleList, buildZoneFeature } from '../../../dev/testing/zone-fixtures';
@@ -30,7 +31,7 @@ async function openReportSheet() {
     isSignedIn: true,
     responses: { ...cityResponses, 'POST /reports': {} },
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Report here' }));
+  await pressButton('Report here');
   await screen.findByText('301–353 W Mifflin St');
   return () => requests.filter(({ method, path }) => method === 'POST' && path === '/reports');
 }
@@ -99,7 +100,7 @@ test('the moderator queue sends Restore for a hidden report', async () => {
     },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Restore' }));
+  await pressButton('Restore');
 
   expect(await screen.findByText('Report restored')).toBeTruthy();
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
+import { pressButton } from '../../../dev/testing/press-button';
 import { renderComponent } from '../../../dev/testing/render-component';
 import { PhotoCamera } from './photo-camera';
 
@@ -17,11 +18,6 @@ jest.mock('expo-camera', () => ({
     render = () => null;
   },
 }));
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 beforeEach(() => {
   mockPermission.granted = true;

@@ -1,9 +1,10 @@
-import { buildPermit, buildTicket } from '../../../../dev/testing/ticket-fixtures';
+import { buildTicket } from '../../../../dev/testing/ticket-fixtures';
+import { buildPermit } from '../../../../dev/testing/vehicle-fixtures';
 import { describeTickets, describeVehicles } from './describe-records';
 
 const TODAY = '2027-01-11';
 
-it.each([
+test.each([
   ['2027-01-14', 'unpaid', 'Next due in 3 days'],
   ['2027-01-11', 'unpaid', 'Next due today'],
   ['2027-01-10', 'unpaid', '1 ticket overdue'],
@@ -12,7 +13,7 @@ it.each([
   expect(describeTickets([buildTicket({ dueOn, status })], TODAY)).toBe(expected);
 });
 
-it.each([
+test.each([
   ['2027-01-17', 'Area 3 permit ends in 6 days'],
   ['2027-08-31', '2 vehicles · 1 permit'],
   ['2027-01-10', '2 vehicles'],

@@ -4,6 +4,7 @@ import { storelessBillingService } from '@/services/native/billing';
 
 import { buildHistory, buildProfile } from '../../../../dev/testing/account-fixtures';
 import type { FakeResponses } from '../../../../dev/testing/fake-api';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { buildCity } from '../../../../dev/testing/schedule-fixtures';
 
@@ -15,18 +16,14 @@ function renderSignedIn(path: string, responses: FakeResponses = {}) {
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('Account', () => {
-  it('shows the time parked in the current month', async () => {
+  test('shows the time parked in the current month', async () => {
     await renderSignedIn('/account');
 
     expect(await screen.findByText('2.5 hr')).toBeTruthy();
   });
 
-  it.each([
+  test.each([
     ['moderator', 1],
     ['user', 0],
   ] as const)('shows a %s %d moderator rows', async (role, rowCount) => {
@@ -38,7 +35,7 @@ describe('Account', () => {
 });
 
 describe('History', () => {
-  it('shows the value of a pressed month', async () => {
+  test('shows the value of a pressed month', async () => {
     await renderSignedIn('/history');
     const chart = await screen.findByLabelText('Spend per month');
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 324 } } });
@@ -48,7 +45,7 @@ describe('History', () => {
     expect(screen.getByText('$4.50 meters · $0 tickets')).toBeTruthy();
   });
 
-  it('shows an ad once a cached premium profile lapses', async () => {
+  test('shows an ad once a cached premium profile lapses', async () => {
     const profile = buildProfile({ isPremium: true, premiumUntil: '2027-01-11T20:16:00Z' });
     await renderSignedIn('/history', { 'GET /me': profile });
     await screen.findByLabelText('Spend per month');
@@ -61,14 +58,14 @@ describe('History', () => {
 });
 
 describe('Premium', () => {
-  it('has no purchase button with the release’s billing service', async () => {
+  test('has no purchase button with the release’s billing service', async () => {
     await renderApp({ path: '/premium', services: { billing: storelessBillingService } });
 
     expect(await screen.findByText('Premium isn’t on sale yet')).toBeTruthy();
     expect(screen.queryByRole('button', { name: /Subscribe/ })).toBeNull();
   });
 
-  it('offers Retry when the store is unreachable', async () => {
+  test('offers Retry when the store is unreachable', async () => {
     const getOffer = () => Promise.reject(new Error('store timeout'));
     const billing = { ...storelessBillingService, getOffer };
     await renderApp({ path: '/premium', services: { billing } });
@@ -77,7 +74,7 @@ describe('Premium', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeTruthy();
   });
 
-  it('stays on free when the server refuses the receipt', async () => {
+  test('stays on free when the server refuses the receipt', async () => {
     const error = { code: 'receipt_invalid', message: 'We couldn’t verify that purchase.' };
     await renderSignedIn('/premium', {
       'POST /premium/receipts': Response.json(error, { status: 422 }),
@@ -91,7 +88,7 @@ describe('Premium', () => {
 });
 
 describe('Settings', () => {
-  it('sends no request when the deletion is cancelled', async () => {
+  test('sends no request when the deletion is cancelled', async () => {
     const { requests } = await renderSignedIn('/settings');
     await pressButton(/Delete account/);
 
@@ -103,7 +100,7 @@ describe('Settings', () => {
 });
 
 describe('Data sources', () => {
-  it.each([
+  test.each([
     ['2027-01-11T18:00:00Z', 'Updated 2 hr ago'],
     ['2027-01-02T18:00:00Z', 'Updated 9 days ago · may be outdated'],
     [null, 'Not loaded yet'],

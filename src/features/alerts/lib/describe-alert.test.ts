@@ -9,7 +9,7 @@ import {
 const NOW = Date.parse('2027-01-11T20:14:00Z');
 
 describe('formatAlertPeriod', () => {
-  it.each([
+  test.each([
     [{}, 'until Wed 7 AM'],
     [{ effective: '2027-01-12T00:00:00Z' }, 'from 6:00 PM until Wed 7 AM'],
     [{ source: 'city' as const }, 'posted 2 hr ago'],
@@ -31,13 +31,13 @@ describe('formatCoveredPlaces', () => {
   const work = { label: 'Work', point: { lat: 1.5, lng: 1 } };
   const position = { label: 'your location', point: { lat: 5, lng: 5 } };
 
-  it('names only the places inside the area', () => {
+  test('names only the places inside the area', () => {
     const alert = buildAlert({ areaRings: [ring] });
 
     expect(formatCoveredPlaces(alert, [position, home, work])).toBe('Includes Home and Work');
   });
 
-  it('returns null for a citywide alert', () => {
+  test('returns null for a citywide alert', () => {
     expect(formatCoveredPlaces(buildAlert(), [home])).toBeNull();
   });
 });
@@ -45,17 +45,17 @@ describe('formatCoveredPlaces', () => {
 describe('describeOverdueChecks', () => {
   const checkTimes = { weather: '2027-01-11T19:59:00Z', city: '2027-01-11T19:58:00Z' };
 
-  it('names only the source checked over 15 minutes ago', () => {
+  test('names only the source checked over 15 minutes ago', () => {
     expect(describeOverdueChecks(checkTimes, 'all', NOW)).toBe(
       'City notices were last checked 16 min ago.',
     );
   });
 
-  it('ignores a source that the filter hides', () => {
+  test('ignores a source that the filter hides', () => {
     expect(describeOverdueChecks(checkTimes, 'weather', NOW)).toBeNull();
   });
 
-  it('reports a source that was never checked', () => {
+  test('reports a source that was never checked', () => {
     expect(describeOverdueChecks({ ...checkTimes, weather: null }, 'weather', NOW)).toBe(
       'Weather alerts haven’t been checked yet.',
     );

@@ -8,7 +8,7 @@ function renderWithAlerts(path: string, alertList: object) {
 }
 
 describe('Alerts', () => {
-  it('keeps only severe and extreme alerts under Emergency', async () => {
+  test('keeps only severe and extreme alerts under Emergency', async () => {
     const warning = buildAlert({ id: 'alert-2', title: 'Blizzard Warning', severity: 'severe' });
     await renderWithAlerts('/alerts', buildAlertList([warning, buildAlert()]));
     await screen.findByText('Wind Advisory');
@@ -19,7 +19,7 @@ describe('Alerts', () => {
     expect(screen.queryByText('Wind Advisory')).toBeNull();
   });
 
-  it('removes a cached alert when it expires', async () => {
+  test('removes a cached alert when it expires', async () => {
     const alert = buildAlert({ expires: '2027-01-11T20:15:00Z' });
     await renderWithAlerts('/alerts', buildAlertList([alert]));
     await screen.findByText('Wind Advisory');
@@ -29,7 +29,7 @@ describe('Alerts', () => {
     expect(await screen.findByText('No alerts right now')).toBeTruthy();
   });
 
-  it('does not claim that there are no alerts after an overdue check', async () => {
+  test('does not claim that there are no alerts after an overdue check', async () => {
     await renderWithAlerts('/alerts', buildAlertList([], '2027-01-11T19:50:00Z'));
 
     expect(await screen.findByText('Can’t confirm there are no alerts')).toBeTruthy();
@@ -37,14 +37,14 @@ describe('Alerts', () => {
 });
 
 describe('Alert detail', () => {
-  it('shows the instruction', async () => {
+  test('shows the instruction', async () => {
     const alert = buildAlert({ instruction: 'Stay indoors.' });
     await renderWithAlerts('/alerts/alert-1', buildAlertList([alert]));
 
     expect(await screen.findByText('Stay indoors.')).toBeTruthy();
   });
 
-  it('says when the alert has ended', async () => {
+  test('says when the alert has ended', async () => {
     await renderWithAlerts('/alerts/alert-1', buildAlertList([]));
 
     expect(await screen.findByText('This alert has ended')).toBeTruthy();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
@@ -8,6 +8,7 @@ import { ServicesProvider } from '@/services/services';
 import { DataProviders } from '@/sync/data-providers';
 
 import { installFakeApi } from '../../../../dev/testing/fake-api';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { createFakeServices } from '../../../../dev/testing/render-app';
 import { useProfile } from '../api/use-profile';
 import { useSignOut } from './use-sign-out';
@@ -21,10 +22,6 @@ function AccountControls() {
       <Button label="Leave" onPress={useSignOut()} />
     </>
   );
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(async () => {

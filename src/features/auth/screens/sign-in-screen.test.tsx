@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeOAuthBrowser } from '../../../../dev/fakes/oauth-browser';
 import { createUnsignedToken } from '../../../../dev/fakes/token-storage';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 
 const token = createUnsignedToken('a');
@@ -12,8 +13,6 @@ const responses = {
   'POST /auth/oauth/start': { authorizationUrl: 'http://127.0.0.1/authorize', verifier: 'v' },
   'POST /auth/oauth/token': { token },
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submitEmail(email, extraResponses = {}) {
   const app = await renderApp({ path: 'sign-in', responses: { ...responses, ...extraResponses } });

@@ -1,4 +1,4 @@
-import { buildCharger } from '../../../../dev/testing/alert-fixtures';
+import { buildCharger } from '../../../../dev/testing/charger-fixtures';
 import { formatPower, getMaxPowerKw, getPhoneUrl, hasConnector, sortByDistance } from './charger';
 
 test('a CCS charger does not match J1772', () => {

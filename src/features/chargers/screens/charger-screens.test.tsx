@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildCharger } from '../../../../dev/testing/alert-fixtures';
+import { buildCharger } from '../../../../dev/testing/charger-fixtures';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 
 const responses = {
@@ -12,7 +13,7 @@ test('Chargers offers every charger again when the plug filter matches none', as
   await renderApp({ path: '/chargers', responses });
   fireEvent.press(await screen.findByRole('radio', { name: 'CCS' }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all chargers' }));
+  await pressButton('Show all chargers');
 
   expect(await screen.findByText('Elm Street Lot')).toBeTruthy();
 });
@@ -28,7 +29,7 @@ test('Navigate hands the position to the maps app', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp({ path: '/chargers/1', responses });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Navigate' }));
+  await pressButton('Navigate');
 
   expect(openURL).toHaveBeenCalledWith(expect.stringContaining('43.074700,-89.384200'));
 });

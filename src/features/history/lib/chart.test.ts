@@ -5,7 +5,7 @@ const buildMonths = (...months: string[]) =>
   months.map((month) => ({ ...EMPTY_TOTALS, month: `${month}-01` }));
 
 describe('selectChartMonths', () => {
-  it('locks the months before the free range and names the partial one', () => {
+  test('locks the months before the free range and names the partial one', () => {
     const history = { months: buildMonths('2027-01'), startDate: '2026-12-12' };
 
     expect(selectChartMonths(history, 3).map(({ name, isLocked }) => [name, isLocked])).toEqual([
@@ -15,7 +15,7 @@ describe('selectChartMonths', () => {
     ]);
   });
 
-  it('pads the earliest page with unlocked months for premium', () => {
+  test('pads the earliest page with unlocked months for premium', () => {
     const history = { months: buildMonths('2026-11', '2026-12', '2027-01'), startDate: null };
 
     expect(selectChartMonths(history, 2, 1)).toMatchObject([
@@ -25,7 +25,7 @@ describe('selectChartMonths', () => {
   });
 });
 
-it.each([
+test.each([
   [0, 1, 2],
   [3, 1, 3],
   [7, 3, 3],
@@ -36,7 +36,7 @@ it.each([
   expect(buildAxis(maxValue)).toEqual({ step, sectionCount });
 });
 
-it.each([
+test.each([
   [0, '0 hr'],
   [45, '45 min'],
   [120, '2 hr'],
@@ -46,7 +46,7 @@ it.each([
   expect(formatParkedTime({ parkedMinutes })).toBe(expected);
 });
 
-it('adds meter and ticket spend across months', () => {
+test('adds meter and ticket spend across months', () => {
   const totals = sumTotals([
     { ...EMPTY_TOTALS, meterSpend: 0.1, ticketSpend: 25 },
     { ...EMPTY_TOTALS, meterSpend: 0.2 },

@@ -10,6 +10,7 @@ import {
   createFakeLocationService,
   DEFAULT_POSITION as position,
 } from '../../../../dev/fakes/location';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp, TEST_START_TIME } from '../../../../dev/testing/render-app';
 import { buildCity } from '../../../../dev/testing/schedule-fixtures';
 import {
@@ -161,7 +162,7 @@ describe('Zone Detail', () => {
   test('Navigate aims at the middle of the curb', async () => {
     await renderParking({ path: '/zones/metered' });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Navigate' }));
+    await pressButton('Navigate');
 
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('43.072880,-89.388604'));
   });

@@ -1,4 +1,4 @@
-import { buildSession, buildSources } from '../../../../dev/testing/reminder-fixtures';
+import { buildReminderSources, buildSession } from '../../../../dev/testing/reminder-fixtures';
 import { buildRule, buildWindow, parseJanuaryTime } from '../../../../dev/testing/zone-fixtures';
 import { describeMoveWarning } from './describe-timer';
 import { buildTimers } from './timers';
@@ -13,7 +13,7 @@ test.each([
 ])('on %s, a meter paid until 15:00 warns "%s"', (time, title, subtitle) => {
   const now = parseJanuaryTime(time);
   const sessions = [buildSession('11 14:00', '11 15:00')];
-  const [timer] = buildTimers(buildSources({ sessions }, [towAwayRule]), now);
+  const [timer] = buildTimers(buildReminderSources({ sessions }, [towAwayRule]), now);
 
   expect(describeMoveWarning(timer, now, 'America/Chicago')).toMatchObject({ title, subtitle });
 });
@@ -28,7 +28,7 @@ test.each([
     buildRule({ kind: 'no_parking', windows: [buildWindow('11 07:00', '11 08:30')] }),
     buildRule({ kind: 'meter', timeLimitMin: 120, windows: [buildWindow('11 08:00', '11 18:00')] }),
   ];
-  const [timer] = buildTimers(buildSources({ sessions }, rules), now);
+  const [timer] = buildTimers(buildReminderSources({ sessions }, rules), now);
 
   expect(describeMoveWarning(timer, now, 'America/Chicago')).toMatchObject({ title, subtitle });
 });

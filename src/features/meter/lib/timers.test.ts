@@ -1,11 +1,11 @@
-import { buildSession, buildSources } from '../../../../dev/testing/reminder-fixtures';
+import { buildReminderSources, buildSession } from '../../../../dev/testing/reminder-fixtures';
 import { buildRule, buildWindow, parseJanuaryTime } from '../../../../dev/testing/zone-fixtures';
 import { formatTimeLeft } from './describe-timer';
 import { getTimerState } from './timer-schedule';
 import { buildTimers } from './timers';
 
 const listTimers = (fields, time, rules = []) =>
-  buildTimers(buildSources(fields, rules), parseJanuaryTime(time));
+  buildTimers(buildReminderSources(fields, rules), parseJanuaryTime(time));
 
 const residentialLimit = buildRule({
   kind: 'time_limit',

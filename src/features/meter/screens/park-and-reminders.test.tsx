@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../dev/testing/press-button';
 import { buildSession } from '../../../../dev/testing/reminder-fixtures';
 import { renderApp } from '../../../../dev/testing/render-app';
 import * as timerDetails from '../components/timer-details';
@@ -14,7 +15,7 @@ test('a timer is scheduled while its request is unanswered', async () => {
   const responses = { 'POST /meter-sessions': () => new Promise(() => {}) };
   const { fakes } = await renderApp({ path: '/park', isSignedIn: true, responses });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Start timer' }));
+  await pressButton('Start timer');
 
   expect(await screen.findByText('Waiting to sync')).toBeTruthy();
   await waitFor(() => expect(fakes.push.getState().scheduled).toHaveLength(2));

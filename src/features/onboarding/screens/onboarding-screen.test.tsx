@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { loadDevicePreferences } from '@/lib/device-preferences-storage';
 
 import { createFakeLocationService } from '../../../../dev/fakes/location';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 
 const LOCATION_BUTTON = Platform.OS === 'ios' ? 'Continue' : 'Use my location';
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function renderLocationStep(location = createFakeLocationService()) {
   await renderApp({ hasSeenOnboarding: false, services: { location } });

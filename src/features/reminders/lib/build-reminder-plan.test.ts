@@ -1,13 +1,15 @@
 import { addDays, toLocalDate } from '@/lib/date-only';
 
-import { buildSession, buildSources } from '../../../../dev/testing/reminder-fixtures';
+import { buildReminderSources, buildSession } from '../../../../dev/testing/reminder-fixtures';
 import {
+  buildAlternateSideSchedule,
   buildNights,
   buildOccurrence,
   buildPlace,
   buildSchedule,
   buildSweepingSchedule,
 } from '../../../../dev/testing/schedule-fixtures';
+import { buildTicket } from '../../../../dev/testing/ticket-fixtures';
 import { buildRule, buildWindow, parseJanuaryTime } from '../../../../dev/testing/zone-fixtures';
 import { buildReminderPlan } from './build-reminder-plan';
 
@@ -17,26 +19,13 @@ const MONDAY_MORNING = getLocalTime('2027-01-11', '08:00');
 const MONDAY_EVENING = getLocalTime('2027-01-11', '19:00');
 
 const listNotifications = (fields, now = MONDAY_MORNING, rules = []) =>
-  buildReminderPlan(buildSources(fields, rules), now).notifications;
+  buildReminderPlan(buildReminderSources(fields, rules), now).notifications;
 const buildHome = (...schedules) => ({ place: buildPlace(), schedules });
-const buildAlternateSide = (...options) =>
-  buildSchedule(
-    'alt_side',
-    buildNights(...options).map(({ side, ...night }) =>
-      buildOccurrence(night.date, { ...night, parkingSide: side }),
-    ),
-  );
-const buildTicket = (dueOn, status = 'unpaid') => ({
-  id: 'ticket',
-  location: '600 E Mifflin St',
-  amount: 35,
-  dueOn,
-  status,
-});
+const buildAlternateSide = (...options) => buildAlternateSideSchedule(buildNights(...options));
 
 describe('timers', () => {
   const now = parseJanuaryTime('11 14:00');
-  const closure = (start, end) =>
+  const buildClosure = (start, end) =>
     buildRule({ kind: 'no_parking', windows: [buildWindow(start, end)] });
 
   test('a meter started in the last minutes of one ban is reminded of the next', () => {
@@ -77,12 +66,14 @@ describe('timers', () => {
   test('a meter paid exactly to the deadline gets no extra reminder', () => {
     const sessions = [buildSession('11 14:00', '11 16:00')];
 
-    expect(listNotifications({ sessions }, now, [closure('11 16:00', '11 18:00')])).toHaveLength(1);
+    expect(
+      listNotifications({ sessions }, now, [buildClosure('11 16:00', '11 18:00')]),
+    ).toHaveLength(1);
   });
 
   test('an early-morning deadline is also announced the evening before', () => {
     const sessions = [buildSession('10 20:00', '12 08:00', { kind: 'deadline' })];
-    const rules = [closure('12 08:00', '12 12:00')];
+    const rules = [buildClosure('12 08:00', '12 12:00')];
 
     expect(listNotifications({ sessions }, parseJanuaryTime('10 20:00'), rules)).toMatchObject([
       { fireAt: MONDAY_EVENING },
@@ -92,15 +83,18 @@ describe('timers', () => {
 
   test('an afternoon deadline is not announced the evening before', () => {
     const sessions = [buildSession('10 20:00', '12 16:00', { kind: 'deadline' })];
-    const rules = [closure('12 16:00', '12 18:00')];
+    const rules = [buildClosure('12 16:00', '12 18:00')];
 
     expect(listNotifications({ sessions }, parseJanuaryTime('10 20:00'), rules)).toHaveLength(1);
   });
 
   test('a new rule that brings the deadline forward is announced once', () => {
     const sessions = [buildSession('11 10:00', '13 10:00', { kind: 'deadline' })];
-    const rules = [closure('11 17:00', '11 18:00')];
-    const { notifications, fireTimes } = buildReminderPlan(buildSources({ sessions }, rules), now);
+    const rules = [buildClosure('11 17:00', '11 18:00')];
+    const { notifications, fireTimes } = buildReminderPlan(
+      buildReminderSources({ sessions }, rules),
+      now,
+    );
 
     expect(notifications).toMatchObject([
       { fireAt: parseJanuaryTime('11 14:01'), title: 'Move your car by 5:00 PM' },
@@ -198,8 +192,8 @@ describe('due dates', () => {
     ['2027-01-13', '2027-01-11', 'Parking ticket due in 2 days'],
     ['2027-01-11', '2027-01-11', 'Parking ticket due today'],
   ])('a ticket due %s is reminded on %s', (dueOn, expectedDate, title) => {
-    expect(listNotifications({ tickets: [buildTicket(dueOn)] })).toMatchObject([
-      { fireAt: getLocalTime(expectedDate, '19:00'), title, url: 'evenside://tickets/ticket' },
+    expect(listNotifications({ tickets: [buildTicket({ dueOn })] })).toMatchObject([
+      { fireAt: getLocalTime(expectedDate, '19:00'), title, url: 'evenside://tickets/ticket-1' },
     ]);
   });
 
@@ -208,7 +202,7 @@ describe('due dates', () => {
     ['2027-01-20', 'dismissed'],
     ['2027-01-10', 'unpaid'],
   ])('a ticket due %s that is %s has no reminder', (dueOn, status) => {
-    expect(listNotifications({ tickets: [buildTicket(dueOn, status)] })).toEqual([]);
+    expect(listNotifications({ tickets: [buildTicket({ dueOn, status })] })).toEqual([]);
   });
 
   test.each([
@@ -223,8 +217,8 @@ describe('due dates', () => {
   });
 
   test('a ticket is not reminded again the next day', () => {
-    const tickets = [buildTicket('2027-01-14')];
-    const { fireTimes } = buildReminderPlan(buildSources({ tickets }), MONDAY_MORNING);
+    const tickets = [buildTicket({ dueOn: '2027-01-14' })];
+    const { fireTimes } = buildReminderPlan(buildReminderSources({ tickets }), MONDAY_MORNING);
 
     expect(listNotifications({ tickets, fireTimes }, MONDAY_EVENING + 1)).toEqual([]);
   });
@@ -235,7 +229,7 @@ describe('the limit of 60', () => {
 
   test('only the last notification says to open the app', () => {
     const { notifications, setThrough } = buildReminderPlan(
-      buildSources({ placeSchedules }),
+      buildReminderSources({ placeSchedules }),
       MONDAY_MORNING,
     );
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import {
   buildCity,
@@ -62,7 +63,7 @@ test('the place form saves the selected address', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Address'), '222 w main');
   fireEvent.press(await screen.findByText('222 W Main St'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Save as Work' }));
+  await pressButton('Save as Work');
 
   await waitFor(() =>
     expect(

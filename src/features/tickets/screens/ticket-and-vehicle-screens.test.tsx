@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { RecordedRequest } from '../../../../dev/testing/fake-api';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
-import { buildPermit, buildTicket, buildVehicle } from '../../../../dev/testing/ticket-fixtures';
+import { buildTicket } from '../../../../dev/testing/ticket-fixtures';
+import { buildPermit, buildVehicle } from '../../../../dev/testing/vehicle-fixtures';
 
 const paidTicket = buildTicket({ id: 'ticket-2', location: '400 W Main St', status: 'paid' });
 const responses = {
@@ -13,11 +15,6 @@ const responses = {
 };
 
 const renderScreen = (path: string) => renderApp({ path, isSignedIn: true, responses });
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 test('Tickets filters by status', async () => {
   await renderScreen('/tickets');
