@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { createFakeBillingService } from '../fakes/billing';
 import { createFakeLocationService } from '../fakes/location';
 import { setOffline } from './airplane-mode';
+import { setFontScale } from './font-scale';
 import { createBrowserMapService } from './map/map-service';
 import { popupOAuthBrowser } from './oauth-browser';
 import { browserPhotoService } from './photos/photo-service';
@@ -44,7 +45,7 @@ export function createStandIns() {
     tokenStorage: browserTokenStorage,
     SheetTextInput: TextInput,
   };
-  return { services, controls: { billing, location, push, setOffline } };
+  return { services, controls: { billing, location, push, setFontScale, setOffline } };
 }
 
 export type PreviewControls = ReturnType<typeof createStandIns>['controls'];

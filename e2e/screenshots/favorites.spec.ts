@@ -1,5 +1,5 @@
+import { failRequests, stallRequests } from '../support/api';
 import { expect, openApp, setOffline, test } from '../support/app';
-import { API_URL } from '../support/environment';
 import { waitForSheet } from '../support/locators';
 import { captureScreen } from '../support/screenshot';
 
@@ -35,14 +35,14 @@ test('favorites guest', async ({ page }) => {
 });
 
 test('favorites loading', async ({ page }) => {
-  await page.route(`${API_URL}/favorites`, () => {});
+  await stallRequests(page, path);
   await openApp(page, { path, email });
   await expect(page.getByRole('heading', { name: 'Favorites' })).toBeVisible();
   await captureScreen(page, 'favorites-loading');
 });
 
 test('favorites error', async ({ page }) => {
-  await page.route(`${API_URL}/favorites`, (route) => route.abort());
+  await failRequests(page, path);
   await openApp(page, { path, email });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'favorites-error');

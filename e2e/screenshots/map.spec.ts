@@ -1,3 +1,4 @@
+import { failRequests, stallRequests } from '../support/api';
 import { expect, openApp, setOffline, setTime, test } from '../support/app';
 import { pressMapKey, waitForMapIdle } from '../support/map';
 import { captureScreen } from '../support/screenshot';
@@ -75,6 +76,30 @@ test('zone detail: garage', async ({ page }) => {
   await expect(page.getByText('No time limit')).toBeVisible();
   await waitForMapIdle(page, 2);
   await captureScreen(page, 'zone-garage');
+});
+
+test('zone detail: loading', async ({ page }) => {
+  await stallRequests(page, `/zones/${zoneIdsByName.meter}`);
+  await stallRequests(page, '/rules');
+  await openApp(page, { path: `/zones/${zoneIdsByName.meter}` });
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  await captureScreen(page, 'zone-loading');
+});
+
+test('zone detail: error', async ({ page }) => {
+  await failRequests(page, '/rules');
+  await openApp(page, { path: `/zones/${zoneIdsByName.meter}` });
+  await expect(page.getByText('Couldn’t load this block')).toBeVisible();
+  await captureScreen(page, 'zone-error');
+});
+
+test('finder without location, and offline', async ({ page }) => {
+  await openApp(page, { email, path: '/finder', locationPermission: 'denied' });
+  await expect(page.getByText(/from Home/)).toBeVisible();
+  await expect(page.getByTestId('finder-result').first()).toBeVisible();
+  await setOffline(page, true);
+  await expect(page.getByText('Offline — data from').last()).toBeVisible();
+  await captureScreen(page, 'finder-denied-offline');
 });
 
 test('finder', async ({ page }) => {

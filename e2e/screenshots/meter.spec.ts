@@ -1,3 +1,4 @@
+import { failRequests, stallRequests } from '../support/api';
 import { expect, openApp, setOffline, test } from '../support/app';
 import { fillMeterForm, parkUntilDeadline, startMeter } from '../support/meter';
 import { setPushPermission } from '../support/push';
@@ -102,15 +103,16 @@ test('notification settings for a guest', async ({ page }) => {
   await captureScreen(page, 'notifications-guest');
 });
 
-test('notification settings loading and failing', async ({ page }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route('**/notification-preferences', (route) => failure.then(() => route.abort()));
+test('notification settings loading', async ({ page }) => {
+  await stallRequests(page, '/notification-preferences');
   await openApp(page, { path: '/settings/notifications', email: NEW_EMAIL });
   await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
   await captureScreen(page, 'notifications-loading');
+});
 
-  failRequests();
+test('notification settings failing', async ({ page }) => {
+  await failRequests(page, '/notification-preferences');
+  await openApp(page, { path: '/settings/notifications', email: NEW_EMAIL });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'notifications-error');
 });

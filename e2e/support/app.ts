@@ -1,4 +1,4 @@
-import { expect, type Page, test as base } from '@playwright/test';
+import { type ConsoleMessage, expect, type Page, test as base } from '@playwright/test';
 
 import type { PreviewSettings } from '../../dev/browser/preview-settings';
 import { callApi, createToken } from './api';
@@ -6,15 +6,34 @@ import { API_URL } from './environment';
 
 export { expect };
 
+const EXPECTED_MESSAGE_PATTERNS = [
+  // Chromium reports each failed request or socket, and its software WebGL renderer's stalls.
+  /^Failed to load resource/,
+  /^WebSocket connection to/,
+  /GL Driver Message/,
+  // Libraries request the native animation driver, which react-native-web lacks.
+  /^Animated: `useNativeDriver` is not supported/,
+];
+
+function isUnexpectedMessage(message: ConsoleMessage): boolean {
+  return (
+    ['warning', 'error'].includes(message.type()) &&
+    !EXPECTED_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()))
+  );
+}
+
 /** Every test starts from the seeded sample district on Monday 2027-01-11 at 14:14 in Madison. */
 export const test = base.extend<{ resetServer: void }>({
   resetServer: [
     async ({ page }, runTest) => {
-      const pageErrors: Error[] = [];
-      page.on('pageerror', (error) => pageErrors.push(error));
+      const problems: string[] = [];
+      page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        if (isUnexpectedMessage(message)) problems.push(message.text());
+      });
       await callApi('POST', '/dev/reset');
       await runTest();
-      expect(pageErrors).toEqual([]);
+      expect(problems, 'uncaught errors and console output').toEqual([]);
     },
     { auto: true },
   ],

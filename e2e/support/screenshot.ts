@@ -24,7 +24,16 @@ export async function captureScreen(page: Page, name: string) {
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
+/** Saves screenshots/<name>.large-text.png at 200% text size, which stays set on `page`. */
+export async function captureLargeText(page: Page, name: string) {
+  await page.evaluate(() => window.evenside.setFontScale(2));
+  await waitForRendering(page);
+  await page.screenshot({ path: `screenshots/${name}.large-text.png`, animations: 'disabled' });
+}
+
 async function waitForRendering(page: Page) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   // A theme or size change takes React, the layout observers and the map a few frames each.
   await page.evaluate(async () => {
     for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
