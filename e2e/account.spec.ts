@@ -106,7 +106,7 @@ test('kilometers apply to Finder', async ({ page }) => {
   await page.goto('/finder');
 
   await expect(page.getByText(/\d k?m\b/).first()).toBeVisible();
-  await expect(page.getByText(/\d (mi|ft)\b/)).toHaveCount(0);
+  await expect(page.getByText(/\d\s(mi|ft)\b/)).toHaveCount(0);
 });
 
 test('the display name is saved', async ({ page }) => {

@@ -24,3 +24,13 @@ test('keeps the chargers and the plug filter after an offline relaunch', async (
   await getButton(page, 'East Wash Fast Charging').click();
   await expect(page.getByText('$0.48 per kWh')).toBeVisible();
 });
+
+test('the map gives the distance to the nearest charger when none is in view', async ({ page }) => {
+  await openApp(page);
+
+  await page.getByRole('radio', { name: 'EV chargers' }).click();
+  await page.getByRole('radio', { name: 'CCS' }).click();
+
+  await expect(page.getByText('No chargers in view')).toBeVisible();
+  await expect(page.getByText('The nearest is 0.9 mi from your location')).toBeVisible();
+});

@@ -25,7 +25,7 @@ test('a guest adds a labeled favorite through sign-in', async ({ page }) => {
 test('each row shows availability and the deadline', async ({ page }) => {
   await openApp(page, { path: '/favorites', email: DRIVER_EMAIL });
 
-  await expect(getButton(page, /^By the library/)).toContainText(/Open\s*Park until 4:1\d PM/);
+  await expect(getButton(page, /^By the library/)).toContainText(/Open\s*Park until 4:1\d\sPM/);
   await expect(getButton(page, /^Show nights/)).toContainText(/85 open\s*No time limit/);
 });
 

@@ -94,7 +94,7 @@ test('an offline start shows the cached map and deadlines under the offline bann
   await setOffline(page, true);
 
   await page.reload();
-  await expect(page.getByText(/^Offline — data from 2:1\d PM$/)).toBeVisible();
+  await expect(page.getByText(/^Offline — data from 2:1\d\sPM$/)).toBeVisible();
   await waitForMapIdle(page, 50);
   await clickMapPoint(page, await getCurbMidpoint(TOW_AWAY_ZONE_ID));
 
@@ -130,7 +130,7 @@ test('with location denied, Finder measures from home', async ({ page }) => {
   await openApp(page, { email: DRIVER_EMAIL, path: '/finder', locationPermission: 'denied' });
 
   await expect(page.getByRole('heading', { name: /from Home$/ })).toBeVisible();
-  await expect(getResults(page).first()).toContainText(/^8\d\d–8\d\d E Dayton St.*\d\d ft/);
+  await expect(getResults(page).first()).toContainText(/^8\d\d–8\d\d E Dayton St.*\d\d\sft/);
 });
 
 test('Finder searches around an address', async ({ page }) => {
@@ -151,4 +151,13 @@ test('far from the city, Finder offers to search from downtown', async ({ page }
   await getButton(page, 'Search from downtown').click();
 
   await expect(getResults(page).first()).toBeVisible();
+});
+
+test('an exempt block shows no side rule until a snow emergency is declared', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByText('No side rule here tonight')).toBeVisible();
+
+  await callApi('POST', '/dev/alerts/snow-emergency');
+
+  await expect(page.getByText('Tonight: park on the even side')).toBeVisible();
 });

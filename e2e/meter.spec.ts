@@ -61,7 +61,7 @@ test('a timer starts in two taps from Zone Detail', async ({ page }) => {
   await getExactButton(page, 'Start timer').click();
 
   await expect(page.getByRole('timer')).toContainText('Ends 3:14 PM');
-  await expect(page.getByRole('tab', { name: 'Park' })).toContainText('60 min');
+  await expect(page.getByRole('tab', { name: 'Park, 60 min left' })).toContainText('60 min');
   await expect
     .poll(() => listServerSessions(DRIVER_EMAIL))
     .toContain('active 301–353 W Mifflin St');
@@ -242,7 +242,7 @@ test('a denied permission is shown on the timer, and granting it sets the remind
   await startMeter(page, 20, '5 min');
   await expect(page.getByText('Notifications are off')).toBeVisible();
 
-  await getExactButton(page, 'Open settings').click();
+  await getExactButton(page, 'Turn on').click();
 
   await expectParkingReminders(page).toHaveLength(2);
   await expect(page.getByText('Reminder at 2:29 PM')).toBeVisible();

@@ -1,5 +1,6 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { createStyles } from '@/theme/create-styles';
 import type { Tone } from '@/theme/palettes';
 import { useTheme } from '@/theme/use-theme';
@@ -23,7 +24,11 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'info', icon, action, style }: BannerProps) {
   const styles = useStyles();
   const { fill, border } = useTheme().tones[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
+  const actionButton = action && (
+    <InlineAction {...action} color={tone === 'neutral' ? 'accent' : tone} />
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -40,8 +45,9 @@ export function Banner({ message, title, tone = 'info', icon, action, style }: B
         <Text variant="label" color="secondary" weight={title ? 'regular' : 'medium'}>
           {message}
         </Text>
+        {isLargeText && actionButton}
       </View>
-      {action && <InlineAction {...action} color={tone === 'neutral' ? 'accent' : tone} />}
+      {!isLargeText && actionButton}
     </View>
   );
 }
@@ -55,5 +61,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     borderRadius: radii.md,
     borderWidth: 1,
   },
-  texts: { flex: 1, paddingVertical: 10 },
+  texts: { flex: 1, alignItems: 'flex-start', paddingVertical: 10 },
 }));

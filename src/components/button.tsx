@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors, tones, radii, shadows, sizes, spacing 
   text: {},
   floating: {
     backgroundColor: colors.card,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     borderRadius: radii.pill,
     boxShadow: shadows.floating,
   },

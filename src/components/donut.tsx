@@ -16,7 +16,9 @@ interface DonutProps extends PropsWithChildren {
 
 /** A progress ring. `children` are centered and must state the value in text. */
 export function Donut({ progress, tone = 'accent', size = 168, children }: DonutProps) {
-  const { colors } = useTheme();
+  const { colors, map } = useTheme();
+  // The light palette's `warning` is darkened for text, and reads as brown in a wide stroke.
+  const strokeColors = { ...colors, accent: colors.primary, warning: map.limited };
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
@@ -30,7 +32,7 @@ export function Donut({ progress, tone = 'accent', size = 168, children }: Donut
           {progress > 0 && (
             <Circle
               {...ring}
-              stroke={tone === 'accent' ? colors.primary : colors[tone]}
+              stroke={strokeColors[tone]}
               strokeLinecap="round"
               strokeDasharray={[circumference * Math.min(progress, 1), circumference]}
             />

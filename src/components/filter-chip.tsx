@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 import { createStyles } from '@/theme/create-styles';
 
 import { Icon, type IconName } from './icon';
@@ -24,6 +25,7 @@ export function FilterChip({
   onPress,
 }: FilterChipProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactWidth();
   const color = isSelected ? 'accent' : 'secondary';
   return (
     <PressableScale
@@ -34,7 +36,7 @@ export function FilterChip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} weight={isSelected ? 'semibold' : 'medium'}>
           {label}
@@ -45,10 +47,11 @@ export function FilterChip({
 }
 
 const useStyles = createStyles(({ colors, tones, radii, sizes, spacing }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
@@ -57,5 +60,6 @@ const useStyles = createStyles(({ colors, tones, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  compact: { paddingHorizontal: 10 },
   selected: { borderColor: colors.primary, backgroundColor: tones.accent.fill },
 }));

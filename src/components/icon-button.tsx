@@ -56,7 +56,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     height: sizes.control,
     backgroundColor: colors.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     boxShadow: shadows.floating,
   },
 }));

@@ -22,7 +22,6 @@ const styles = StyleSheet.create({
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    maxWidth: 140,
     justifyContent: 'center',
   },
 });

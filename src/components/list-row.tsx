@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { createStyles } from '@/theme/create-styles';
 import type { ColorName, Tone } from '@/theme/palettes';
 
@@ -49,10 +50,11 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const hasChevron = !!onPress && trailing === undefined && !action;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {!isLargeText && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}

@@ -28,7 +28,11 @@ export function ScreenHeader({ title, overline, actions, hasBackButton }: Screen
         <IconButton icon="chevron-back" label="Back" onPress={navigateBack} style={styles.back} />
       )}
       <View style={styles.titles}>
-        {!!overline && <Text variant="overline">{overline}</Text>}
+        {!!overline && (
+          <Text variant="overline" numberOfLines={2}>
+            {overline}
+          </Text>
+        )}
         <Text variant="title" role="heading">
           {title}
         </Text>

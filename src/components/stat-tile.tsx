@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import type { Tone } from '@/theme/palettes';
 
 import { Card } from './card';
@@ -16,9 +17,10 @@ interface StatTileProps {
 }
 
 export function StatTile({ icon, tone, value, label, onPress }: StatTileProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View>
         <Text variant={value.length > 6 ? 'cardTitle' : 'stat'} weight="bold" style={styles.value}>
           {value}

@@ -13,7 +13,16 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const LARGE_FONT_SIZE = 26;
+/** Headings scale less than body text, as the platforms' own text styles do. */
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= 26) return 1.4;
+  return fontSize >= 18 ? 1.75 : 2;
+}
+
+/** Prevents a line break inside "4:00 PM" or "0.2 mi". */
+function attachUnits(text: string): string {
+  return text.replace(/(\d) (AM|PM|ft|mi|km)\b/g, '$1\u00A0$2');
+}
 
 export function Text({
   variant = 'body',
@@ -28,8 +37,7 @@ export function Text({
   const { colors, fonts, typography } = useTheme();
   return (
     <PaperText
-      // Headlines scale less than body text, as the platforms' own text styles do.
-      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       {...props}
       style={[
         typography[variant],
@@ -39,7 +47,7 @@ export function Text({
         style,
       ]}
     >
-      {children}
+      {typeof children === 'string' ? attachUnits(children) : children}
     </PaperText>
   );
 }

@@ -1,13 +1,12 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { spacing } from '@/theme/metrics';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 /** Lays tiles out in two columns, or in one when the system text size is large. */
 export function TileGrid({ children }: PropsWithChildren) {
-  const flexBasis = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {Children.map(

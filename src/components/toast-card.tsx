@@ -91,7 +91,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     paddingRight: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: isDark ? colors.input : colors.card,
     boxShadow: shadows.floating,
     overflow: 'hidden',

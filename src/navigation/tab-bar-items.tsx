@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
@@ -10,7 +9,7 @@ const MAX_BADGE_COUNT = 9;
 // The bar has a fixed height, as the platforms' own tab bars do.
 const MAX_FONT_SCALE = 1.15;
 
-interface TabProps {
+export interface TabProps {
   label: string;
   icon: IconName;
   isSelected: boolean;
@@ -62,17 +61,18 @@ export function CenterTabItem({
   icon,
   isSelected,
   onPress,
-  children,
-}: TabProps & { children?: ReactNode }) {
+  isUrgent,
+  'aria-label': ariaLabel = label,
+}: TabProps & { isUrgent?: boolean; 'aria-label'?: string }) {
   const styles = useStyles();
   return (
     <View style={styles.centerSlot}>
       <PressableScale
         role="tab"
-        aria-label={label}
+        aria-label={ariaLabel}
         aria-selected={isSelected}
         onPress={onPress}
-        style={styles.center}
+        style={[styles.center, isUrgent && styles.urgent]}
       >
         <Icon name={icon} size={24} color="onPrimary" />
         <Text
@@ -81,7 +81,7 @@ export function CenterTabItem({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           numberOfLines={1}
         >
-          {children ?? label}
+          {label}
         </Text>
       </PressableScale>
     </View>
@@ -118,4 +118,5 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
+  urgent: { backgroundColor: colors.dangerFill },
 }));

@@ -1,13 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/icon';
 import { sizes } from '@/theme/metrics';
 
+import { ParkTabItem } from './park-tab-item';
 import type { TabParamList } from './routes';
 import { TabBarBackground } from './tab-bar-background';
-import { CenterTabItem, TabItem } from './tab-bar-items';
+import { TabItem } from './tab-bar-items';
 
 const tabIcons = {
   Map: 'map',
@@ -17,13 +17,8 @@ const tabIcons = {
   Account: 'person-circle',
 } as const satisfies Record<keyof TabParamList, IconName>;
 
-interface TabBarProps extends BottomTabBarProps {
-  /** Text, or a component that renders text, to show in place of "Park". */
-  centerLabel?: ReactNode;
-}
-
 /** Floats over the screens, which leave room for it with `useBottomClearance`. */
-export function TabBar({ state, descriptors, navigation, insets, centerLabel }: TabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
       <TabBarBackground height={sizes.tabBarHeight + insets.bottom} />
@@ -46,9 +41,7 @@ export function TabBar({ state, descriptors, navigation, insets, centerLabel }: 
 
           const tabProps = { label, icon, isSelected, onPress: selectTab };
           return label === 'Park' ? (
-            <CenterTabItem key={route.key} {...tabProps}>
-              {centerLabel}
-            </CenterTabItem>
+            <ParkTabItem key={route.key} {...tabProps} icon="timer-outline" />
           ) : (
             <TabItem
               key={route.key}

@@ -4,7 +4,6 @@ import { AccountScreen } from '@/features/account/screens/account-screen';
 import { useUnreadAlertCount } from '@/features/alerts/hooks/use-read-alerts';
 import { AlertsScreen } from '@/features/alerts/screens/alerts-screen';
 import { MapScreen } from '@/features/map/screens/map-screen';
-import { ParkTabLabel } from '@/features/meter/components/park-tab-label';
 import { ParkScreen } from '@/features/meter/screens/park-screen';
 import { RulesScreen } from '@/features/schedules/screens/rules-screen';
 
@@ -16,10 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   const unreadAlertCount = useUnreadAlertCount();
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} centerLabel={<ParkTabLabel />} />}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Rules" component={RulesScreen} />
       <Tab.Screen name="Park" component={ParkScreen} />

@@ -6,6 +6,8 @@ const darkColors = {
   tile: '#141516',
   input: '#18191A',
   border: '#23252A',
+  /** Outlines a control over the map or a toast, where a shadow is invisible in the dark. */
+  floatingBorder: '#3C4049',
   inputBorder: '#666A73',
   /** The unfilled part of a slider, donut or skeleton. */
   track: '#26282E',
@@ -34,6 +36,7 @@ const lightColors: Colors = {
   tile: '#F5F7FA',
   input: '#EEF1F6',
   border: '#0F172A14',
+  floatingBorder: '#0F172A1F',
   inputBorder: '#6F8199',
   track: '#D5DAE4',
   backdrop: '#0F172A47',

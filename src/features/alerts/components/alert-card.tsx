@@ -7,6 +7,7 @@ import { Row } from '@/components/row';
 import { StatusChip } from '@/components/status-chip';
 import { Text } from '@/components/text';
 import { joinDetails } from '@/lib/text';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { spacing } from '@/theme/metrics';
 
 import { useAlertDetails } from '../hooks/use-alert-details';
@@ -16,6 +17,7 @@ import { getAlertIcon, SEVERITY_STYLES } from '../lib/describe-alert';
 export function AlertCard({ alert }: { alert: Alert }) {
   const navigation = useNavigation();
   const { period, coveredPlaces } = useAlertDetails(alert);
+  const isLargeText = useIsLargeText();
   const { label, tone } = SEVERITY_STYLES[alert.severity];
 
   return (
@@ -25,9 +27,9 @@ export function AlertCard({ alert }: { alert: Alert }) {
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
     >
       <Row gap="md">
-        <IconTile icon={getAlertIcon(alert)} tone={tone} />
+        {!isLargeText && <IconTile icon={getAlertIcon(alert)} tone={tone} />}
         <Row isWrapping justify="space-between" style={styles.heading}>
-          <Text variant="bodyStrong" style={styles.title}>
+          <Text variant="bodyStrong" style={isLargeText ? styles.fullWidth : styles.title}>
             {alert.title}
           </Text>
           <StatusChip label={label} tone={tone} />
@@ -48,4 +50,5 @@ const styles = StyleSheet.create({
   heading: { flex: 1 },
   // The chip moves below the title where less than this width would remain.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  fullWidth: { width: '100%' },
 });

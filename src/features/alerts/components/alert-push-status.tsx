@@ -35,7 +35,7 @@ export function AlertPushStatus() {
       message="Notifications are off, so you could miss an alert."
       action={
         permission.status === 'denied'
-          ? { label: 'Open settings', onPress: () => push.openSettings('notifications') }
+          ? { label: 'Turn on', onPress: () => push.openSettings('notifications') }
           : { label: 'Allow', onPress: requestPermission }
       }
     />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { IconTile } from '@/components/icon-tile';
+import { ItemLayout } from '@/components/item-layout';
 import { Row } from '@/components/row';
 import { StatusChip } from '@/components/status-chip';
 import { Text } from '@/components/text';
@@ -26,21 +26,25 @@ export function ChargerCard({ charger }: { charger: Charger }) {
 
   return (
     <Card onPress={() => navigation.navigate('ChargerDetail', { chargerId: charger.id })}>
-      <Row gap="md" align="flex-start">
-        <IconTile
-          icon={charger.isOutOfService ? 'flash-off' : 'flash'}
-          tone={charger.isOutOfService ? 'neutral' : 'success'}
-        />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{charger.name}</Text>
-          <Text variant="caption">{joinDetails(charger.address, charger.network)}</Text>
-        </View>
-        {origin && (
-          <Text variant="label" weight="semibold" isTabular>
-            {formatDistance(getDistanceMeters(origin.point, charger))}
-          </Text>
-        )}
-      </Row>
+      <ItemLayout
+        align="flex-start"
+        leading={
+          <IconTile
+            icon={charger.isOutOfService ? 'flash-off' : 'flash'}
+            tone={charger.isOutOfService ? 'neutral' : 'success'}
+          />
+        }
+        trailing={
+          origin && (
+            <Text variant="label" weight="semibold" isTabular>
+              {formatDistance(getDistanceMeters(origin.point, charger))}
+            </Text>
+          )
+        }
+      >
+        <Text variant="bodyStrong">{charger.name}</Text>
+        <Text variant="caption">{joinDetails(charger.address, charger.network)}</Text>
+      </ItemLayout>
       <Row isWrapping>
         <StatusChip label={formatPower(powerKw)} tone={powerKw === null ? 'neutral' : 'accent'} />
         {!!plugNames && <StatusChip label={plugNames} tone="neutral" />}
@@ -52,5 +56,3 @@ export function ChargerCard({ charger }: { charger: Charger }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flex: 1, gap: 1 } });

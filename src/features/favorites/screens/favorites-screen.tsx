@@ -42,7 +42,8 @@ export function FavoritesScreen() {
       );
     }
     if (isLoading) return <SkeletonList />;
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (error)
+      return <ErrorState title="Couldn’t load your favorites" error={error} onRetry={refetch} />;
     return (
       <EmptyState
         icon="heart-outline"

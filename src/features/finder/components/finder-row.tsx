@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
+import { ItemLayout } from '@/components/item-layout';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { AvailabilityChip } from '@/features/reports/components/availability-chip';
@@ -21,6 +22,16 @@ interface FinderRowProps extends FinderResult {
   clock: CityClock;
 }
 
+function Price({ ratePerHour }: { ratePerHour: number | null }) {
+  if (ratePerHour === null) return <Text variant="label">Rate not listed</Text>;
+  return (
+    <Text variant="bodyStrong">
+      {ratePerHour === 0 ? 'Free' : formatMoney(ratePerHour)}
+      {ratePerHour > 0 && <Text variant="caption"> / hr</Text>}
+    </Text>
+  );
+}
+
 export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowProps) {
   const navigation = useNavigation();
   const formatDistance = useDistanceFormatter();
@@ -32,36 +43,27 @@ export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowPr
       onPress={() => navigation.navigate('ZoneDetail', { zoneId: zone.id })}
       style={styles.card}
     >
-      <Row align="flex-start" gap="md">
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">{zone.name}</Text>
-          <Text variant="caption">
-            {joinDetails(
-              formatZoneSide(zone),
-              deadline.hasPermit
-                ? 'Your permit applies'
-                : formatTimeLimit(zone, mayHaveUnlistedLimit(deadline)),
-              freeUntil !== null &&
-                `Free until ${formatShortDayTime(freeUntil, clock.now, clock.timeZone)}`,
-            )}
-          </Text>
-        </View>
-        <View>
-          {ratePerHour === null ? (
-            <Text variant="label" align="right">
-              Rate not listed
-            </Text>
-          ) : (
-            <Text variant="bodyStrong" align="right">
-              {ratePerHour === 0 ? 'Free' : formatMoney(ratePerHour)}
-              {ratePerHour > 0 && <Text variant="caption"> / hr</Text>}
-            </Text>
+      <ItemLayout
+        align="flex-start"
+        trailing={
+          <>
+            <Price ratePerHour={ratePerHour} />
+            <Text variant="caption">{formatDistance(distanceMeters)}</Text>
+          </>
+        }
+      >
+        <Text variant="bodyStrong">{zone.name}</Text>
+        <Text variant="caption">
+          {joinDetails(
+            formatZoneSide(zone),
+            deadline.hasPermit
+              ? 'Your permit applies'
+              : formatTimeLimit(zone, mayHaveUnlistedLimit(deadline)),
+            freeUntil !== null &&
+              `Free until ${formatShortDayTime(freeUntil, clock.now, clock.timeZone)}`,
           )}
-          <Text variant="caption" align="right">
-            {formatDistance(distanceMeters)}
-          </Text>
-        </View>
-      </Row>
+        </Text>
+      </ItemLayout>
       <Row isWrapping>
         <AvailabilityChip zoneId={zone.id} />
         {zone.kind === 'garage' ? (
@@ -78,5 +80,4 @@ export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },
-  texts: { flex: 1 },
 });

@@ -39,7 +39,13 @@ export function FinderScreen() {
 
   function renderEmptyState() {
     if (cityData.error) {
-      return <ErrorState error={cityData.error} onRetry={cityData.refetch} />;
+      return (
+        <ErrorState
+          title="Couldn’t load parking data"
+          error={cityData.error}
+          onRetry={cityData.refetch}
+        />
+      );
     }
     if (search.isLoading) {
       return <SkeletonList />;

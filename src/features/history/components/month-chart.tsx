@@ -89,6 +89,8 @@ export function MonthChart({
             yAxisLabelWidth={axisWidth}
             yAxisTextStyle={[typography.chip, { color: colors.caption }]}
             formatYLabel={(label) => metric.formatTick(Number(label))}
+            // The axis has a fixed width. The selected value appears above it in scalable text.
+            allowFontScaling={false}
             disablePress
             disableScroll
           />

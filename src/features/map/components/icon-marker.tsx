@@ -8,7 +8,7 @@ interface IconMarkerProps {
   icon: IconName;
   color?: ColorName;
   isSmall?: boolean;
-  /** Fills the marker with the accent, for the one that must be found first. */
+  /** Fills the marker with the accent, for what the driver is looking for. */
   isProminent?: boolean;
 }
 
@@ -37,7 +37,7 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.card,
   },
   small: { width: 22, height: 22 },

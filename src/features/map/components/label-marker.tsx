@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     paddingHorizontal: 9,
     borderRadius: 10,
     borderWidth: 1,
-    borderColor: colors.track,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.card,
   },
   pillWithBadge: { paddingLeft: 4 },

@@ -28,7 +28,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

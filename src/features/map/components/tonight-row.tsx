@@ -7,6 +7,7 @@ import {
 } from '@/features/schedules/lib/describe-alternate-side';
 import { type City, useCity } from '@/features/zones/api/use-city';
 import { useNearbyZones } from '@/features/zones/api/use-nearby-zones';
+import { formatTimeRange } from '@/lib/format-time';
 import type { Point } from '@/lib/geometry';
 import { joinDetails } from '@/lib/text';
 import { MINUTE_MS } from '@/lib/time-units';
@@ -36,19 +37,31 @@ export function TonightRow({ city, point }: TonightRowProps) {
   const isCompact = useIsCompactWidth();
   const icon = night?.isSnowEmergency ? 'snow' : 'moon';
 
+  function describeTonight() {
+    if (!night) {
+      const season = `The rule runs ${city.alternateSide.seasonText}`;
+      return { title: headline, subtitle: joinDetails(overline, season) };
+    }
+    const hours = formatTimeRange(night.startsAt, night.endsAt, city.timeZone);
+    if (isExempt && !night.isSnowEmergency) {
+      return {
+        title: 'No side rule here tonight',
+        subtitle: `Elsewhere: ${night.side} side, ${hours}`,
+      };
+    }
+    return {
+      title: `Tonight: ${isCompact ? '' : 'park on the '}${night.side} side`,
+      subtitle: night.isSnowEmergency
+        ? joinDetails('Snow emergency', hours)
+        : formatNight(night, city.timeZone),
+    };
+  }
+
   return (
     <ListRow
       icon={isCompact ? undefined : icon}
       tone={night?.isSnowEmergency ? 'danger' : 'accent'}
-      title={night ? `Tonight: ${isCompact ? '' : 'park on the '}${night.side} side` : headline}
-      subtitle={
-        night
-          ? joinDetails(
-              formatNight(night, city.timeZone),
-              night.isSnowEmergency ? 'Snow emergency' : isExempt && 'Exempt here',
-            )
-          : joinDetails(overline, `The rule runs ${city.alternateSide.seasonText}`)
-      }
+      {...describeTonight()}
       onPress={() => navigation.navigate('Tabs', { screen: 'Rules' })}
     />
   );

@@ -11,7 +11,7 @@ export function useChargerMarkers(isEnabled: boolean): LayerMarker[] {
     id: `charger/${id}`,
     point: { lat, lng },
     label: `Charger: ${name}`,
-    content: <IconMarker icon="flash" color="success" />,
+    content: <IconMarker icon="flash" isProminent />,
     onPress: () => navigation.navigate('ChargerDetail', { chargerId: id }),
   }));
 }

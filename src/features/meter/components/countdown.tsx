@@ -4,6 +4,7 @@ import { Donut } from '@/components/donut';
 import { Text } from '@/components/text';
 import { formatCountdown, formatDuration } from '@/lib/format-duration';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time-units';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { useNow } from '@/lib/use-now';
 import type { Tone } from '@/theme/palettes';
 
@@ -26,26 +27,36 @@ export function Countdown({ startedAt, endsAt, caption, tone }: CountdownProps) 
     ? 'No time left'
     : `${formatDuration(Math.ceil(remainingMs / MINUTE_MS), 'long')} left`;
 
+  const isLargeText = useIsLargeText();
   return (
-    <Donut
-      size={RING_SIZE}
-      tone={tone}
-      progress={isExpired ? 1 : remainingMs / (endsAt - startedAt)}
-    >
-      <View accessible role="timer" aria-label={`${label}. ${caption}`} style={styles.texts}>
-        <Text
-          variant={remainingMs > HOUR_MS - SECOND_MS ? 'display' : 'timer'}
-          color={isExpired ? 'danger' : 'text'}
-          isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {formatCountdown(remainingMs)}
-        </Text>
-        <Text variant="overline" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <>
+      <Donut
+        size={RING_SIZE}
+        tone={tone}
+        progress={isExpired ? 1 : remainingMs / (endsAt - startedAt)}
+      >
+        <View accessible role="timer" aria-label={`${label}. ${caption}`} style={styles.texts}>
+          <Text
+            variant={remainingMs > HOUR_MS - SECOND_MS ? 'display' : 'timer'}
+            color={isExpired ? 'danger' : 'text'}
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {formatCountdown(remainingMs)}
+          </Text>
+          {!isLargeText && (
+            <Text variant="overline" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {caption}
+            </Text>
+          )}
+        </View>
+      </Donut>
+      {isLargeText && (
+        <Text aria-hidden variant="bodyStrong" align="center">
           {caption}
         </Text>
-      </View>
-    </Donut>
+      )}
+    </>
   );
 }
 

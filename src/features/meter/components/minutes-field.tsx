@@ -27,7 +27,13 @@ export function MinutesField({ label, ...fieldProps }: MinutesFieldProps) {
         returnKeyType="done"
         selectTextOnFocus
       />
-      <FilterChips label="Common times" options={PRESETS} value={value} onChange={onChangeText} />
+      <FilterChips
+        label="Common times"
+        options={PRESETS}
+        value={value}
+        onChange={onChangeText}
+        isWrapping
+      />
     </>
   );
 }

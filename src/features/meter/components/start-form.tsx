@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { VehicleField } from '@/features/vehicles/components/vehicle-field';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
+import { DeadlineHeadline } from '@/features/zones/components/deadline-headline';
 import { getFieldProps } from '@/lib/form-validation';
 import { formatShortDayTime } from '@/lib/format-time';
 
@@ -17,7 +18,6 @@ import type { MeterSession } from '../api/use-meter-sessions';
 import { type StartFormOptions, useStartForm } from '../hooks/use-start-form';
 import { describeParkedCar } from '../lib/describe-timer';
 import { getExpiry, parsePaidMinutes } from '../lib/session-input';
-import { DeadlinePreview } from './deadline-preview';
 import { MinutesField } from './minutes-field';
 import { PastDeadlineWarning, PaymentEstimate } from './payment-estimate';
 import { ZoneCard } from './zone-card';
@@ -95,7 +95,9 @@ export function StartForm({ onCancel, ...options }: StartFormOptions & { onCance
           <MinutesField label="Minutes paid" {...getFieldProps(form, 'minutes')} />
         ) : (
           deadline &&
-          timeZone && <DeadlinePreview deadline={deadline} now={now} timeZone={timeZone} />
+          timeZone && (
+            <DeadlineHeadline deadline={deadline} clock={{ now, timeZone }} variant="stat" />
+          )
         )}
         <Field
           label="Remind me before it ends"
@@ -104,6 +106,7 @@ export function StartForm({ onCancel, ...options }: StartFormOptions & { onCance
           <FilterChips
             label="Reminder"
             options={LEAD_OPTIONS}
+            isWrapping
             value={form.values.leadMinutes}
             onChange={(value) => form.setFieldValue('leadMinutes', value)}
           />

@@ -6,6 +6,7 @@ import { SkeletonList } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { formatRate, formatZoneSide } from '@/features/zones/lib/describe-zone';
 import { joinDetails } from '@/lib/text';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import type { ZoneChoice } from '../hooks/use-zone-choice';
 import { ZonePickerSheet } from './zone-picker-sheet';
@@ -22,6 +23,12 @@ function describeChoice({ zone, isSuggested, error }: ZoneChoice): string {
 
 export function ZoneCard({ choice }: { choice: ZoneChoice }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const actionLabel = (
+    <Text variant="label" weight="semibold" color="accent">
+      {choice.zone ? 'Change' : 'Choose'}
+    </Text>
+  );
   return (
     <>
       {choice.isLoading ? (
@@ -33,12 +40,10 @@ export function ZoneCard({ choice }: { choice: ZoneChoice }) {
             title={choice.zone?.name ?? 'No block chosen'}
             subtitle={describeChoice(choice)}
             onPress={() => setIsPickerOpen(true)}
-            trailing={
-              <Text variant="label" weight="semibold" color="accent">
-                {choice.zone ? 'Change' : 'Choose'}
-              </Text>
-            }
-          />
+            trailing={isLargeText ? null : actionLabel}
+          >
+            {isLargeText && actionLabel}
+          </ListRow>
         </ListGroup>
       )}
       <ZonePickerSheet

@@ -40,7 +40,7 @@ test('turning the meter switch off cancels its reminder', async () => {
   const { fakes } = await renderRunningTimer('/settings/notifications');
   await screen.findByText(/^Reminders set through/);
 
-  fireEvent.press(screen.getByRole('switch', { name: /Meter and Park here/ }));
+  fireEvent.press(screen.getByRole('switch', { name: /Parking timers/ }));
 
   await waitFor(() => expect(fakes.push.getState().scheduled).toEqual([]));
 });

@@ -78,5 +78,5 @@ export function FlaggedReportCard({ report }: { report: FlaggedReport }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   note: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.input },
-  action: { flexGrow: 1, flexBasis: 120 },
+  action: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -51,7 +51,11 @@ export function ModerationScreen() {
 
   function renderEmptyState() {
     if (data) return <EmptyState icon="shield-checkmark-outline" {...EMPTY_STATES[filter]} />;
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />;
+    return error ? (
+      <ErrorState title="Couldn’t load the queue" error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonList />
+    );
   }
 
   return (

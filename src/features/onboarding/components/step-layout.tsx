@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BrandMark } from '@/components/brand-mark';
 import { Row } from '@/components/row';
@@ -8,6 +8,8 @@ import { Text } from '@/components/text';
 import { createStyles } from '@/theme/create-styles';
 
 const STEP_NUMBERS = [1, 2, 3];
+/** In a shorter window the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface StepLayoutProps extends PropsWithChildren {
   stepNumber: number;
@@ -26,6 +28,7 @@ export function StepLayout({
   children,
 }: StepLayoutProps) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen footer={actions}>
       <Row style={styles.header}>
@@ -44,7 +47,7 @@ export function StepLayout({
           ))}
         </Row>
       </Row>
-      {illustration}
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && illustration}
       <View style={styles.texts}>
         <Text variant="display" role="heading">
           {title}

@@ -1,5 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ListGroup } from '@/components/list-group';
@@ -11,27 +9,21 @@ import { disclaimer } from '../lib/disclaimer';
 import { StepLayout } from './step-layout';
 import { StreetIllustration } from './street-illustration';
 
-/** In a shorter window the illustration would push the disclaimer out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
-
 export function WelcomeStep({ onContinue }: { onContinue(): void }) {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
 
   return (
     <StepLayout
       stepNumber={1}
       illustration={
-        height / fontScale >= MIN_ILLUSTRATED_HEIGHT && (
-          <StreetIllustration>
-            <Card style={styles.example}>
-              <Text variant="overline">You can park until</Text>
-              <Text variant="title" color="success">
-                4:00 PM today
-              </Text>
-            </Card>
-          </StreetIllustration>
-        )
+        <StreetIllustration>
+          <Card style={styles.example}>
+            <Text variant="overline">You can park until</Text>
+            <Text variant="title" color="success">
+              4:00 PM today
+            </Text>
+          </Card>
+        </StreetIllustration>
       }
       title="Know where to park, and when to move."
       message="Time limits, meters, street sweeping and winter rules for each side of the street."

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { useConfirm } from '@/components/confirm';
 import { IconTile } from '@/components/icon-tile';
+import { ItemLayout } from '@/components/item-layout';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { useErrorToast } from '@/components/use-error-toast';
@@ -41,15 +41,12 @@ export function PlaceCard({ place }: { place: Place }) {
 
   return (
     <Card aria-label={title}>
-      <Row gap="md">
-        <IconTile icon={PLACE_ICONS[kind]} size={48} />
-        <View style={styles.flexible}>
-          <Text variant="overline">{title}</Text>
-          <Text variant="subhead">{getPlaceName(place)}</Text>
-          {!!areasText && <Text variant="caption">{areasText}</Text>}
-          <SyncBadge sync={sync} />
-        </View>
-      </Row>
+      <ItemLayout leading={<IconTile icon={PLACE_ICONS[kind]} size={48} />}>
+        <Text variant="overline">{title}</Text>
+        <Text variant="subhead">{getPlaceName(place)}</Text>
+        {!!areasText && <Text variant="caption">{areasText}</Text>}
+        <SyncBadge sync={sync} />
+      </ItemLayout>
       <RejectedWriteNotice sync={sync} onEdit={openForm} onDiscard={() => discard(id)} />
       <PinPicker key={`${lat},${lng}`} point={{ lat, lng }} height={132} />
       <Row>

@@ -25,7 +25,8 @@ export function PlacesScreen() {
       );
     }
     if (isLoading) return <SkeletonList rowCount={2} />;
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (error)
+      return <ErrorState title="Couldn’t load your addresses" error={error} onRetry={refetch} />;
     return PLACE_KINDS.map((kind) => {
       const place = places.find((candidate) => candidate.kind === kind);
       return place ? (

@@ -6,6 +6,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { TimeDialog } from '@/components/time-dialog';
 import { formatTimeOfDay } from '@/lib/format-time';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 import { createStyles } from '@/theme/create-styles';
 
 import { useNotificationPreferences } from '../api/use-notification-preferences';
@@ -17,6 +18,7 @@ const ICON_WIDTH = 40;
 
 export function CategorySettings({ timeLabel, ...switchProps }: CategoryDescription) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { getPreference, updatePreference } = useNotificationPreferences();
   const { category, title } = switchProps;
@@ -31,7 +33,7 @@ export function CategorySettings({ timeLabel, ...switchProps }: CategoryDescript
     <View>
       <ReminderSwitch {...switchProps} />
       {enabled && timeLabel && (
-        <Row style={styles.timeRow}>
+        <Row style={[styles.timeRow, !isLargeText && styles.indented]}>
           <Text variant="caption" style={styles.timeLabel}>
             {timeLabel}
           </Text>
@@ -58,9 +60,9 @@ export function CategorySettings({ timeLabel, ...switchProps }: CategoryDescript
 
 const useStyles = createStyles(({ spacing }) => ({
   timeRow: {
-    paddingLeft: spacing.lg + ICON_WIDTH + spacing.md,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  indented: { marginLeft: ICON_WIDTH + spacing.md },
   timeLabel: { flex: 1 },
 }));

@@ -32,11 +32,10 @@ export function ReminderStatus({ category }: { category?: NotificationCategory }
       <Banner
         tone="warning"
         icon="notifications-off"
-        title="Notifications are off"
-        message="Evenside can’t remind you until you allow them."
+        message="Notifications are off, so we can’t remind you."
         action={
           permission.status === 'denied'
-            ? { label: 'Open settings', onPress: () => openSettings('notifications') }
+            ? { label: 'Turn on', onPress: () => openSettings('notifications') }
             : { label: 'Allow', onPress: requestPermission }
         }
       />
@@ -60,7 +59,7 @@ export function ReminderStatus({ category }: { category?: NotificationCategory }
         icon="alarm"
         title="Reminders may be late"
         message="Allow “Alarms & reminders” for Evenside so they arrive on time."
-        action={{ label: 'Open settings', onPress: () => openSettings('exactAlarms') }}
+        action={{ label: 'Allow', onPress: () => openSettings('exactAlarms') }}
       />
     );
   }

@@ -40,7 +40,7 @@ export function ReminderSummary() {
       tone="success"
       icon="alarm"
       title={`Reminders set through ${formatDate(fromLocalDate(new Date(record.setThrough)))}`}
-      message="They work without a connection. Opening Evenside sets more."
+      message="They work offline. Opening the app adds more."
     />
   );
 }

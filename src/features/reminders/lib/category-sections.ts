@@ -22,11 +22,11 @@ export const CATEGORY_SECTIONS: { title: string; categories: CategoryDescription
     categories: [
       {
         category: 'meter',
-        title: 'Meter and Park here',
+        title: 'Parking timers',
         subtitle: 'Before your time runs out',
         icon: 'timer',
         tone: 'accent',
-        timeLabel: 'Evening before an early move',
+        timeLabel: 'The evening before an early-morning move',
       },
       {
         category: 'tickets',

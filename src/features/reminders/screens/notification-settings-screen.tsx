@@ -19,7 +19,10 @@ import { CATEGORY_SECTIONS } from '../lib/category-sections';
 function NotificationSettings() {
   const { rows, isLoading, error, refetch } = useNotificationPreferences();
   if (isLoading) return <SkeletonList rowCount={6} />;
-  if (error) return <ErrorState error={error} onRetry={() => refetch()} />;
+  if (error)
+    return (
+      <ErrorState title="Couldn’t load your reminders" error={error} onRetry={() => refetch()} />
+    );
   return (
     <>
       <ReminderStatus />

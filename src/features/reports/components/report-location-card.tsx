@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconTile } from '@/components/icon-tile';
 import { InlineAction } from '@/components/inline-action';
-import { Row } from '@/components/row';
+import { ItemLayout } from '@/components/item-layout';
 import { Text } from '@/components/text';
 import { PinPicker } from '@/features/map/components/pin-picker';
 import { formatZoneLocation } from '@/features/zones/lib/describe-zone';
@@ -58,21 +58,25 @@ export function ReportLocationCard({ location, hasError }: ReportLocationCardPro
           </View>
         </GestureDetector>
       )}
-      <Row gap="md" style={[styles.card, hasError && styles.invalidCard]}>
-        <IconTile icon="location" tone={hasError ? 'danger' : 'accent'} />
-        <View role={hasError ? 'alert' : 'status'} style={styles.texts}>
+      <ItemLayout
+        leading={<IconTile icon="location" tone={hasError ? 'danger' : 'accent'} />}
+        trailing={
+          alternativeZone && (
+            <InlineAction
+              label={zone?.kind === 'garage' ? 'On the street' : 'Other side'}
+              onPress={() => location.selectZone(alternativeZone.id)}
+            />
+          )
+        }
+        style={[styles.card, hasError && styles.invalidCard]}
+      >
+        <View role={hasError ? 'alert' : 'status'}>
           <Text variant="bodyStrong" color={hasError ? 'danger' : 'text'}>
             {title}
           </Text>
           <Text variant="caption">{detail}</Text>
         </View>
-        {alternativeZone && (
-          <InlineAction
-            label={zone?.kind === 'garage' ? 'On the street' : 'Other side'}
-            onPress={() => location.selectZone(alternativeZone.id)}
-          />
-        )}
-      </Row>
+      </ItemLayout>
     </View>
   );
 }
@@ -87,5 +91,4 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.tile,
   },
   invalidCard: { borderColor: colors.danger },
-  texts: { flex: 1 },
 }));

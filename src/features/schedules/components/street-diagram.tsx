@@ -6,6 +6,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { formatShortMoney } from '@/lib/format-number';
 import { capitalizeFirst } from '@/lib/text';
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/use-theme';
 
@@ -57,6 +58,7 @@ export function StreetDiagram({ night, ownSide }: StreetDiagramProps) {
 /** `fine` is null for an open curb. */
 function Curb({ side, isOwnSide, fine }: { side: Side; isOwnSide: boolean; fine: number | null }) {
   const styles = useStyles();
+  const carCount = useIsCompactWidth() ? 2 : 3;
   const tone = fine === null ? 'success' : 'danger';
   const { fill } = useTheme().tones[tone];
   const name = `${capitalizeFirst(side)} side${isOwnSide ? ' (yours)' : ''}`;
@@ -79,9 +81,9 @@ function Curb({ side, isOwnSide, fine }: { side: Side; isOwnSide: boolean; fine:
         </Text>
       ) : (
         <Row gap="sm">
-          <Icon name="car-sport" size={22} color={tone} />
-          <Icon name="car-sport" size={22} color={tone} />
-          <Icon name="car-sport" size={22} color={tone} />
+          {Array.from({ length: carCount }, (_, index) => (
+            <Icon key={index} name="car-sport" size={22} color={tone} />
+          ))}
         </Row>
       )}
     </View>

@@ -50,7 +50,9 @@ export function RulesScreen() {
 
   function renderContent() {
     if (!city && cityQuery.error)
-      return <ErrorState error={cityQuery.error} onRetry={refreshAll} />;
+      return (
+        <ErrorState title="Couldn’t load the rules" error={cityQuery.error} onRetry={refreshAll} />
+      );
     if (!city || placesQuery.isLoading) return <RulesSkeleton />;
     return (
       <>

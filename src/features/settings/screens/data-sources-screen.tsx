@@ -37,7 +37,12 @@ export function DataSourcesScreen() {
           message="It’s made up, and doesn’t come from the sources below. Don’t park by it."
         />
       )}
-      {!city && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />)}
+      {!city &&
+        (error ? (
+          <ErrorState title="Couldn’t load the sources" error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonList />
+        ))}
       {publishers.map((publisher) => (
         <Fragment key={publisher}>
           <SectionLabel>{publisher}</SectionLabel>

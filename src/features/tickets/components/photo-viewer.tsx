@@ -33,25 +33,29 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
         <PhotoImage photo={photo} size="full" contentFit="contain" />
       </ZoomableView>
       <Row justify="space-between">
-        <IconButton
-          icon="chevron-back"
-          label="Previous photo"
-          variant="floating"
-          isDisabled={index === 0}
-          onPress={() => setRequestedIndex(index - 1)}
-        />
+        {lastIndex > 0 && (
+          <IconButton
+            icon="chevron-back"
+            label="Previous photo"
+            variant="floating"
+            isDisabled={index === 0}
+            onPress={() => setRequestedIndex(index - 1)}
+          />
+        )}
         <Text variant="caption" align="center" style={styles.hint}>
           {isOnline || 'uri' in photo
             ? 'Pinch or double-tap to zoom'
             : 'Offline — the full photo may not load'}
         </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Next photo"
-          variant="floating"
-          isDisabled={index === lastIndex}
-          onPress={() => setRequestedIndex(index + 1)}
-        />
+        {lastIndex > 0 && (
+          <IconButton
+            icon="chevron-forward"
+            label="Next photo"
+            variant="floating"
+            isDisabled={index === lastIndex}
+            onPress={() => setRequestedIndex(index + 1)}
+          />
+        )}
       </Row>
     </FullScreenModal>
   );

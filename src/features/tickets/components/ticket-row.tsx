@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
-import { Row } from '@/components/row';
+import { ItemLayout } from '@/components/item-layout';
 import { Text } from '@/components/text';
 import { formatShortMoney } from '@/lib/format-number';
 import { joinDetails } from '@/lib/text';
@@ -31,30 +31,28 @@ export function TicketRow({ ticket, vehicleName, today }: TicketRowProps) {
       isPadded={false}
       onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
     >
-      <Row gap="md" style={styles.row}>
-        <PhotoThumbnail photo={firstPhoto} width={48} height={56} />
-        <View style={styles.description}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {ticket.location}
-          </Text>
-          <Text variant="caption">
-            {joinDetails(describeTicketDate(ticket, today), vehicleName)}
-          </Text>
-          <SyncBadge sync={ticket.sync} />
-        </View>
-        <View style={styles.summary}>
-          <Text variant="bodyStrong" isTabular>
-            {formatShortMoney(ticket.amount)}
-          </Text>
-          <TicketStatusChip ticket={ticket} today={today} />
-        </View>
-      </Row>
+      <ItemLayout
+        leading={<PhotoThumbnail photo={firstPhoto} width={48} height={56} />}
+        trailing={
+          <>
+            <Text variant="bodyStrong" isTabular>
+              {formatShortMoney(ticket.amount)}
+            </Text>
+            <TicketStatusChip ticket={ticket} today={today} />
+          </>
+        }
+        style={styles.row}
+      >
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {ticket.location}
+        </Text>
+        <Text variant="caption">{joinDetails(describeTicketDate(ticket, today), vehicleName)}</Text>
+        <SyncBadge sync={ticket.sync} />
+      </ItemLayout>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: spacing.md },
-  description: { flex: 1, gap: 2 },
-  summary: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '45%' },
 });

@@ -1,14 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Banner } from '@/components/banner';
-import { Text } from '@/components/text';
 
 import type { CityDeadlineContext } from '../hooks/use-deadline-context';
 import { findPermit } from '../lib/apply-permits';
 import { buildTimeline } from '../lib/build-timeline';
-import { describeDeadline } from '../lib/describe-deadline';
 import { getZoneRules, type ParkingDeadline } from '../lib/get-parking-deadline';
 import type { Zone } from '../lib/zone';
+import { DeadlineHeadline } from './deadline-headline';
 import { DeadlineTimeline } from './deadline-timeline';
 
 interface DeadlineSummaryProps {
@@ -18,7 +15,6 @@ interface DeadlineSummaryProps {
 }
 
 export function DeadlineSummary({ zone, deadline, context }: DeadlineSummaryProps) {
-  const { overline, headline, reason, tone } = describeDeadline(deadline, context);
   const rules = getZoneRules(zone, context.ruleSet);
   const [permit] = rules.flatMap((rule) => findPermit(rule, context.permits, context.now) ?? []);
 
@@ -28,15 +24,7 @@ export function DeadlineSummary({ zone, deadline, context }: DeadlineSummaryProp
 
   return (
     <>
-      <View accessible style={styles.texts}>
-        <Text variant="overline">{overline}</Text>
-        <Text variant="display" color={tone}>
-          {headline}
-        </Text>
-        <Text variant="small" color="caption">
-          {reason}
-        </Text>
-      </View>
+      <DeadlineHeadline deadline={deadline} clock={context} />
       {rules
         .filter((rule) => rule.kind === 'unparsed')
         .map((rule) => (
@@ -54,5 +42,3 @@ export function DeadlineSummary({ zone, deadline, context }: DeadlineSummaryProp
     </>
   );
 }
-
-const styles = StyleSheet.create({ texts: { gap: 2 } });

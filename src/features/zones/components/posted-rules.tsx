@@ -12,7 +12,7 @@ const RULE_ICONS: Record<Rule['kind'], { icon: IconName; tone: Tone }> = {
   time_limit: { icon: 'hourglass-outline', tone: 'warning' },
   permit_only: { icon: 'card-outline', tone: 'danger' },
   no_parking: { icon: 'ban-outline', tone: 'danger' },
-  sweeping: { icon: 'brush-outline', tone: 'info' },
+  sweeping: { icon: 'brush-outline', tone: 'warning' },
   alt_side: { icon: 'moon-outline', tone: 'accent' },
   unparsed: { icon: 'help-circle-outline', tone: 'warning' },
 };
@@ -32,7 +32,7 @@ export function PostedRules({ rules, notes }: PostedRulesProps) {
   }
   return (
     <>
-      <SectionLabel>Rules on this side</SectionLabel>
+      <SectionLabel>{listedRules.length > 0 ? 'Rules on this side' : 'Good to know'}</SectionLabel>
       <ListGroup>
         {listedRules.map((rule) => (
           <ListRow

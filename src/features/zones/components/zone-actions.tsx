@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { useOpenDirections } from '@/components/use-open-directions';
 import { useIsCompactWidth } from '@/lib/use-is-compact-width';
+import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import type { Zone } from '../lib/zone';
 import { AlternativeZoneButton } from './alternative-zone-button';
@@ -21,6 +22,7 @@ export function ZoneActions({ zone, isClosed, onSelectZone }: ZoneActionsProps) 
   const openDirections = useOpenDirections();
   const isCompact = useIsCompactWidth();
   const isFree = zone.ratePerHour === 0;
+  const timerLabel = useIsLargeText() ? 'Start timer' : 'Start meter timer';
 
   function navigateToZone() {
     openDirections(zone.center, 'driving');
@@ -51,7 +53,7 @@ export function ZoneActions({ zone, isClosed, onSelectZone }: ZoneActionsProps) 
         />
       ) : (
         <Button
-          label={isFree ? 'Park here' : 'Start meter timer'}
+          label={isFree ? 'Park here' : timerLabel}
           icon={isFree ? 'car-outline' : 'timer-outline'}
 
           onPress={() =>

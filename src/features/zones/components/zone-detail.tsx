@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView } from 'react-native';
 
-import { Row } from '@/components/row';
+import { ItemLayout } from '@/components/item-layout';
 import { Text } from '@/components/text';
 import { FavoriteButton } from '@/features/favorites/components/favorite-button';
 import { useLocation } from '@/features/map/hooks/use-location';
@@ -53,21 +53,21 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
       action={<FavoriteButton zone={zone} />}
       footer={<ZoneActions zone={zone} isClosed={isClosed} onSelectZone={selectZone} />}
     >
-      <Row align="flex-start">
-        <View style={styles.titles}>
-          <Text variant="cardTitle" role="heading">
-            {zone.name}
-          </Text>
-          <Text variant="caption">
-            {joinDetails(
-              formatZoneLocation(zone),
-              position && formatDistance(getDistanceToZone(position, zone)),
-            )}
-          </Text>
-          {zone.kind === 'garage' && <GarageCountAge zoneId={zone.id} now={context.now} />}
-        </View>
-        <AvailabilityChip zoneId={zone.id} isClosed={isClosed} />
-      </Row>
+      <ItemLayout
+        align="flex-start"
+        trailing={<AvailabilityChip zoneId={zone.id} isClosed={isClosed} />}
+      >
+        <Text variant="cardTitle" role="heading">
+          {zone.name}
+        </Text>
+        <Text variant="caption">
+          {joinDetails(
+            formatZoneLocation(zone),
+            position && formatDistance(getDistanceToZone(position, zone)),
+          )}
+        </Text>
+        {zone.kind === 'garage' && <GarageCountAge zoneId={zone.id} now={context.now} />}
+      </ItemLayout>
       <DeadlineSummary zone={zone} deadline={deadline} context={context} />
       <DataStatusBanner />
       {!zone.isRetired && !isAlwaysClosed && (
@@ -87,5 +87,3 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
     </ZoneDetailLayout>
   );
 }
-
-const styles = StyleSheet.create({ titles: { flex: 1 } });

@@ -65,10 +65,9 @@ export function describeTimeLimit(
       detail: `${zone.mayHaveMeter ? 'A meter' : 'The sign'} may set one`,
     };
   }
-  return {
-    value: 'No limit',
-    detail: zone.kind === 'curb' ? `${maxParkingHours} hours at most` : zone.enforcementHours,
-  };
+  return zone.kind === 'curb'
+    ? { value: 'None posted', detail: `City maximum: ${maxParkingHours} hr` }
+    : { value: 'No limit', detail: zone.enforcementHours };
 }
 
 export function describeSweeping(

@@ -43,10 +43,18 @@ export function ZoneDetailScreen({ route, navigation }: StackScreenProps<'ZoneDe
       );
     }
     if (cityData.error) {
-      return <ErrorState error={cityData.error} onRetry={cityData.refetch} />;
+      return (
+        <ErrorState
+          title="Couldn’t load this block"
+          error={cityData.error}
+          onRetry={cityData.refetch}
+        />
+      );
     }
     if (zoneError) {
-      return <ErrorState error={zoneError} onRetry={refetchZone} />;
+      return (
+        <ErrorState title="Couldn’t load this block" error={zoneError} onRetry={refetchZone} />
+      );
     }
     return (
       <>
