@@ -85,4 +85,4 @@ def build_simulated_report(
     )
 
 
-JOBS: tuple[Job, ...] = (Job("simulated-drivers", timedelta(minutes=1), simulate_reports),)
+JOBS = (Job("simulated-drivers", timedelta(minutes=1), simulate_reports),)

@@ -10,7 +10,7 @@ from evenside.api.openapi import configure_openapi
 from evenside.api.registry import BLUEPRINTS
 from evenside.api.request_log import register_request_log
 from evenside.cities.city import load_city
-from evenside.cli import moderators, operations, parking, premium
+from evenside.cli.registry import COMMANDS
 from evenside.context import EXTENSION_NAME, Context
 from evenside.database import create_database_engine
 from evenside.dependencies import Dependencies
@@ -43,9 +43,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     app.after_request(disable_caching_by_default)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
-    for module in (operations, parking, moderators, premium):
-        for command in module.COMMANDS:
-            app.cli.add_command(command)
+    for command in COMMANDS:
+        app.cli.add_command(command)
     attach_socket_server(app)
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]

@@ -18,6 +18,3 @@ def set_role(email: str, role: Role) -> None:
         profile = lock_profile(session, email)
         profile.role = role
     click.echo(f"{profile.auth_subject}: role={role}")
-
-
-COMMANDS: tuple[click.Command, ...] = (set_role,)

@@ -32,6 +32,3 @@ def revoke_premium(email: str) -> None:
         profile = lock_profile(session, email)
         profile.premium_until = None
     click.echo(f"{profile.auth_subject}: premium_until=None")
-
-
-COMMANDS: tuple[click.Command, ...] = (grant_premium, revoke_premium)

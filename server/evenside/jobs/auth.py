@@ -1,24 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
-
-from evenside.context import Context
 from evenside.jobs.job import Job
-from evenside.models.profile import AccessToken
-from evenside.models.sign_in import OAuthFlow, SignInCode
-from evenside.services.email_sign_in import ADDRESS_LIMITS, CLIENT_LIMITS
-from evenside.services.social_sign_in import FLOW_LIFETIME
+from evenside.services.expired_credentials import delete_expired_credentials
 
-# An expired code counts toward the resend limits for this long.
-CODE_RETENTION = max(limit.window for limit in (*ADDRESS_LIMITS, *CLIENT_LIMITS))
-
-
-def prune_expired_credentials(context: Context) -> None:
-    now = context.get_time()
-    with context.begin() as session:
-        session.execute(delete(SignInCode).where(SignInCode.created_at <= now - CODE_RETENTION))
-        session.execute(delete(OAuthFlow).where(OAuthFlow.created_at <= now - FLOW_LIFETIME))
-        session.execute(delete(AccessToken).where(AccessToken.expires_at <= now))
-
-
-JOBS = (Job("prune-credentials", timedelta(hours=1), prune_expired_credentials),)
+JOBS = (Job("prune-credentials", timedelta(hours=1), delete_expired_credentials),)

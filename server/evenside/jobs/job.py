@@ -16,11 +16,10 @@ class Job:
     run: Callable[[Context], object]
 
 
-def run_job(context: Context, job: Job) -> bool:
-    """Run `job` unless another process is running it, and return whether it ran."""
+def run_job(context: Context, job: Job) -> None:
+    """Run `job` unless another process is running it."""
     with try_advisory_lock(context.engine, f"job:{job.name}") as is_acquired:
         if is_acquired:
             job.run(context)
         else:
             logger.info("Skipped job %s: another process holds its lock", job.name)
-        return is_acquired

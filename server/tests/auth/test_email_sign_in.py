@@ -4,9 +4,9 @@ from collections import Counter
 import pytest
 from sqlalchemy import func, select, text
 
-from evenside.jobs.auth import prune_expired_credentials
 from evenside.models.profile import AccessToken
 from evenside.models.sign_in import SignInCode
+from evenside.services.expired_credentials import delete_expired_credentials
 from tests.concurrency import run_concurrently
 
 EMAIL = "pat@example.test"
@@ -210,7 +210,7 @@ def test_prune_removes_old_codes_and_expired_tokens(
 ):
     clock.advance(hours=age_hours)
 
-    prune_expired_credentials(context)
+    delete_expired_credentials(context)
 
     with context.begin() as session:
         counts = [session.scalar(select(func.count(m.id))) for m in (SignInCode, AccessToken)]
