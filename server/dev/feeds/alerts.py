@@ -13,8 +13,7 @@ from dev.feeds.alert_formats import (
     build_weather_document,
     build_weather_feature,
 )
-from evenside.ingest.alert_feeds import get_weather_config
-from evenside.ingest.alerts.notices import get_notice_config
+from evenside.ingest.alerts.config import get_notice_config, get_weather_config
 
 RECORDED_WEATHER_PATH = "nws/alerts_active_national_relative_times.json.gz"
 RECORDED_NEWS_PATH = "madison/city_news_list_closures_2026-11-26.html"

@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import Any
 
 from dev.feeds.adapter import FeedRequest, FeedResponse, FeedSource, Responder, build_json_response
-from evenside.ingest.charger_feeds import get_charger_config
+from evenside.ingest.chargers.config import get_charger_config
 
 RECORDED_STATIONS_PATH = "afdc/stations_wi_elec_2026-06.json.gz"
 MILES_PER_DEGREE = 69.1

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from pathlib import Path
 
 from dev.feeds.adapter import FeedRequest, FeedResponse, FeedSource, Responder, build_json_response
-from evenside.ingest.garage_feeds import Garage, GarageSection
+from evenside.ingest.garages.config import Garage, get_garage_config
 
 LOG_PATH = "madison/derived_garage_vacancy_log_2025.jsonl"
 FEED_DELAY = timedelta(minutes=3)
@@ -15,19 +15,19 @@ BUSIEST_MINUTE_OF_DAY = 14 * 60
 
 
 def build_responders(source: FeedSource) -> dict[str, Responder]:
-    section = source.city.parse_section("garages", GarageSection)
+    config = get_garage_config(source.city)
 
     def respond(request: FeedRequest) -> FeedResponse:
         time = (source.clock() - FEED_DELAY).astimezone(source.city.time_zone)
         if source.snapshot_directory is None:
-            counts = generate_counts(section.facilities, time)
+            counts = generate_counts(config.facilities, time)
         else:
-            counts = replay_counts(section.facilities, time, source.snapshot_directory / LOG_PATH)
+            counts = replay_counts(config.facilities, time, source.snapshot_directory / LOG_PATH)
         modified = f"{time:%B} {time.day}, {time.year} – {time.hour % 12 or 12}:{time:%M}"
         period = "am" if time.hour < 12 else "pm"
         return build_json_response({"modified": modified + period, "vacancies": counts})
 
-    return {section.url: respond}
+    return {config.url: respond}
 
 
 def generate_counts(garages: list[Garage], time: datetime) -> dict[str, int]:

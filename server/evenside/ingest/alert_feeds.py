@@ -2,26 +2,15 @@
 
 from datetime import timedelta
 
-from pydantic import BaseModel
-
 from evenside.cities.city import City
 from evenside.clients.http import fetch_json, fetch_text
 from evenside.context import Context
-from evenside.ingest.alerts.notices import get_notice_config, publish_notices
+from evenside.ingest.alerts.config import get_notice_config, get_weather_config
+from evenside.ingest.alerts.notices import publish_notices
 from evenside.ingest.alerts.weather import PUBLISHER, publish_weather_alerts
 from evenside.ingest.feed import Feed, FeedSummary
 from evenside.services.alerts import NOTICE_FEED_NAME, WEATHER_FEED_NAME
 from evenside.services.feed_statuses import load_feed_statuses
-
-
-class WeatherFeedConfig(BaseModel):
-    title: str
-    url: str
-    zones: list[str]
-
-
-def get_weather_config(city: City) -> WeatherFeedConfig:
-    return city.parse_section("weather_alerts", WeatherFeedConfig)
 
 
 def list_feeds(city: City) -> list[Feed]:

@@ -2,29 +2,18 @@
 
 from datetime import timedelta
 
-from pydantic import BaseModel
 from sqlalchemy import delete, func, select
 
 from evenside.cities.city import City
-from evenside.clients.http import fetch_json
+from evenside.clients.http import FeedError, fetch_json
 from evenside.context import Context
-from evenside.ingest.charger_stations import Station, build_charger
-from evenside.ingest.feed import Feed, FeedError, FeedSummary, check_row_count
-from evenside.ingest.rows import parse_rows
+from evenside.ingest.chargers.config import get_charger_config
+from evenside.ingest.chargers.stations import Station, build_charger
+from evenside.ingest.feed import Feed, FeedSummary, check_row_count
+from evenside.ingest.rows import parse_rows, read_rows
 from evenside.models.charger import Charger
 from evenside.realtime.events import publish_event
 from evenside.services.chargers import CHARGER_FEED_NAME
-
-
-class ChargerFeedConfig(BaseModel):
-    title: str
-    publisher: str
-    url: str
-    radius_miles: float
-
-
-def get_charger_config(city: City) -> ChargerFeedConfig:
-    return city.parse_section("chargers", ChargerFeedConfig)
 
 
 def list_feeds(city: City) -> list[Feed]:
@@ -68,9 +57,7 @@ def fetch_station_rows(context: Context) -> list[object]:
     # A header keeps the key out of URLs, which libraries and proxies log.
     headers = {"X-Api-Key": context.settings.afdc_api_key.get_secret_value()}
     document = fetch_json(context.dependencies.feed_session, config.url, parameters, headers)
-    rows = document.get("fuel_stations") if isinstance(document, dict) else None
-    if not isinstance(rows, list):
-        raise FeedError("The response has no fuel_stations list")
+    rows = read_rows(document, "fuel_stations")
     if len(rows) != document.get("total_results"):
         raise FeedError(f"The response has {len(rows)} stations, which differs from total_results")
     return rows

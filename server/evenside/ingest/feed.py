@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 
-from evenside.clients.http import FeedError as FeedError
+from evenside.clients.http import FeedError
 from evenside.context import Context
 
 
@@ -28,9 +28,11 @@ class Feed:
     rebuild_steps: tuple[Callable[[Context], str], ...] = ()
 
 
-def check_row_count(row_count: int, previous_row_count: int | None) -> None:
-    """Reject a feed that is empty or has lost over half of its rows."""
+def check_row_count(row_count: int, expected_row_count: int | None) -> None:
+    """Reject a feed that is empty or has under half of `expected_row_count` rows."""
     if row_count == 0:
         raise FeedError("The feed has no usable rows")
-    if previous_row_count is not None and row_count * 2 < previous_row_count:
-        raise FeedError(f"row_count={row_count} is under half of the previous {previous_row_count}")
+    if expected_row_count is not None and row_count * 2 < expected_row_count:
+        raise FeedError(
+            f"row_count={row_count} is under half of expected_row_count={expected_row_count}"
+        )

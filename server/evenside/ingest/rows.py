@@ -3,10 +3,17 @@
 from collections.abc import Callable, Sequence
 from typing import TypeVar
 
-from evenside.ingest.feed import FeedError
+from evenside.clients.http import FeedError
 
 RowT = TypeVar("RowT")
 ResultT = TypeVar("ResultT")
+
+
+def read_rows(document: object, key: str) -> list[object]:
+    rows = document.get(key) if isinstance(document, dict) else None
+    if not isinstance(rows, list):
+        raise FeedError(f"The response has no {key} list")
+    return rows
 
 
 def parse_rows(rows: Sequence[RowT], parse_row: Callable[[RowT], ResultT]) -> list[ResultT]:

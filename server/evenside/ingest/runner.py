@@ -3,8 +3,9 @@
 import logging
 from collections.abc import Callable, Sequence
 
+from evenside.clients.http import FeedError
 from evenside.context import Context
-from evenside.ingest.feed import Feed, FeedError, FeedSummary
+from evenside.ingest.feed import Feed, FeedSummary
 from evenside.models.feed_status import FeedStatus
 
 logger = logging.getLogger(__name__)

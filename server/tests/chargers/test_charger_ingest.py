@@ -12,7 +12,7 @@ from dev.feeds.chargers import (
     read_recorded_stations,
 )
 from evenside.ingest.charger_feeds import list_feeds, load_chargers
-from evenside.ingest.charger_stations import Station
+from evenside.ingest.chargers.stations import Station
 from evenside.ingest.rows import parse_rows
 from evenside.ingest.runner import run_ingest
 from evenside.models.feed_status import FeedStatus

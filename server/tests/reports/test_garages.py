@@ -5,7 +5,7 @@ import pytest
 from dev.feeds import garages
 from dev.feeds.adapter import FeedResponse, FeedSource, build_json_response
 from evenside.ingest.garage_feeds import list_feeds
-from evenside.ingest.garage_vacancies import parse_modified
+from evenside.ingest.garages.vacancies import parse_modified
 from evenside.ingest.runner import run_ingest
 from evenside.services.availability_scores import recompute_all_availability
 

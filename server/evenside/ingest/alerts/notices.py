@@ -6,13 +6,14 @@ from datetime import UTC, datetime, timedelta
 from urllib.parse import urljoin
 
 from bs4 import BeautifulSoup, Tag
-from pydantic import BaseModel
 
 from evenside.cities.city import City
+from evenside.clients.http import FeedError
 from evenside.context import Context
+from evenside.ingest.alerts.config import get_notice_config
 from evenside.ingest.alerts.snow_emergency_titles import is_snow_emergency_declaration
 from evenside.ingest.alerts.text import collapse_whitespace, summarize_body
-from evenside.ingest.feed import FeedError, FeedSummary
+from evenside.ingest.feed import FeedSummary
 from evenside.ingest.rows import parse_rows
 from evenside.services.alert_publishing import AlertMessage, publish_alerts
 from evenside.services.snow_emergencies import declare_snow_emergency
@@ -22,22 +23,12 @@ NOTICE_DURATION = timedelta(days=7)
 SNOW_EMERGENCY_DURATION = timedelta(hours=48)
 
 
-class NoticeFeedConfig(BaseModel):
-    title: str
-    url: str
-    topic_patterns: list[str]
-
-
 @dataclass(frozen=True)
 class Post:
     url: str
     title: str
     excerpt: str
     posted_at: datetime
-
-
-def get_notice_config(city: City) -> NoticeFeedConfig:
-    return city.parse_section("city_notices", NoticeFeedConfig)
 
 
 def publish_notices(

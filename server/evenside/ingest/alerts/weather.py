@@ -10,8 +10,8 @@ from shapely.geometry import shape
 
 from evenside.context import Context
 from evenside.ingest.alerts.text import collapse_whitespace, reflow_bulletin, summarize_body
-from evenside.ingest.feed import FeedError, FeedSummary
-from evenside.ingest.rows import parse_rows
+from evenside.ingest.feed import FeedSummary
+from evenside.ingest.rows import parse_rows, read_rows
 from evenside.models.alert import Severity
 from evenside.services.alert_publishing import AlertMessage, publish_alerts
 
@@ -68,9 +68,7 @@ def publish_weather_alerts(context: Context, feed_name: str, document: object) -
 
 def parse_weather_alerts(document: object) -> tuple[list[AlertMessage], FeedSummary]:
     """Return the messages in force: actual, and neither replaced nor cancelled by another."""
-    rows = document.get("features") if isinstance(document, dict) else None
-    if not isinstance(rows, list):
-        raise FeedError("The response has no features list")
+    rows = read_rows(document, "features")
     parsed_features = parse_rows(rows, Feature.model_validate)
     features = [feature for feature in parsed_features if feature.properties.status == "Actual"]
     replaced_ids = {

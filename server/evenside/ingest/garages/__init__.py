@@ -1,0 +1,1 @@
+"""Garage zones and their vacancy counts."""
