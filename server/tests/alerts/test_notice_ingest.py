@@ -97,6 +97,16 @@ def test_declaration_is_severe_and_declares_48_hours(context, poll_news, build_a
     ]
 
 
+def test_declaration_lasts_the_hours_of_the_city_file(
+    context, poll_news, build_article, get_alerts
+):
+    context.city.alternate_side.snow_emergency_hours = 72
+
+    poll_news(build_article(DECLARATION_TITLE))
+
+    assert get_alerts()[0]["expires"] == "2027-01-14T20:14:00Z"
+
+
 def test_cancellation_is_a_minor_notice(context, poll_news, build_article, get_alerts):
     poll_news(build_article("Snow Emergency Canceled"))
 

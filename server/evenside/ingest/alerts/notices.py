@@ -20,7 +20,6 @@ from evenside.services.snow_emergencies import declare_snow_emergency
 from evenside.services.snow_emergency_alerts import SNOW_EMERGENCY_SUMMARY, SNOW_EMERGENCY_TITLE
 
 NOTICE_DURATION = timedelta(days=7)
-SNOW_EMERGENCY_DURATION = timedelta(hours=48)
 
 
 @dataclass(frozen=True)
@@ -74,6 +73,7 @@ def parse_post(article: Tag, city: City, page_url: str) -> Post:
 
 def build_message(post: Post, city: City) -> AlertMessage:
     is_emergency = is_snow_emergency_declaration(post.title)
+    emergency_duration = timedelta(hours=city.alternate_side.snow_emergency_hours)
     return AlertMessage(
         id=post.url,
         source="city",
@@ -86,5 +86,5 @@ def build_message(post: Post, city: City) -> AlertMessage:
         url=post.url,
         issued_at=post.posted_at,
         effective=post.posted_at,
-        expires=post.posted_at + (SNOW_EMERGENCY_DURATION if is_emergency else NOTICE_DURATION),
+        expires=post.posted_at + (emergency_duration if is_emergency else NOTICE_DURATION),
     )
