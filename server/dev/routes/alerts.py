@@ -20,8 +20,8 @@ from evenside.services.snow_emergency_alerts import end_snow_emergency_alerts
 blueprint = Blueprint("dev_alerts", __name__, url_prefix="/dev/alerts")
 
 # Under a name of their own, these alerts survive the next poll of the sample feed.
-WEATHER_FEED_NAME = "dev_weather_alerts"
-NOTICE_FEED_NAME = "dev_city_notices"
+WEATHER_FEED_NAME = "dev-weather-alerts"
+NOTICE_FEED_NAME = "dev-city-notices"
 
 WARNING_AREA = [[-89.45, 43.03], [-89.3, 43.03], [-89.3, 43.13], [-89.45, 43.13], [-89.45, 43.03]]
 WARNING_DESCRIPTION = """A dangerous snow squall is moving east across Madison

@@ -11,8 +11,8 @@ from evenside.models.alert import Alert
 from evenside.schemas.alerts import AlertCheckTimes, AlertList, AlertResponse
 from evenside.services.feed_statuses import load_feed_statuses
 
-WEATHER_FEED_NAME = "weather_alerts"
-NOTICE_FEED_NAME = "city_notices"
+WEATHER_FEED_NAME = "weather-alerts"
+NOTICE_FEED_NAME = "city-notices"
 RETENTION = timedelta(days=7)
 
 
