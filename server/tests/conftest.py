@@ -1,8 +1,9 @@
 """Fixtures for tests on a real PostgreSQL database, built by the migrations."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
 
@@ -11,13 +12,15 @@ from dev.clock import FrozenClock
 from dev.database import add_database_suffix, create_database
 from dev.settings import DevelopmentSettings
 from dev.table_snapshot import restore_snapshot, save_snapshot
-from evenside.app import create_app
+from evenside.clients import http
 from evenside.context import get_context
 from evenside.database import create_database_engine, migrate_database
 from evenside.ingest.registry import list_feeds
 from evenside.ingest.runner import run_ingest
 from evenside.models.profile import Profile
+from evenside.realtime.events import CHANNEL, Event
 from evenside.services.access_tokens import issue_access_token
+from tests.factories import create_test_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -81,9 +84,7 @@ def responders(dependencies):
 def app(settings, dependencies, engine):
     """The application on empty tables."""
     restore_snapshot(engine, None)
-    app = create_app(settings, dependencies)
-    app.extensions["evenside"] = replace(get_context(app), engine=engine)
-    return app
+    return create_test_app(settings, dependencies, engine)
 
 
 @pytest.fixture
@@ -99,8 +100,8 @@ def client(app):
 @pytest.fixture(scope="session")
 def sample_snapshot_schema(base_settings, engine):
     restore_snapshot(engine, None)
-    app = create_app(base_settings, build_dependencies(base_settings, FrozenClock()))
-    context = replace(get_context(app), engine=engine)
+    dependencies = build_dependencies(base_settings, FrozenClock())
+    context = get_context(create_test_app(base_settings, dependencies, engine))
     assert run_ingest(context, list_feeds(context.city)) == []
     save_snapshot(engine, "sample")
     return "sample"
@@ -128,3 +129,49 @@ def create_user(context):
 @pytest.fixture
 def user(create_user):
     return create_user()
+
+
+@pytest.fixture
+def moderator(create_user):
+    return create_user(role="moderator", auth_subject="mod@example.test")
+
+
+@pytest.fixture
+def run_command(app):
+    return lambda *arguments: app.test_cli_runner().invoke(args=arguments)
+
+
+@pytest.fixture
+def ingest_response(context, responders):
+    """Answer the feed named `feed_name` with `response`, and return whether it loaded."""
+
+    def ingest(feed_name, response):
+        [feed] = [feed for feed in list_feeds(context.city) if feed.name == feed_name]
+        responders[feed.url] = lambda request: response
+        return run_ingest(context, [feed]) == []
+
+    return ingest
+
+
+@pytest.fixture
+def read_events(database_url):
+    """Return the payloads of the events named `name` that were committed since the last call."""
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute(f"LISTEN {CHANNEL}")
+
+        def read(name):
+            # Notifications arrive in commit order, so the sentinel follows all earlier ones.
+            connection.execute(f"NOTIFY {CHANNEL}, 'sentinel'")
+            events = []
+            for notification in connection.notifies(timeout=5):
+                if notification.payload == "sentinel":
+                    break
+                events.append(Event.model_validate_json(notification.payload))
+            return [event.payload for event in events if event.name == name]
+
+        yield read
+
+
+@pytest.fixture(autouse=True)
+def disable_retry_delays(monkeypatch):
+    monkeypatch.setattr(http, "RETRY_DELAYS_SECONDS", (0, 0))

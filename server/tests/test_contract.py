@@ -1,6 +1,5 @@
 """Seeded fuzzing from the OpenAPI document: no 500, and every response matches its schema."""
 
-import pytest
 import schemathesis
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
@@ -14,14 +13,9 @@ config = schemathesis.Config.from_dict({"phases": {"coverage": {"enabled": False
 schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=config)
 
 
-@pytest.fixture
-def moderator(sample_district, create_user):
-    return create_user(role="moderator")
-
-
 @schema.parametrize()
 @hypothesis_settings(max_examples=15, suppress_health_check=list(HealthCheck))
-def test_response_matches_contract(case, app, moderator):
+def test_response_matches_contract(case, sample_district, app, moderator):
     response = case.call(app=app, headers={**moderator.headers, "Accept-Encoding": "identity"})
 
     assert response.status_code != 500

@@ -1,12 +1,12 @@
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import event
 
 from evenside.models.meter_session import MeterSession
 from evenside.models.ticket import Ticket
+from tests.factories import insert_record
 
 
 @pytest.fixture
@@ -15,21 +15,11 @@ def premium_user(create_user):
 
 
 @pytest.fixture
-def add_record(context):
-    def add(model, user, **fields):
-        record = model(id=uuid4(), user_id=user.id, created_at=context.get_time(), **fields)
-        with context.begin() as session:
-            session.add(record)
-        return str(record.id)
-
-    return add
-
-
-@pytest.fixture
-def add_session(add_record):
+def add_session(context):
     def add(user, start, paid_minutes=60, rate="2.00", kind="meter", **fields):
         started_at = datetime.fromisoformat(start)
-        return add_record(
+        return insert_record(
+            context,
             MeterSession,
             user,
             kind=kind,
@@ -45,9 +35,10 @@ def add_session(add_record):
 
 
 @pytest.fixture
-def add_ticket(add_record):
+def add_ticket(context):
     def add(user, paid_on, amount="35.00"):
-        return add_record(
+        return insert_record(
+            context,
             Ticket,
             user,
             number="1",

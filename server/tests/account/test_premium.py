@@ -94,36 +94,32 @@ def test_refused_receipt_leaves_user_on_free(redeem, get_premium, user, receipt,
     assert get_premium(user) == (False, None)
 
 
-def run_command(app, *arguments):
-    return app.test_cli_runner().invoke(args=arguments)
-
-
-def test_grant_command_adds_days_to_remaining_premium(app, get_premium, user):
-    run_command(app, "grant-premium", user.email.upper(), "--days", "10")
-    run_command(app, "grant-premium", user.email, "--days", "5")
+def test_grant_command_adds_days_to_remaining_premium(run_command, get_premium, user):
+    run_command("grant-premium", user.email.upper(), "--days", "10")
+    run_command("grant-premium", user.email, "--days", "5")
 
     assert get_premium(user) == (True, "2027-01-26T20:14:00Z")
 
 
-def test_grant_command_counts_from_now_after_lapse(app, get_premium, create_user):
+def test_grant_command_counts_from_now_after_lapse(run_command, get_premium, create_user):
     user = create_user(premium_until=datetime(2026, 6, 1, tzinfo=UTC))
 
-    run_command(app, "grant-premium", user.email, "--days", "10")
+    run_command("grant-premium", user.email, "--days", "10")
 
     assert get_premium(user) == (True, "2027-01-21T20:14:00Z")
 
 
-def test_grant_command_names_unknown_email(app):
-    result = run_command(app, "grant-premium", "pat@example.test", "--days", "10")
+def test_grant_command_names_unknown_email(run_command):
+    result = run_command("grant-premium", "pat@example.test", "--days", "10")
 
     assert result.exit_code == 1
     assert "email='pat@example.test'" in result.output
 
 
-def test_replayed_receipt_does_not_undo_revocation(app, redeem, get_premium, user):
+def test_replayed_receipt_does_not_undo_revocation(run_command, redeem, get_premium, user):
     receipt = build_receipt()
     redeem(user, receipt)
-    run_command(app, "revoke-premium", user.email)
+    run_command("revoke-premium", user.email)
 
     redeem(user, receipt)
 

@@ -5,33 +5,22 @@ import pytest
 
 from dev.feeds.adapter import FeedResponse, build_json_response
 from dev.feeds.alert_formats import build_weather_document, build_weather_feature
-from evenside.ingest.alert_feeds import list_feeds
-from evenside.ingest.runner import run_ingest
 
 
 @pytest.fixture
-def poll(context, responders):
-    """Ingest the feed at `feed_index` from `response`, and return whether it loaded."""
+def poll_weather(ingest_response):
+    def poll(*features, response=None):
+        response = response or build_json_response(build_weather_document(list(features)))
+        return ingest_response("weather-alerts", response)
 
-    def poll_feed(feed_index, response):
-        feed = list_feeds(context.city)[feed_index]
-        responders[feed.url] = lambda request: response
-        return run_ingest(context, [feed]) == []
-
-    return poll_feed
+    return poll
 
 
 @pytest.fixture
-def poll_weather(poll):
-    def poll_features(*features, response=None):
-        return poll(0, response or build_json_response(build_weather_document(list(features))))
-
-    return poll_features
-
-
-@pytest.fixture
-def poll_news(poll):
-    return lambda *articles: poll(1, FeedResponse("".join(articles), content_type="text/html"))
+def poll_news(ingest_response):
+    return lambda *articles: ingest_response(
+        "city-notices", FeedResponse("".join(articles), content_type="text/html")
+    )
 
 
 @pytest.fixture

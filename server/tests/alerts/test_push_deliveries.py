@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import func, select
 
@@ -9,6 +7,7 @@ from evenside.models.push import PushDelivery, PushToken
 from evenside.services.alerts import delete_old_alerts
 from evenside.services.push_deliveries import dispatch_due_deliveries
 from tests.concurrency import run_concurrently
+from tests.factories import insert_record
 
 EAST_SIDE = [[-89.36, 43.09], [-89.3, 43.09], [-89.3, 43.13], [-89.36, 43.13], [-89.36, 43.09]]
 DOWNTOWN = [[-89.4, 43.06], [-89.37, 43.06], [-89.37, 43.08], [-89.4, 43.08], [-89.4, 43.06]]
@@ -28,10 +27,7 @@ def dispatch(context, gateway):
 
 
 def add_place(context, user, kind, lat, lng):
-    place = Place(id=uuid4(), user_id=user.id, kind=kind, label=kind, lat=lat, lng=lng)
-    place.created_at = context.get_time()
-    with context.begin() as session:
-        session.add(place)
+    insert_record(context, Place, user, kind=kind, label=kind, lat=lat, lng=lng)
 
 
 def count_rows(context, model):

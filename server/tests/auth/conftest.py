@@ -1,16 +1,15 @@
 import re
-import socket
 
 import pytest
 from aiosmtpd.controller import Controller
 
 from dev.inbox import InboxHandler, read_messages
+from dev.processes import find_free_port
 
 
 @pytest.fixture
 def smtp_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture

@@ -20,17 +20,15 @@ from evenside.models.feed_status import FeedStatus
 CHARGER_URL = "https://developer.nlr.gov/api/alt-fuel-stations/v1/nearest.json"
 
 
-def create_station(station_id=1, units=({"J1772": 6.6},), **fields):
+def build_test_station(station_id=1, units=({"J1772": 6.6},), **fields):
     return build_station(station_id, "Lot", "1 Elm St", (43.07, -89.38), list(units), **fields)
 
 
 @pytest.fixture
-def poll(context, responders):
-    def poll_stations(*stations, response=None):
-        responders[CHARGER_URL] = lambda request: response or build_stations_response([*stations])
-        return run_ingest(context, list_feeds(context.city)) == []
-
-    return poll_stations
+def poll_chargers(ingest_response):
+    return lambda *stations, response=None: ingest_response(
+        "chargers", response or build_stations_response(list(stations))
+    )
 
 
 @pytest.fixture
@@ -42,21 +40,23 @@ def get_chargers(client):
     ("code", "expected_type"),
     [("J1772", "j1772"), ("J1772COMBO", "ccs"), ("TESLA", "nacs"), ("NEWPLUG", "other")],
 )
-def test_connector_code_maps_to_one_type(poll, get_chargers, code, expected_type):
-    poll(create_station(units=[{code: 50}]))
+def test_connector_code_maps_to_one_type(poll_chargers, get_chargers, code, expected_type):
+    poll_chargers(build_test_station(units=[{code: 50}]))
 
     assert [connector["type"] for connector in get_chargers()[0]["connectors"]] == [expected_type]
 
 
 @pytest.mark.parametrize("power_kw", [None, 0])
-def test_missing_power_is_null(poll, get_chargers, power_kw):
-    poll(create_station(units=[{"J1772": power_kw}]))
+def test_missing_power_is_null(poll_chargers, get_chargers, power_kw):
+    poll_chargers(build_test_station(units=[{"J1772": power_kw}]))
 
     assert get_chargers()[0]["connectors"] == [{"type": "j1772", "portCount": 1, "powerKw": None}]
 
 
-def test_ports_are_counted_per_type_and_power(poll, get_chargers):
-    poll(create_station(units=[{"J1772COMBO": 150, "CHADEMO": 50}] * 2 + [{"J1772COMBO": 350}]))
+def test_ports_are_counted_per_type_and_power(poll_chargers, get_chargers):
+    poll_chargers(
+        build_test_station(units=[{"J1772COMBO": 150, "CHADEMO": 50}] * 2 + [{"J1772COMBO": 350}])
+    )
 
     charger = get_chargers()[0]
     assert charger["portCount"] == 3
@@ -67,33 +67,33 @@ def test_ports_are_counted_per_type_and_power(poll, get_chargers):
     ]
 
 
-def test_connector_without_ports_is_left_out(poll, get_chargers):
+def test_connector_without_ports_is_left_out(poll_chargers, get_chargers):
     units = [{"connectors": {"J1772": {"port_count": 1}, "TESLA": {"port_count": 0}}}]
 
-    poll(create_station(ev_charging_units=units))
+    poll_chargers(build_test_station(ev_charging_units=units))
 
     assert [connector["type"] for connector in get_chargers()[0]["connectors"]] == ["j1772"]
 
 
-def test_station_without_units_keeps_connector_types(poll, get_chargers):
-    poll(create_station(ev_charging_units=None))
+def test_station_without_units_keeps_connector_types(poll_chargers, get_chargers):
+    poll_chargers(build_test_station(ev_charging_units=None))
 
     expected_connectors = [{"type": "j1772", "portCount": None, "powerKw": None}]
     assert get_chargers()[0]["connectors"] == expected_connectors
 
 
-def test_private_and_planned_stations_are_left_out(poll, get_chargers):
-    poll(
-        create_station(1),
-        create_station(2, access_code="private"),
-        create_station(3, status_code="P"),
+def test_private_and_planned_stations_are_left_out(poll_chargers, get_chargers):
+    poll_chargers(
+        build_test_station(1),
+        build_test_station(2, access_code="private"),
+        build_test_station(3, status_code="P"),
     )
 
     assert [charger["id"] for charger in get_chargers()] == ["1"]
 
 
 def test_bad_row_is_skipped_and_counted(context, responders):
-    stations = [create_station(1), create_station(2, latitude=None)]
+    stations = [build_test_station(1), build_test_station(2, latitude=None)]
     responders[CHARGER_URL] = lambda request: build_stations_response(stations)
 
     summary = load_chargers(context)
@@ -106,25 +106,25 @@ def test_bad_row_is_skipped_and_counted(context, responders):
     [
         FeedResponse("", 403),
         FeedResponse('{"fuel_stations": ['),
-        build_stations_response([create_station()]),
+        build_stations_response([build_test_station()]),
         build_json_response(
-            {"total_results": 3, "fuel_stations": [create_station(1), create_station(2)]}
+            {"total_results": 3, "fuel_stations": [build_test_station(1), build_test_station(2)]}
         ),
     ],
     ids=["refused", "malformed", "lost over half", "truncated"],
 )
-def test_failed_poll_keeps_previous_stations(poll, get_chargers, response):
-    poll(create_station(1), create_station(2), create_station(3))
+def test_failed_poll_keeps_previous_stations(poll_chargers, get_chargers, response):
+    poll_chargers(build_test_station(1), build_test_station(2), build_test_station(3))
 
-    assert not poll(response=response)
+    assert not poll_chargers(response=response)
     assert len(get_chargers()) == 3
 
 
-def test_poll_invalidates_cached_list(poll, get_chargers):
-    poll(create_station(1))
+def test_poll_invalidates_cached_list(poll_chargers, get_chargers):
+    poll_chargers(build_test_station(1))
     get_chargers()
 
-    poll(create_station(2))
+    poll_chargers(build_test_station(2))
 
     assert [charger["id"] for charger in get_chargers()] == ["2"]
 

@@ -7,22 +7,20 @@ from shapely import Point
 
 from dev.feeds.adapter import FeedResponse
 from dev.feeds.arcgis import build_feature, build_layer_responder
-from evenside.cities.city import load_city
-from evenside.clients import http
 from evenside.geometry import LocalProjection
 from evenside.ingest import parking_feeds
 from evenside.ingest.parking.config import get_parking_config
 from evenside.ingest.runner import run_ingest
+from tests.madison import MADISON
 
-CITY = load_city("madison")
-CONFIG = get_parking_config(CITY)
+CONFIG = get_parking_config(MADISON)
 # Far from every street that a test adds. A layer without rows would fail to load.
 FAR_METERS = 3000
 
 
 def to_position(x, y):
     """Convert metres east and north of the city's center."""
-    return LocalProjection(CITY.center).to_degrees(Point(x, y)).coords[0]
+    return LocalProjection(MADISON.center).to_degrees(Point(x, y)).coords[0]
 
 
 @dataclass
@@ -84,7 +82,7 @@ class MiniatureCity:
             f"<kml><Polygon><outerBoundaryIs><LinearRing><coordinates>{coordinates}"
             "</coordinates></LinearRing></outerBoundaryIs></Polygon></kml>"
         )
-        feeds = parking_feeds.list_feeds(CITY)
+        feeds = parking_feeds.list_feeds(MADISON)
         for feed in feeds:
             if feed.name in self.failing_feeds:
                 self.responders[feed.url] = lambda _: FeedResponse("", 500)
@@ -108,16 +106,6 @@ class MiniatureCity:
 
     def list_descriptions(self, zone_id):
         return sorted(rule["description"] for rule in self.list_rules(zone_id))
-
-
-@pytest.fixture(autouse=True)
-def disable_retry_delays(monkeypatch):
-    monkeypatch.setattr(http, "RETRY_DELAYS_SECONDS", (0, 0))
-
-
-@pytest.fixture
-def madison():
-    return CITY
 
 
 @pytest.fixture

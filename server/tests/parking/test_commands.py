@@ -5,11 +5,7 @@ import pytest
 from dev.feeds.arcgis import build_feature, build_layer_responder
 from evenside.ingest.parking.config import get_parking_config
 from evenside.services.snow_emergencies import declare_snow_emergency
-
-
-@pytest.fixture
-def run_command(app):
-    return lambda *arguments: app.test_cli_runner().invoke(args=arguments)
+from tests.madison import MADISON
 
 
 @pytest.fixture
@@ -82,17 +78,17 @@ def test_replayed_notice_does_not_reopen_an_ended_emergency(
     assert list_closed_starts(exempt_city, "A-L") == []
 
 
-def replace_meter_layer(responders, city, **properties):
+def replace_meter_layer(responders, **properties):
     feature = build_feature("Point", (-89.38, 43.07), **properties)
-    responders[get_parking_config(city).meters.url] = build_layer_responder([feature])
+    responders[get_parking_config(MADISON).meters.url] = build_layer_responder([feature])
 
 
 def test_check_feeds_passes_when_every_layer_matches(run_command):
     assert run_command("check-feeds").exit_code == 0
 
 
-def test_check_feeds_names_the_missing_and_the_available_fields(run_command, responders, madison):
-    replace_meter_layer(responders, madison, MaxMinutes=120)
+def test_check_feeds_names_the_missing_and_the_available_fields(run_command, responders):
+    replace_meter_layer(responders, MaxMinutes=120)
 
     result = run_command("check-feeds")
 
@@ -100,7 +96,7 @@ def test_check_feeds_names_the_missing_and_the_available_fields(run_command, res
     assert "lacks the fields ['Time_Limit_Min']; it has ['MaxMinutes']" in result.output
 
 
-def test_check_feeds_reports_missing_optional_fields(run_command, responders, madison):
-    replace_meter_layer(responders, madison, Time_Limit_Min=120, Hrs_Operation="", DateRemoved=None)
+def test_check_feeds_reports_missing_optional_fields(run_command, responders):
+    replace_meter_layer(responders, Time_Limit_Min=120, Hrs_Operation="", DateRemoved=None)
 
     assert "1 rows; missing optional fields: Rate_Per_Hour" in run_command("check-feeds").output

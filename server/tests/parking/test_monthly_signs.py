@@ -1,16 +1,14 @@
 from datetime import date
 
-from evenside.cities.city import load_city
 from evenside.rules.schedule_text import format_schedule
 from evenside.rules.signs.sweeping import parse_sweeping_sign
 from evenside.rules.windows import expand_schedule
-
-CITY = load_city("madison")
+from tests.madison import MADISON
 
 
 def list_sweeping_dates(text, start_date, day_count):
     schedule = parse_sweeping_sign(text, "", None).schedule
-    windows = expand_schedule(schedule, start_date, day_count, CITY)
+    windows = expand_schedule(schedule, start_date, day_count, MADISON)
     return [window.starts_at.date().isoformat() for window in windows]
 
 

@@ -1,7 +1,5 @@
 """The ingest of recorded Madison files. These tests run only when FEED_SNAPSHOT_DIR is set."""
 
-from dataclasses import replace
-
 import pytest
 from shapely import Point
 from shapely.geometry import shape
@@ -12,12 +10,12 @@ from dev.feeds.arcgis import read_features
 from dev.feeds.dane_county_crs import convert_to_position
 from dev.settings import DevelopmentSettings
 from dev.table_snapshot import restore_snapshot
-from evenside.app import create_app
 from evenside.context import get_context
 from evenside.ingest import parking_feeds
 from evenside.ingest.runner import run_ingest
-from evenside.rules.schedule import Season
 from evenside.rules.signs.restrictions import parse_sign
+from tests.factories import create_test_app
+from tests.madison import FOOTBALL_SEASON
 
 SNAPSHOT_DIRECTORY = DevelopmentSettings().snapshot_directory
 
@@ -27,8 +25,8 @@ pytestmark = pytest.mark.skipif(not SNAPSHOT_DIRECTORY, reason="FEED_SNAPSHOT_DI
 @pytest.fixture(scope="module")
 def recorded_client(base_settings, engine):
     settings = base_settings.model_copy(update={"feed_snapshot_dir": SNAPSHOT_DIRECTORY})
-    app = create_app(settings, build_dependencies(settings, FrozenClock()))
-    context = app.extensions["evenside"] = replace(get_context(app), engine=engine)
+    app = create_test_app(settings, build_dependencies(settings, FrozenClock()), engine)
+    context = get_context(app)
     restore_snapshot(engine, None)
     failed_feeds = run_ingest(context, parking_feeds.list_feeds(context.city))
     assert [feed.name for feed in failed_feeds] == ["meters"]
@@ -124,9 +122,8 @@ def test_no_zone_is_a_highway_or_a_ramp(zones):
 )
 def test_parser_reads_99_percent_of_the_rows_that_have_a_code(file_name):
     features = read_features(SNAPSHOT_DIRECTORY / "madison" / file_name)
-    football_season = Season(start=(8, 25), end=(11, 30))
     signs = [
-        parse_sign(code, feature["properties"].get("Restr_txt_full") or "", None, football_season)
+        parse_sign(code, feature["properties"].get("Restr_txt_full") or "", None, FOOTBALL_SEASON)
         for feature in features
         if (code := feature["properties"]["Restriction"])
     ]

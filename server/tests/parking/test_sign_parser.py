@@ -1,11 +1,9 @@
 import pytest
 
-from evenside.rules.schedule import Season
 from evenside.rules.schedule_text import format_schedule
 from evenside.rules.signs.restrictions import parse_sign
 from evenside.rules.signs.sweeping import parse_sweeping_sign
-
-FOOTBALL_SEASON = Season(start=(8, 25), end=(11, 30))
+from tests.madison import FOOTBALL_SEASON
 
 
 def parse(code, text=""):

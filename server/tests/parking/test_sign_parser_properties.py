@@ -4,15 +4,13 @@ from itertools import pairwise
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from evenside.cities.city import load_city
-from evenside.rules.schedule import Period, Season
+from evenside.rules.schedule import Period
 from evenside.rules.schedule_text import format_schedule
 from evenside.rules.signs.restrictions import parse_sign
 from evenside.rules.signs.sweeping import parse_sweeping_sign
 from evenside.rules.windows import expand_schedule
+from tests.madison import FOOTBALL_SEASON, MADISON
 
-CITY = load_city("madison")
-FOOTBALL_SEASON = Season(start=(8, 25), end=(11, 30))
 WEEKDAYS = ["M", "Tu", "W", "Th", "F", "Sa", "Su"]
 
 numbers = st.integers(0, 32)
@@ -51,7 +49,7 @@ def test_every_text_yields_ordered_nonempty_windows(text, start_date):
     ]
 
     for rule in rules:
-        windows = expand_schedule(rule.schedule, start_date, 16, CITY)
+        windows = expand_schedule(rule.schedule, start_date, 16, MADISON)
         instants = [instant for window in windows for instant in (window.starts_at, window.ends_at)]
         assert all(earlier < later for earlier, later in pairwise(instants))
         assert format_schedule(rule.schedule)

@@ -6,42 +6,45 @@ from evenside.rules.alternate_side import build_alternate_side_rule, list_enforc
 from evenside.rules.holidays import is_holiday
 from evenside.rules.signs.schedules import parse_schedule
 from evenside.rules.windows import expand_rule_windows, expand_schedule, list_dates
+from tests.madison import MADISON
 
 
-def format_windows(windows, city):
+def format_windows(windows):
     return [
-        f"{window.starts_at.astimezone(city.time_zone):%m-%d %H:%M} to "
-        f"{window.ends_at.astimezone(city.time_zone):%m-%d %H:%M}"
+        f"{window.starts_at.astimezone(MADISON.time_zone):%m-%d %H:%M} to "
+        f"{window.ends_at.astimezone(MADISON.time_zone):%m-%d %H:%M}"
         for window in windows
     ]
 
 
-def expand(text, start_date, day_count, city):
-    return format_windows(expand_schedule(parse_schedule(text), start_date, day_count, city), city)
+def format_schedule_windows(text, start_date, day_count):
+    return format_windows(expand_schedule(parse_schedule(text), start_date, day_count, MADISON))
 
 
-def test_overnight_period_belongs_to_the_day_on_which_it_starts(madison):
-    assert expand("Fri 10P-2A", date(2027, 1, 11), 7, madison) == ["01-15 22:00 to 01-16 02:00"]
+def test_overnight_period_belongs_to_the_day_on_which_it_starts():
+    assert format_schedule_windows("Fri 10P-2A", date(2027, 1, 11), 7) == [
+        "01-15 22:00 to 01-16 02:00"
+    ]
 
 
-def test_touching_and_overlapping_periods_merge(madison):
-    assert expand("4A-6A Sa, 12A-6A Sa, 10P-12A F", date(2027, 1, 11), 7, madison) == [
+def test_touching_and_overlapping_periods_merge():
+    assert format_schedule_windows("4A-6A Sa, 12A-6A Sa, 10P-12A F", date(2027, 1, 11), 7) == [
         "01-15 22:00 to 01-16 06:00"
     ]
 
 
-def test_holiday_exclusion_skips_martin_luther_king_day(madison):
-    assert expand("8A-6P EXSuCH", date(2027, 1, 16), 4, madison) == [
+def test_holiday_exclusion_skips_martin_luther_king_day():
+    assert format_schedule_windows("8A-6P EXSuCH", date(2027, 1, 16), 4) == [
         "01-16 08:00 to 01-16 18:00",
         "01-19 08:00 to 01-19 18:00",
     ]
 
 
-def test_parking_holidays_of_2026(madison):
+def test_parking_holidays_of_2026():
     holidays = [
         f"{day:%m-%d}"
         for day in list_dates(date(2026, 1, 1), 365)
-        if is_holiday(day, madison.parking_holidays)
+        if is_holiday(day, MADISON.parking_holidays)
     ]
 
     assert holidays == ["01-01", "01-19", "05-25", "06-19", "07-04", "09-07", "11-26", "12-25"]
@@ -50,8 +53,8 @@ def test_parking_holidays_of_2026(madison):
 @pytest.mark.parametrize(
     ("day", "expected_hours"), [(date(2027, 3, 14), 5), (date(2027, 11, 7), 7)]
 )
-def test_window_follows_local_time_across_a_clock_change(madison, day, expected_hours):
-    (window,) = expand_schedule(parse_schedule("1A-7A"), day, 1, madison)
+def test_window_follows_local_time_across_a_clock_change(day, expected_hours):
+    (window,) = expand_schedule(parse_schedule("1A-7A"), day, 1, MADISON)
 
     assert window.ends_at - window.starts_at == timedelta(hours=expected_hours)
 
@@ -66,15 +69,13 @@ def test_window_follows_local_time_across_a_clock_change(madison, day, expected_
         (None, date(2027, 3, 14), ["03-14", "03-15"]),
     ],
 )
-def test_alternate_side_closes_the_other_parity_in_season(
-    madison, side, start_date, expected_dates
-):
-    rule = build_alternate_side_rule(madison.alternate_side, side, is_exempt=False)
+def test_alternate_side_closes_the_other_parity_in_season(side, start_date, expected_dates):
+    rule = build_alternate_side_rule(MADISON.alternate_side, side, is_exempt=False)
 
-    windows = expand_rule_windows(rule, start_date, 4, madison, [])
+    windows = expand_rule_windows(rule, start_date, 4, MADISON, [])
 
-    assert format_windows(windows, madison) == [f"{d} 01:00 to {d} 07:00" for d in expected_dates]
+    assert format_windows(windows) == [f"{day} 01:00 to {day} 07:00" for day in expected_dates]
 
 
-def test_no_night_is_enforced_off_season(madison):
-    assert list_enforced_nights(date(2027, 7, 1), 14, madison, []) == []
+def test_no_night_is_enforced_off_season():
+    assert list_enforced_nights(date(2027, 7, 1), 14, MADISON, []) == []

@@ -2,10 +2,10 @@ from datetime import date
 
 import pytest
 
-from evenside.cities.city import load_city
 from evenside.rules.collection import CollectionCalendar, list_pickups, parse_collection_area
+from tests.madison import MADISON
 
-CALENDAR = load_city("madison").parse_section("collection", CollectionCalendar)
+CALENDAR = MADISON.parse_section("collection", CollectionCalendar)
 
 
 def list_pickup_dates(kind, area_code, start_date, day_count, calendar=CALENDAR):

@@ -1,21 +1,14 @@
 from datetime import timedelta
 from uuid import uuid4
 
-import psycopg
 import pytest
 
-from evenside.realtime.events import CHANNEL, Event
 from tests.reports.zones import ODD_SIDE, insert_zones
 
 
 @pytest.fixture
 def zones(context):
     insert_zones(context)
-
-
-@pytest.fixture
-def moderator(create_user):
-    return create_user(role="moderator", auth_subject="mod@example.test")
 
 
 @pytest.fixture
@@ -56,22 +49,3 @@ def get_availability(client):
         return next((item for item in items if item["zoneId"] == zone_id), unknown)
 
     return get
-
-
-@pytest.fixture
-def read_events(database_url):
-    """Return the payloads of the events named `name` that were committed since the last call."""
-    with psycopg.connect(database_url, autocommit=True) as connection:
-        connection.execute(f"LISTEN {CHANNEL}")
-
-        def read(name):
-            # Notifications arrive in commit order, so the sentinel follows all earlier ones.
-            connection.execute(f"NOTIFY {CHANNEL}, 'sentinel'")
-            events = []
-            for notification in connection.notifies(timeout=5):
-                if notification.payload == "sentinel":
-                    break
-                events.append(Event.model_validate_json(notification.payload))
-            return [event.payload for event in events if event.name == name]
-
-        yield read

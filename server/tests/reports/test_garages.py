@@ -13,15 +13,8 @@ COUNTS = {"1": 217, "2": 149, "5": 12, "6": 0, "18": "526", "19": 84}
 
 
 @pytest.fixture
-def ingest_garages(context, responders):
-    """Answer the feed with `response`, and return whether it loaded."""
-
-    def ingest(response):
-        [feed] = list_feeds(context.city)
-        responders[feed.url] = lambda request: response
-        return run_ingest(context, [feed]) == []
-
-    return ingest
+def ingest_garages(ingest_response):
+    return lambda response: ingest_response("garages", response)
 
 
 def build_feed(counts=COUNTS, modified="January 11, 2027 – 2:11pm"):

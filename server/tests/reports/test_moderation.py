@@ -146,16 +146,16 @@ def test_queue_pages_from_most_recent_flag(post_report, add_flags, list_queue, c
     assert second_page["nextCursor"] is None
 
 
-def test_set_role_command_grants_queue_access(app, client, create_user):
+def test_set_role_command_grants_queue_access(run_command, client, create_user):
     user = create_user(auth_subject="pat@example.test")
 
-    app.test_cli_runner().invoke(args=["set-role", " Pat@Example.test ", "moderator"])
+    run_command("set-role", " Pat@Example.test ", "moderator")
 
     assert client.get("/moderation/reports", headers=user.headers).status_code == 200
 
 
-def test_set_role_command_fails_for_unknown_email(app):
-    result = app.test_cli_runner().invoke(args=["set-role", "nobody@example.test", "moderator"])
+def test_set_role_command_fails_for_unknown_email(run_command):
+    result = run_command("set-role", "nobody@example.test", "moderator")
 
     assert result.exit_code == 1
     assert "No account has email='nobody@example.test'" in result.output

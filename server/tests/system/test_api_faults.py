@@ -10,14 +10,9 @@ import websocket
 from sqlalchemy import text
 
 from dev.processes import TIMEOUT_SECONDS, wait_until
+from tests.route_examples import build_bodies
 
-TICKET = {
-    "number": "48210420",
-    "issuedOn": "2027-01-05",
-    "dueOn": "2027-01-19",
-    "location": "600 E Mifflin St",
-    "amount": 35,
-}
+TICKET = build_bodies(None)["/tickets"]
 
 
 def post_tickets(api, user, ticket_ids, acknowledged_ids):
