@@ -7,10 +7,12 @@ from pathlib import Path
 from typing import Any
 
 from dev.feeds.adapter import FeedRequest, FeedResponse, FeedSource, Responder, build_json_response
+from evenside.cities.city import Coordinate
+from evenside.geometry import LocalProjection
 from evenside.ingest.chargers.config import get_charger_config
 
 RECORDED_STATIONS_PATH = "afdc/stations_wi_elec_2026-06.json.gz"
-MILES_PER_DEGREE = 69.1
+METERS_PER_MILE = 1609.344
 
 # The connector codes of one charging unit, with their power in kW.
 Unit = dict[str, float | None]
@@ -122,8 +124,9 @@ def read_recorded_stations(directory: Path) -> list[dict[str, Any]]:
 
 
 def is_within_radius(station: dict[str, Any], request: FeedRequest) -> bool:
-    lat, lng, radius = (
+    lat, lng, radius_miles = (
         float(request.parameters[name]) for name in ("latitude", "longitude", "radius")
     )
-    east_degrees = (station["longitude"] - lng) * math.cos(math.radians(lat))
-    return math.hypot(station["latitude"] - lat, east_degrees) * MILES_PER_DEGREE <= radius
+    projection = LocalProjection(Coordinate(lat=lat, lng=lng))
+    [offset] = projection.project_positions([(station["longitude"], station["latitude"])])
+    return math.hypot(*offset) <= radius_miles * METERS_PER_MILE

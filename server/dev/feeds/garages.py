@@ -8,7 +8,7 @@ from pathlib import Path
 from dev.feeds.adapter import FeedRequest, FeedResponse, FeedSource, Responder, build_json_response
 from evenside.ingest.garages.config import Garage, get_garage_config
 
-LOG_PATH = "madison/derived_garage_vacancy_log_2025.jsonl"
+RECORDED_LOG_PATH = "madison/derived_garage_vacancy_log_2025.jsonl"
 FEED_DELAY = timedelta(minutes=3)
 AFTERNOON_VACANT_SHARES = (0.14, 0.27, 0.03, 0.21, 0.62, 0.09)
 BUSIEST_MINUTE_OF_DAY = 14 * 60
@@ -22,7 +22,9 @@ def build_responders(source: FeedSource) -> dict[str, Responder]:
         if source.snapshot_directory is None:
             counts = generate_counts(config.facilities, time)
         else:
-            counts = replay_counts(config.facilities, time, source.snapshot_directory / LOG_PATH)
+            counts = replay_counts(
+                config.facilities, time, source.snapshot_directory / RECORDED_LOG_PATH
+            )
         modified = f"{time:%B} {time.day}, {time.year} – {time.hour % 12 or 12}:{time:%M}"
         period = "am" if time.hour < 12 else "pm"
         return build_json_response({"modified": modified + period, "vacancies": counts})

@@ -16,21 +16,21 @@ BEARING = math.radians(46)
 MIN_SHORE_DISTANCE_METERS = 15
 
 # fmt: off
-# Metres northeast of the Capitol.
+# Meters northeast of the Capitol.
 CROSS_STREETS = {
     "BEDFORD": -937, "BASSETT": -736, "BROOM": -533, "HENRY": -332, "FAIRCHILD": -230,
     "CARROLL": -130, "WISCONSIN": 0, "PINCKNEY": 131, "WEBSTER": 232, "BUTLER": 332,
     "HANCOCK": 434, "FRANKLIN": 514, "BLAIR": 615, "BLOUNT": 816, "LIVINGSTON": 1019,
     "PATERSON": 1219, "BREARLY": 1421, "INGERSOLL": 1622,
 }
-# Metres southeast of the Capitol.
+# Meters southeast of the Capitol.
 LONG_STREETS = {
     "LANGDON": -646, "GILMAN": -545, "GORHAM": -444, "JOHNSON": -343, "DAYTON": -243,
     "MIFFLIN": -142, "WASHINGTON": -12, "MAIN": 119, "DOTY": 220, "WILSON": 321,
 }
 # fmt: on
 
-# Metres northeast and southeast of the Capitol.
+# Meters northeast and southeast of the Capitol.
 GridPoint = tuple[float, float]
 
 
@@ -76,12 +76,12 @@ class Block:
         low = self.hundred + (2 if is_even else 1)
         return low, low + 2 * int(self.length / 7.6)
 
-    def locate(self, fraction: float, offset_m: float = 0) -> Position:
-        """Return the position at `fraction` of the length, `offset_m` to the left of the center."""
+    def locate(self, fraction: float, offset_meters: float = 0) -> Position:
+        """Return the position at `fraction` of the length, `offset_meters` left of the center."""
         along, across = self.end[0] - self.start[0], self.end[1] - self.start[1]
         return convert_grid_point(
-            self.start[0] + fraction * along + offset_m * across / self.length,
-            self.start[1] + fraction * across - offset_m * along / self.length,
+            self.start[0] + fraction * along + offset_meters * across / self.length,
+            self.start[1] + fraction * across - offset_meters * along / self.length,
         )
 
 

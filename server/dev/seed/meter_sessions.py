@@ -18,8 +18,10 @@ PAID_MINUTE_CHOICES = (30, 45, 60, 60, 90, 120)
 
 def seed_meter_sessions(context: Context, logins: Logins) -> None:
     with context.begin() as session:
-        is_seeded = Vehicle.user_id.in_([logins.driver.id, logins.premium.id])
-        vehicles = {row.nickname: row for row in session.scalars(select(Vehicle).where(is_seeded))}
+        has_seeded_owner = Vehicle.user_id.in_([logins.driver.id, logins.premium.id])
+        vehicles = {
+            row.nickname: row for row in session.scalars(select(Vehicle).where(has_seeded_owner))
+        }
         zones = session.scalars(select(Zone).where(Zone.rate_per_hour > 0).order_by(Zone.id)).all()
     random = Random(1)
     zone_ids: list[str | None] = [zone.id for zone in zones[::9]] or [None]

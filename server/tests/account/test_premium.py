@@ -11,7 +11,7 @@ def build_receipt(expires_at="2027-02-10T20:14:00Z"):
 
 
 @pytest.fixture
-def redeem(app):
+def post_receipt(app):
     def send(user, receipt):
         body = {"receipt": receipt}
         return app.test_client().post("/premium/receipts", json=body, headers=user.headers)
@@ -28,50 +28,50 @@ def get_premium(client):
     return get
 
 
-def test_verified_receipt_sets_premium_until_its_expiry(redeem, get_premium, user):
-    redeem(user, build_receipt())
+def test_verified_receipt_sets_premium_until_its_expiry(post_receipt, get_premium, user):
+    post_receipt(user, build_receipt())
 
     assert get_premium(user) == (True, "2027-02-10T20:14:00Z")
 
 
-def test_premium_lapses_at_premium_until(redeem, get_premium, user, clock):
-    redeem(user, build_receipt())
+def test_premium_lapses_at_premium_until(post_receipt, get_premium, user, clock):
+    post_receipt(user, build_receipt())
 
     clock.advance(days=30)
 
     assert get_premium(user) == (False, "2027-02-10T20:14:00Z")
 
 
-def test_replayed_receipt_adds_no_time(redeem, user):
+def test_replayed_receipt_adds_no_time(post_receipt, user):
     receipt = build_receipt()
-    redeem(user, receipt)
+    post_receipt(user, receipt)
 
-    response = redeem(user, receipt)
+    response = post_receipt(user, receipt)
 
     assert (response.status_code, response.json["premiumUntil"]) == (200, "2027-02-10T20:14:00Z")
 
 
-def test_renewal_extends_premium(redeem, get_premium, user):
-    redeem(user, build_receipt())
+def test_renewal_extends_premium(post_receipt, get_premium, user):
+    post_receipt(user, build_receipt())
 
-    redeem(user, build_receipt("2027-03-12T20:14:00Z"))
+    post_receipt(user, build_receipt("2027-03-12T20:14:00Z"))
 
     assert get_premium(user) == (True, "2027-03-12T20:14:00Z")
 
 
-def test_receipt_does_not_shorten_premium(redeem, get_premium, create_user):
+def test_receipt_does_not_shorten_premium(post_receipt, get_premium, create_user):
     user = create_user(premium_until=datetime(2027, 6, 1, tzinfo=UTC))
 
-    redeem(user, build_receipt())
+    post_receipt(user, build_receipt())
 
     assert get_premium(user) == (True, "2027-06-01T00:00:00Z")
 
 
-def test_concurrent_users_redeem_one_receipt_once(redeem, get_premium, create_user):
+def test_concurrent_users_redeem_one_receipt_once(post_receipt, get_premium, create_user):
     users = [create_user() for _ in range(8)]
     receipt = build_receipt()
 
-    responses = run_concurrently(lambda index: redeem(users[index], receipt), 8)
+    responses = run_concurrently(lambda index: post_receipt(users[index], receipt), 8)
 
     assert sorted(response.status_code for response in responses) == [200] + [409] * 7
     assert [get_premium(user)[0] for user in users].count(True) == 1
@@ -87,8 +87,8 @@ def test_concurrent_users_redeem_one_receipt_once(redeem, get_premium, create_us
     ],
     ids=["malformed", "other_issuer", "out_of_range", "expired"],
 )
-def test_refused_receipt_leaves_user_on_free(redeem, get_premium, user, receipt, code):
-    response = redeem(user, receipt)
+def test_refused_receipt_leaves_user_on_free(post_receipt, get_premium, user, receipt, code):
+    response = post_receipt(user, receipt)
 
     assert (response.status_code, response.json["code"]) == (422, code)
     assert get_premium(user) == (False, None)
@@ -116,11 +116,11 @@ def test_grant_command_names_unknown_email(run_command):
     assert "email='pat@example.test'" in result.output
 
 
-def test_replayed_receipt_does_not_undo_revocation(run_command, redeem, get_premium, user):
+def test_replayed_receipt_does_not_undo_revocation(run_command, post_receipt, get_premium, user):
     receipt = build_receipt()
-    redeem(user, receipt)
+    post_receipt(user, receipt)
     run_command("revoke-premium", user.email)
 
-    redeem(user, receipt)
+    post_receipt(user, receipt)
 
     assert get_premium(user) == (False, None)

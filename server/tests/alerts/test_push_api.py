@@ -11,16 +11,16 @@ from evenside.services.push_deliveries import dispatch_due_deliveries
 from evenside.services.push_tokens import delete_idle_tokens
 
 
-def register(client, user, token="phone"):
+def register_token(client, user, token="phone"):
     body = {"token": token, "platform": "android"}
     return client.post("/push-tokens", json=body, headers=user.headers)
 
 
-def collect(client, user, token="phone"):
+def collect_notifications(client, user, token="phone"):
     return client.get(f"/push-tokens/{token}/notifications", headers=user.headers)
 
 
-def acknowledge(client, user, delivery_ids, token="phone"):
+def acknowledge_deliveries(client, user, delivery_ids, token="phone"):
     body = {"deliveryIds": delivery_ids}
     return client.post(f"/push-tokens/{token}/acknowledgements", json=body, headers=user.headers)
 
@@ -36,7 +36,7 @@ def recipient(create_recipient, poll_weather, build_feature):
 def test_closed_app_collects_sent_notification(client, context, recipient, get_alerts):
     dispatch_due_deliveries(context)
 
-    assert collect(client, recipient).json["items"] == [
+    assert collect_notifications(client, recipient).json["items"] == [
         {
             "deliveryIds": [ANY],
             "title": "Wind Advisory",
@@ -52,37 +52,42 @@ def test_free_user_cannot_collect_before_batch(
     user = create_recipient("phone")
     poll_weather(build_feature())
 
-    assert collect(client, user).json["items"] == []
+    assert collect_notifications(client, user).json["items"] == []
 
 
 def test_severe_alert_is_not_merged_into_batch(client, recipient, poll_weather, build_feature):
     blizzard = build_feature("C", event="Blizzard Warning", severity="Severe")
     poll_weather(build_feature("A"), build_feature("B"), blizzard)
 
-    titles = [item["title"] for item in collect(client, recipient).json["items"]]
+    titles = [item["title"] for item in collect_notifications(client, recipient).json["items"]]
     assert titles == ["Blizzard Warning", "2 new alerts"]
 
 
 def test_acknowledged_delivery_is_neither_collected_nor_sent(client, context, recipient, gateway):
-    acknowledge(client, recipient, collect(client, recipient).json["items"][0]["deliveryIds"])
+    acknowledge_deliveries(
+        client, recipient, collect_notifications(client, recipient).json["items"][0]["deliveryIds"]
+    )
     dispatch_due_deliveries(context)
 
-    assert (collect(client, recipient).json["items"], list(gateway.attempts)) == ([], [])
+    assert (collect_notifications(client, recipient).json["items"], list(gateway.attempts)) == (
+        [],
+        [],
+    )
 
 
 def test_acknowledgement_ignores_other_token_deliveries(client, recipient, user):
-    register(client, user, "other")
-    delivery_ids = collect(client, recipient).json["items"][0]["deliveryIds"]
+    register_token(client, user, "other")
+    delivery_ids = collect_notifications(client, recipient).json["items"][0]["deliveryIds"]
 
-    acknowledge(client, user, delivery_ids, "other")
+    acknowledge_deliveries(client, user, delivery_ids, "other")
 
-    assert len(collect(client, recipient).json["items"]) == 1
+    assert len(collect_notifications(client, recipient).json["items"]) == 1
 
 
 def test_other_user_token_returns_404(client, recipient, user):
     responses = [
-        collect(client, user),
-        acknowledge(client, user, []),
+        collect_notifications(client, user),
+        acknowledge_deliveries(client, user, []),
         client.delete("/push-tokens/phone", headers=user.headers),
     ]
 
@@ -90,15 +95,18 @@ def test_other_user_token_returns_404(client, recipient, user):
 
 
 def test_repeated_registration_keeps_deliveries(client, recipient):
-    register(client, recipient)
+    register_token(client, recipient)
 
-    assert len(collect(client, recipient).json["items"]) == 1
+    assert len(collect_notifications(client, recipient).json["items"]) == 1
 
 
 def test_token_moves_to_new_account_without_deliveries(client, recipient, user):
-    register(client, user)
+    register_token(client, user)
 
-    assert (collect(client, recipient).status_code, collect(client, user).json["items"]) == (
+    assert (
+        collect_notifications(client, recipient).status_code,
+        collect_notifications(client, user).json["items"],
+    ) == (
         404,
         [],
     )
@@ -114,26 +122,30 @@ def test_unregistered_token_gets_no_push(client, context, recipient, gateway):
 
 def test_eleventh_token_replaces_oldest(client, user, clock):
     for index in range(11):
-        register(client, user, f"phone-{index}")
+        register_token(client, user, f"phone-{index}")
         clock.advance(minutes=1)
 
-    assert [collect(client, user, f"phone-{index}").status_code for index in (0, 1)] == [404, 200]
+    assert [
+        collect_notifications(client, user, f"phone-{index}").status_code for index in (0, 1)
+    ] == [404, 200]
 
 
 def test_token_idle_for_180_days_is_removed(client, context, user, clock):
     clock.advance(days=-181)
-    register(client, user, "idle")
+    register_token(client, user, "idle")
     clock.advance(days=181)
-    register(client, user, "active")
+    register_token(client, user, "active")
 
     delete_idle_tokens(context)
 
-    assert [collect(client, user, name).status_code for name in ("idle", "active")] == [404, 200]
+    assert [
+        collect_notifications(client, user, name).status_code for name in ("idle", "active")
+    ] == [404, 200]
 
 
 @pytest.mark.parametrize("token", ["", "a/b", "a" * 256])
 def test_malformed_token_returns_422(client, user, token):
-    assert register(client, user, token).status_code == 422
+    assert register_token(client, user, token).status_code == 422
 
 
 def test_production_gateway_signals_recipient_room(context, recipient, database_url):

@@ -15,7 +15,7 @@ ALERTS_OFF = {"enabled": False, "time": "19:00"}
 
 
 @pytest.fixture
-def dispatch(context, gateway):
+def run_push_job(context, gateway):
     """Run the push job and return the (token, title) of each message that it sent."""
 
     def dispatch_messages():
@@ -35,17 +35,19 @@ def count_rows(context, model):
         return session.scalar(select(func.count()).select_from(model))
 
 
-def test_only_premium_is_pushed_at_once(create_recipient, poll_weather, build_feature, dispatch):
+def test_only_premium_is_pushed_at_once(
+    create_recipient, poll_weather, build_feature, run_push_job
+):
     create_recipient("premium", is_premium=True)
     create_recipient("free")
 
     poll_weather(build_feature())
 
-    assert dispatch() == [("premium", "Wind Advisory")]
+    assert run_push_job() == [("premium", "Wind Advisory")]
 
 
 def test_free_user_gets_one_batch_per_quarter_hour(
-    create_recipient, poll_weather, build_feature, dispatch, clock
+    create_recipient, poll_weather, build_feature, run_push_job, clock
 ):
     create_recipient("free")
     clock.advance(minutes=1)
@@ -53,11 +55,11 @@ def test_free_user_gets_one_batch_per_quarter_hour(
     poll_weather(first_feature)
     clock.advance(minutes=14, seconds=59)
     poll_weather(first_feature, build_feature("B"))
-    assert dispatch() == []
+    assert run_push_job() == []
 
     clock.advance(seconds=1)
 
-    assert dispatch() == [("free", "2 new alerts")]
+    assert run_push_job() == [("free", "2 new alerts")]
 
 
 @pytest.mark.parametrize(
@@ -70,17 +72,17 @@ def test_free_user_gets_one_batch_per_quarter_hour(
     ],
 )
 def test_life_threatening_alert_reaches_free_user_at_once(
-    create_recipient, poll_weather, build_feature, dispatch, severity, urgency, expected_count
+    create_recipient, poll_weather, build_feature, run_push_job, severity, urgency, expected_count
 ):
     create_recipient()
 
     poll_weather(build_feature(severity=severity, urgency=urgency))
 
-    assert len(dispatch()) == expected_count
+    assert len(run_push_job()) == expected_count
 
 
 def test_ended_alert_leaves_its_batch(
-    create_recipient, poll_weather, build_feature, dispatch, clock
+    create_recipient, poll_weather, build_feature, run_push_job, clock
 ):
     create_recipient("free")
     poll_weather(build_feature("A"), build_feature("B", event="Fog"))
@@ -88,42 +90,42 @@ def test_ended_alert_leaves_its_batch(
 
     clock.advance(minutes=15)
 
-    assert dispatch() == [("free", "Fog")]
+    assert run_push_job() == [("free", "Fog")]
 
 
 @pytest.mark.parametrize(
     ("severity", "expected_count"), [("Minor", 0), ("Moderate", 0), ("Severe", 1)]
 )
 def test_update_is_pushed_only_when_severity_rises(
-    create_recipient, poll_weather, build_feature, dispatch, severity, expected_count
+    create_recipient, poll_weather, build_feature, run_push_job, severity, expected_count
 ):
     create_recipient(is_premium=True)
     poll_weather(build_feature("A", severity="Moderate"))
-    assert len(dispatch()) == 1
+    assert len(run_push_job()) == 1
 
     poll_weather(build_feature("B", replaces="A", severity=severity))
 
-    assert len(dispatch()) == expected_count
+    assert len(run_push_job()) == expected_count
 
 
 def test_alert_missing_from_one_poll_is_not_pushed_again(
-    create_recipient, poll_weather, build_feature, dispatch, get_alerts
+    create_recipient, poll_weather, build_feature, run_push_job, get_alerts
 ):
     create_recipient(is_premium=True)
     poll_weather(build_feature())
-    dispatch()
+    run_push_job()
 
     poll_weather()
     poll_weather(build_feature())
 
-    assert (len(get_alerts()), dispatch()) == (1, [])
+    assert (len(get_alerts()), run_push_job()) == (1, [])
 
 
 @pytest.mark.parametrize(
     ("ring", "expected_tokens"), [(EAST_SIDE, ["home", "work"]), (DOWNTOWN, ["no-place"])]
 )
 def test_polygon_alert_reaches_users_in_area(
-    context, create_recipient, poll_weather, build_feature, dispatch, ring, expected_tokens
+    context, create_recipient, poll_weather, build_feature, run_push_job, ring, expected_tokens
 ):
     add_place(context, create_recipient("home"), "home", 43.11, -89.35)
     add_place(context, create_recipient("work"), "work", 43.11, -89.35)
@@ -133,7 +135,7 @@ def test_polygon_alert_reaches_users_in_area(
 
     poll_weather(build_feature(severity="Extreme", geometry=geometry))
 
-    assert [token for token, _ in dispatch()] == expected_tokens
+    assert [token for token, _ in run_push_job()] == expected_tokens
 
 
 def test_user_with_alerts_off_gets_no_delivery(
@@ -148,7 +150,7 @@ def test_user_with_alerts_off_gets_no_delivery(
 
 
 def test_turning_alerts_off_stops_queued_delivery(
-    client, create_recipient, poll_weather, build_feature, dispatch, clock
+    client, create_recipient, poll_weather, build_feature, run_push_job, clock
 ):
     user = create_recipient()
     poll_weather(build_feature())
@@ -156,11 +158,11 @@ def test_turning_alerts_off_stops_queued_delivery(
     client.put("/notification-preferences/alerts", json=ALERTS_OFF, headers=user.headers)
     clock.advance(minutes=15)
 
-    assert dispatch() == []
+    assert run_push_job() == []
 
 
 def test_refused_push_is_retried_three_times(
-    create_recipient, poll_weather, build_feature, dispatch, gateway, clock
+    create_recipient, poll_weather, build_feature, run_push_job, gateway, clock
 ):
     create_recipient("phone", is_premium=True)
     gateway.results_by_token["phone"] = "refused"
@@ -168,26 +170,26 @@ def test_refused_push_is_retried_three_times(
 
     attempt_counts = []
     for _ in range(6):
-        attempt_counts.append(len(dispatch()))
+        attempt_counts.append(len(run_push_job()))
         clock.advance(seconds=30)
 
     assert attempt_counts == [1, 1, 1, 1, 0, 0]
 
 
 def test_invalid_token_is_removed(
-    context, create_recipient, poll_weather, build_feature, dispatch, gateway
+    context, create_recipient, poll_weather, build_feature, run_push_job, gateway
 ):
     create_recipient("phone", is_premium=True)
     gateway.results_by_token["phone"] = "invalid_token"
     poll_weather(build_feature())
 
-    dispatch()
+    run_push_job()
 
     assert count_rows(context, PushToken) == 0
 
 
 def test_crash_during_send_loses_no_delivery(
-    create_recipient, poll_weather, build_feature, dispatch, gateway, monkeypatch
+    create_recipient, poll_weather, build_feature, run_push_job, gateway, monkeypatch
 ):
     def raise_error(session, messages):
         raise ConnectionError
@@ -196,9 +198,9 @@ def test_crash_during_send_loses_no_delivery(
     poll_weather(build_feature())
     with monkeypatch.context() as patch, pytest.raises(ConnectionError):
         patch.setattr(gateway, "send", raise_error)
-        dispatch()
+        run_push_job()
 
-    assert (dispatch(), dispatch()) == ([("phone", "Wind Advisory")], [])
+    assert (run_push_job(), run_push_job()) == ([("phone", "Wind Advisory")], [])
 
 
 def test_concurrent_ingest_and_dispatch_send_each_delivery_once(

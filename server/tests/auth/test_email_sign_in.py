@@ -213,5 +213,7 @@ def test_prune_removes_old_codes_and_expired_tokens(
     delete_expired_credentials(context)
 
     with context.begin() as session:
-        counts = [session.scalar(select(func.count(m.id))) for m in (SignInCode, AccessToken)]
+        counts = [
+            session.scalar(select(func.count(model.id))) for model in (SignInCode, AccessToken)
+        ]
     assert counts == expected_counts

@@ -18,8 +18,8 @@ CONFIG = get_parking_config(MADISON)
 FAR_METERS = 3000
 
 
-def to_position(x, y):
-    """Convert metres east and north of the city's center."""
+def convert_to_position(x, y):
+    """Convert meters east and north of the city's center."""
     return LocalProjection(MADISON.center).to_degrees(Point(x, y)).coords[0]
 
 
@@ -41,7 +41,7 @@ class MiniatureCity:
         self.add_accessible_space(far_path[0])
 
     def add_row(self, layer, points, properties):
-        positions = [to_position(*point) for point in points]
+        positions = [convert_to_position(*point) for point in points]
         geometry = ("Point", positions[0]) if len(points) == 1 else ("LineString", positions)
         empty = dict.fromkeys((layer.fields | layer.optional_fields).values())
         self.rows.setdefault(layer.url, []).append(build_feature(*geometry, **empty | properties))
@@ -77,7 +77,7 @@ class MiniatureCity:
             self.responders[url] = build_layer_responder(features)
         west, south, east, north = self.exempt_area
         corners = [(west, south), (east, south), (east, north), (west, north)]
-        coordinates = " ".join("{},{}".format(*to_position(*corner)) for corner in corners)
+        coordinates = " ".join("{},{}".format(*convert_to_position(*corner)) for corner in corners)
         self.responders[CONFIG.snow_emergency_zone.url] = lambda _: FeedResponse(
             f"<kml><Polygon><outerBoundaryIs><LinearRing><coordinates>{coordinates}"
             "</coordinates></LinearRing></outerBoundaryIs></Polygon></kml>"

@@ -22,7 +22,7 @@ def create_session(responder):
     return create_feed_session(FeedAdapter({URL: responder}))
 
 
-def fetch(responder):
+def fetch_layer(responder):
     return list(fetch_features(create_session(responder), LAYER))
 
 
@@ -41,35 +41,35 @@ def replace_page(offset, *responses):
 
 
 def test_fetch_features_reads_every_page():
-    assert [feature.attributes["name"] for feature in fetch(build_layer())] == [0, 1, 2, 3, 4]
+    assert [feature.attributes["name"] for feature in fetch_layer(build_layer())] == [0, 1, 2, 3, 4]
 
 
 def test_fetch_features_advances_by_the_rows_that_a_capped_page_holds():
     page = {"features": [{"attributes": {"segment_name": 0}}], "exceededTransferLimit": True}
 
-    features = fetch(replace_page(0, build_json_response(page)))
+    features = fetch_layer(replace_page(0, build_json_response(page)))
 
     assert [feature.attributes["name"] for feature in features] == [0, 1, 2, 3, 4]
 
 
 @pytest.mark.parametrize("field_name", ["SEGMENT_NAME", "segment_na"])
 def test_field_names_match_in_any_case_and_truncated(field_name):
-    assert fetch(build_layer(1, field_name))[0].attributes == {"name": 0, "note": None}
+    assert fetch_layer(build_layer(1, field_name))[0].attributes == {"name": 0, "note": None}
 
 
 def test_missing_required_field_fails_the_layer():
     with pytest.raises(FeedError, match=r"lacks the fields \['segment_name'\]; it has \['road'\]"):
-        fetch(build_layer(field_name="road"))
+        fetch_layer(build_layer(field_name="road"))
 
 
 def test_error_inside_http_200_fails_the_layer():
     with pytest.raises(FeedError, match="Invalid URL"):
-        fetch(replace_page(2, build_error_response(400, "Invalid URL")))
+        fetch_layer(replace_page(2, build_error_response(400, "Invalid URL")))
 
 
 def test_layer_that_ends_early_fails():
     with pytest.raises(FeedError, match="returned 2 of 5 rows"):
-        fetch(replace_page(2, build_json_response({"features": []})))
+        fetch_layer(replace_page(2, build_json_response({"features": []})))
 
 
 def test_server_that_ignores_the_offset_fails():
@@ -80,29 +80,29 @@ def test_server_that_ignores_the_offset_fails():
         return layer(request)
 
     with pytest.raises(FeedError, match="returned 6 of 5 rows"):
-        fetch(respond)
+        fetch_layer(respond)
 
 
 def test_truncated_json_fails_the_layer():
     with pytest.raises(FeedError, match="invalid JSON"):
-        fetch(replace_page(2, FeedResponse('{"features": [')))
+        fetch_layer(replace_page(2, FeedResponse('{"features": [')))
 
 
 @pytest.mark.parametrize(
     "failure", [FeedResponse("", 503), build_error_response(500, ""), requests.ReadTimeout()]
 )
 def test_transient_failure_is_retried_twice(failure):
-    assert len(fetch(replace_page(2, failure, failure))) == 5
+    assert len(fetch_layer(replace_page(2, failure, failure))) == 5
 
 
 def test_third_transient_failure_fails_the_layer():
     with pytest.raises(FeedError, match="HTTP 503"):
-        fetch(replace_page(2, *[FeedResponse("", 503)] * 3))
+        fetch_layer(replace_page(2, *[FeedResponse("", 503)] * 3))
 
 
 @pytest.mark.parametrize("point", [("NaN", "NaN"), (822426.79, 482552.17), (None, None)])
 def test_coordinates_that_are_not_degrees_yield_no_geometry(point):
-    assert fetch(build_layer(1, point=point))[0].geometry is None
+    assert fetch_layer(build_layer(1, point=point))[0].geometry is None
 
 
 def test_oversized_response_fails(monkeypatch):

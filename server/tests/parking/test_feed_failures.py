@@ -68,7 +68,7 @@ def test_rate_is_unknown_inside_the_meter_extent_until_meters_load(city):
 
 
 @pytest.mark.parametrize("feed_name", ["restrictions", "sweeping"])
-def test_zones_promise_no_deadline_until_a_sign_feed_loads(city, feed_name):
+def test_zones_have_an_unparsed_rule_until_a_sign_feed_loads(city, feed_name):
     city.failing_feeds = {feed_name}
     city.ingest()
 

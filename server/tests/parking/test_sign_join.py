@@ -84,7 +84,7 @@ def test_all_day_stretches_close_the_face_at_80_percent(city, end, expected):
     assert [rule["scheduleText"] for rule in city.list_rules("A-L", "no_parking")] == expected
 
 
-def test_sign_text_wins_over_the_number_column(city):
+def test_sign_text_overrides_the_number_column(city):
     city.add_sign("RP3 2HR 8A-6P EXSuCH", TIme_LImit_Min=160, RP3_Area=7)
     city.ingest()
 

@@ -6,13 +6,14 @@ from evenside.rules.signs.sweeping import parse_sweeping_sign
 from tests.madison import FOOTBALL_SEASON
 
 
-def parse(code, text=""):
+def parse_test_sign(code, text=""):
     return parse_sign(code, text, "7", FOOTBALL_SEASON)
 
 
 def describe_rules(code, text=""):
     return [
-        f"{rule.description}: {format_schedule(rule.schedule)}" for rule in parse(code, text).rules
+        f"{rule.description}: {format_schedule(rule.schedule)}"
+        for rule in parse_test_sign(code, text).rules
     ]
 
 
@@ -63,19 +64,22 @@ def test_ambiguous_weekday_exclusion_excludes_no_weekday():
 
 
 def test_only_a_clause_that_names_holidays_excludes_them():
-    rules = parse("2HR 8A-4P EXSuCH; NP 4P-6P EXSSu").rules
+    rules = parse_test_sign("2HR 8A-4P EXSuCH; NP 4P-6P EXSSu").rules
 
     assert [rule.schedule.excludes_holidays for rule in rules] == [True, False]
 
 
 def test_permit_area_applies_only_to_residential_clauses():
-    rules = parse("RP3 2HR 8A-4P; 1HR 4P-6P; NP 6P-8P; RPO 8P-10P").rules
+    rules = parse_test_sign("RP3 2HR 8A-4P; 1HR 4P-6P; NP 6P-8P; RPO 8P-10P").rules
 
     assert [rule.permit_area for rule in rules] == ["7", None, None, "7"]
 
 
 def test_tow_away_applies_only_to_its_clause():
-    assert [rule.is_tow_away for rule in parse("NSSPTZ 7A-9A; NP 4P-6P").rules] == [True, False]
+    assert [rule.is_tow_away for rule in parse_test_sign("NSSPTZ 7A-9A; NP 4P-6P").rules] == [
+        True,
+        False,
+    ]
 
 
 @pytest.mark.parametrize(
@@ -88,7 +92,7 @@ def test_tow_away_applies_only_to_its_clause():
     ],
 )
 def test_ban_that_never_lifts_is_a_closure(code, expected):
-    sign = parse(code)
+    sign = parse_test_sign(code)
 
     assert (sign.rules, [closure.label for closure in sign.closures]) == ((), expected)
 
@@ -100,7 +104,9 @@ def test_spelled_out_text_is_read_when_the_code_does_not_parse():
 
 
 def test_spelled_out_text_that_agrees_adds_no_rule():
-    assert len(parse("2HR 8A-6P EXSuCH", "2HR 8A-6P Except Sun. & City Holidays").rules) == 1
+    assert (
+        len(parse_test_sign("2HR 8A-6P EXSuCH", "2HR 8A-6P Except Sun. & City Holidays").rules) == 1
+    )
 
 
 def test_saturday_hours_that_only_the_spelled_out_text_has_apply():
@@ -111,7 +117,7 @@ def test_saturday_hours_that_only_the_spelled_out_text_has_apply():
 
 
 def test_spelled_out_text_that_does_not_parse_is_kept_beside_the_code():
-    rules = parse("2HR 8A-6P", "2HR 8A-6P; closed on market days").rules
+    rules = parse_test_sign("2HR 8A-6P", "2HR 8A-6P; closed on market days").rules
 
     assert [(rule.kind, rule.description) for rule in rules] == [
         ("time_limit", "2-hour limit"),
@@ -120,11 +126,14 @@ def test_spelled_out_text_that_does_not_parse_is_kept_beside_the_code():
 
 
 def test_spelled_out_text_that_does_not_parse_adds_no_rule_to_a_closure():
-    assert parse("DDVP", "Vehicles with state cards only").rules == ()
+    assert parse_test_sign("DDVP", "Vehicles with state cards only").rules == ()
 
 
 def test_spelled_out_limit_without_a_permit_exception_applies_too():
-    assert [rule.permit_area for rule in parse("RP3 2HR 8A-6P", "2HR 8A-6P").rules] == ["7", None]
+    assert [rule.permit_area for rule in parse_test_sign("RP3 2HR 8A-6P", "2HR 8A-6P").rules] == [
+        "7",
+        None,
+    ]
 
 
 def test_overnight_ban_covers_the_morning_after_an_excluded_day():
@@ -156,7 +165,9 @@ def test_stricter_spelled_out_text_applies_too():
     ],
 )
 def test_text_outside_the_grammar_is_kept_as_written(text):
-    assert [(rule.kind, rule.description) for rule in parse(text).rules] == [("unparsed", text)]
+    assert [(rule.kind, rule.description) for rule in parse_test_sign(text).rules] == [
+        ("unparsed", text)
+    ]
 
 
 @pytest.mark.parametrize(

@@ -47,7 +47,7 @@ def test_replayed_create_keeps_a_later_edit(client, user, list_labels):
     assert list_labels() == ["2 Oak St"]
 
 
-def test_offline_edit_of_a_replaced_home_wins(client, user, list_labels):
+def test_offline_edit_of_a_replaced_home_restores_it(client, user, list_labels):
     body = build_body()
     client.post("/places", json=body, headers=user.headers)
     client.post("/places", json=build_body(label="2 Oak St"), headers=user.headers)

@@ -49,7 +49,7 @@ def test_dev_routes_return_404(api):
     assert [response.status_code for response in responses] == [404] * 4
 
 
-def test_test_login_cannot_sign_in_without_mailed_code(api):
+def test_development_login_cannot_sign_in_without_mailed_code(api):
     body = {"email": "moderator@example.test", "code": "000000"}
 
     assert api.send("POST", "/auth/verify", json=body).status_code == 422
