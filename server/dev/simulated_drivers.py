@@ -9,7 +9,7 @@ from sqlalchemy import delete, func, select
 from evenside.context import Context
 from evenside.jobs.job import Job
 from evenside.models.report import Report, ReportStatus
-from evenside.models.zone import Zone
+from evenside.models.zone import ZONE_POINT_LAT, ZONE_POINT_LNG, Zone
 from evenside.realtime.events import publish_event
 from evenside.services.availability_scores import REPORT_LIFETIME, recompute_all_availability
 
@@ -37,7 +37,6 @@ def simulate_reports(context: Context) -> None:
         .where(Report.zone_id == Zone.id, Report.observed_at > now - MAX_REPORT_AGE)
         .scalar_subquery()
     )
-    pin = func.ST_PointOnSurface(Zone.geometry)
     with context.begin() as session:
         session.execute(
             delete(Report).where(
@@ -47,7 +46,7 @@ def simulate_reports(context: Context) -> None:
             )
         )
         zones = session.execute(
-            select(Zone.id, func.ST_Y(pin), func.ST_X(pin), recent_count).where(
+            select(Zone.id, ZONE_POINT_LAT, ZONE_POINT_LNG, recent_count).where(
                 Zone.kind == "curb",
                 Zone.retired_at.is_(None),
                 ~Zone.name.contains(UNREPORTED_STREET_NAME),

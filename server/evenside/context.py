@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import date, datetime
 
 from flask import Flask, current_app
 from sqlalchemy import Connection, Engine
@@ -28,6 +28,9 @@ class Context:
 
     def get_time(self) -> datetime:
         return self.dependencies.clock()
+
+    def get_city_date(self) -> date:
+        return self.get_time().astimezone(self.city.time_zone).date()
 
     @contextmanager
     def begin(self) -> Iterator[Session]:

@@ -12,6 +12,7 @@ from alembic.config import Config
 from sqlalchemy import Engine, create_engine, event, func, make_url, select
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import InvalidatePoolError
+from sqlalchemy.orm import Session
 from sqlalchemy.pool import ConnectionPoolEntry
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
@@ -52,6 +53,12 @@ def migrate_database(engine: Engine) -> None:
     with engine.begin() as connection:
         config = Config(toml_file=PYPROJECT_PATH, attributes={"connection": connection})
         command.upgrade(config, "head")
+
+
+def acquire_advisory_lock(session: Session, name: str, *, is_shared: bool = False) -> None:
+    """Wait for the lock, which lasts until the transaction ends."""
+    lock = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
+    session.execute(select(lock(func.hashtextextended(name, 0))))
 
 
 @contextmanager

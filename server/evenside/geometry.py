@@ -26,7 +26,7 @@ class LocalProjection:
 
     def __init__(self, origin: Coordinate) -> None:
         self._origin = np.array([origin.lng, origin.lat])
-        self._scale = METERS_PER_DEGREE * np.array([math.cos(math.radians(origin.lat)), 1])
+        self._scale = get_meters_per_degree(origin.lat)
 
     def to_meters(self, geometry: GeometryT) -> GeometryT:
         return shapely.transform(geometry, lambda points: (points - self._origin) * self._scale)
@@ -41,6 +41,11 @@ class LocalProjection:
     def list_positions(self, geometry: BaseGeometry) -> list[Position]:
         """Return the rounded longitudes and latitudes of `geometry`, which is in metres."""
         return round_positions(shapely.get_coordinates(geometry) / self._scale + self._origin)
+
+
+def get_meters_per_degree(lat: float) -> NDArray[np.float64]:
+    """Return the lengths of a degree of longitude and of latitude at `lat`."""
+    return METERS_PER_DEGREE * np.array([math.cos(math.radians(lat)), 1], dtype=np.float64)
 
 
 def list_positions(geometry: BaseGeometry) -> list[Position]:

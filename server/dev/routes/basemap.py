@@ -10,7 +10,7 @@ from dev.sample.landmarks import CAPITOL_SQUARE, LAKES
 from evenside.api.cached_responses import serve_cached_json
 from evenside.context import get_context
 from evenside.geometry import list_positions
-from evenside.ingest.parking.snapshots import load_street_segments
+from evenside.ingest.parking.snapshots import CENTERLINES
 from evenside.ingest.parking.street_names import format_street_name
 
 # About 1 m.
@@ -26,7 +26,7 @@ def get_basemap() -> Response:
 
 def build_basemap_json() -> str:
     with get_context().begin() as session:
-        segments = load_street_segments(session)
+        segments = CENTERLINES.load(session)
     areas = [("water", name, lake) for name, lake in LAKES.items()]
     areas.append(("park", "Capitol Square", CAPITOL_SQUARE))
     features = [

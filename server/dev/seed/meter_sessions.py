@@ -5,7 +5,6 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from dev.seed.logins import Logins
-from dev.seed.tickets import get_city_date
 from evenside.context import Context
 from evenside.models.vehicle import Vehicle
 from evenside.models.zone import Zone
@@ -44,7 +43,7 @@ def seed_session(
     age_days: int,
 ) -> None:
     started_at = datetime.combine(
-        get_city_date(context) - timedelta(days=age_days),
+        context.get_city_date() - timedelta(days=age_days),
         time(random.randint(8, 15), random.randint(0, 59)),
         context.city.time_zone,
     )

@@ -4,14 +4,14 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from dev.seed.logins import Logins
 from dev.simulated_drivers import simulate_reports
 from evenside.context import Context
 from evenside.models.profile import Profile
 from evenside.models.report import ReportStatus
-from evenside.models.zone import Zone
+from evenside.models.zone import ZONE_POINT_LAT, ZONE_POINT_LNG, Zone
 from evenside.schemas.favorites import FavoriteCreate
 from evenside.schemas.reports import ReportCreate
 from evenside.services.favorites import create_favorite
@@ -80,10 +80,9 @@ def seed_moderation_queue(context: Context, neighbors: list[Profile], moderator:
 
 
 def create_sample_report(context: Context, author: Profile, sample: SampleReport) -> UUID:
-    point = func.ST_PointOnSurface(Zone.geometry)
     with context.begin() as session:
         lat, lng = session.execute(
-            select(func.ST_Y(point), func.ST_X(point)).where(Zone.id == sample.zone_id)
+            select(ZONE_POINT_LAT, ZONE_POINT_LNG).where(Zone.id == sample.zone_id)
         ).one()
     body = ReportCreate(
         id=uuid4(),

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
@@ -62,10 +62,6 @@ def seed_tickets(context: Context, logins: Logins) -> None:
             seed_ticket(context, vehicle, sample)
 
 
-def get_city_date(context: Context) -> date:
-    return context.get_time().astimezone(context.city.time_zone).date()
-
-
 def seed_vehicle(
     context: Context, user_id: UUID, nickname: str, plate: str, *, is_ev: bool
 ) -> Vehicle:
@@ -81,13 +77,13 @@ def seed_permit(context: Context, vehicle: Vehicle, remaining_days: int) -> None
         vehicle_id=vehicle.id,
         type="Residential",
         zone_code="3",
-        expires_on=get_city_date(context) + timedelta(days=remaining_days),
+        expires_on=context.get_city_date() + timedelta(days=remaining_days),
     )
     create_permit(context, vehicle.user_id, body)
 
 
 def seed_ticket(context: Context, vehicle: Vehicle, sample: SampleTicket) -> None:
-    issued_on = get_city_date(context) - timedelta(days=sample.age_days)
+    issued_on = context.get_city_date() - timedelta(days=sample.age_days)
     body = TicketCreate(
         id=uuid4(),
         vehicle_id=vehicle.id,

@@ -1,5 +1,5 @@
 from collections.abc import Callable
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 
 from apiflask import APIBlueprint
 from flask import Response
@@ -10,7 +10,7 @@ from evenside.schemas.base import ResponseModel
 from evenside.schemas.city import CityResponse
 from evenside.schemas.rules import RuleList
 from evenside.services.city import describe_city
-from evenside.services.parking_rules import get_city_date, list_rules
+from evenside.services.parking_rules import list_rules
 
 blueprint = APIBlueprint("city", __name__)
 
@@ -30,7 +30,7 @@ def get_rules() -> Response:
 def serve_daily_document(build: Callable[[Context, date], ResponseModel]) -> Response:
     """The document starts at the city's current date, so it is not cached past midnight."""
     context = get_context()
-    today = get_city_date(context)
-    midnight = datetime.combine(today + timedelta(days=1), time(), context.city.time_zone)
+    today = context.get_city_date()
+    midnight = context.city.convert_to_utc(today + timedelta(days=1))
     max_age = min(DEFAULT_MAX_AGE, midnight - context.get_time())
     return serve_cached_json("cityData", lambda: build(context, today).model_dump_json(), max_age)

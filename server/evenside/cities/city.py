@@ -1,6 +1,7 @@
 """The schema of a city file."""
 
 import tomllib
+from datetime import UTC, date, datetime, time
 from decimal import Decimal
 from pathlib import Path
 from typing import TypeVar
@@ -44,6 +45,14 @@ class City(BaseModel):
     parking_holidays: tuple[Holiday, ...]
     alternate_side: AlternateSidePolicy
     tickets: TicketPolicy
+
+    @property
+    def government_name(self) -> str:
+        return f"City of {self.name}"
+
+    def convert_to_utc(self, day: date, local_time: time = time.min) -> datetime:
+        """Return the instant of `local_time`, by default midnight, on `day` in the city."""
+        return datetime.combine(day, local_time, self.time_zone).astimezone(UTC)
 
     def parse_section(self, name: str, model: type[SectionT]) -> SectionT:
         """Validate a table of the city file whose schema belongs to one feed module."""

@@ -28,7 +28,7 @@ def list_feeds(city: City) -> list[Feed]:
         Feed(
             name=NOTICE_FEED_NAME,
             title=notice_config.title,
-            publisher=f"City of {city.name}",
+            publisher=city.government_name,
             url=notice_config.url,
             interval=timedelta(minutes=3),
             load=load_notices,

@@ -20,7 +20,7 @@ def list_feeds(city: City) -> list[Feed]:
         Feed(
             name="garages",
             title=config.title,
-            publisher=f"City of {city.name}",
+            publisher=city.government_name,
             url=config.url,
             interval=timedelta(minutes=2),
             load=load_garages,

@@ -15,7 +15,7 @@ def list_layers(city: City) -> list[ArcGisLayer]:
 
 def list_feeds(city: City) -> list[Feed]:
     return [
-        Feed(name, layer.title, f"City of {city.name}", layer.url, timedelta(days=1), load)
+        Feed(name, layer.title, city.government_name, layer.url, timedelta(days=1), load)
         for name, layer, load in (
             ("address-points", get_address_layer(city), load_address_points),
             (PARCEL_FEED_NAME, get_parcel_layer(city), load_parcels),

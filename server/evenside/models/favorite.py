@@ -1,10 +1,8 @@
-from sqlalchemy import Float, ForeignKey, UniqueConstraint, func, select
+from sqlalchemy import ForeignKey, UniqueConstraint, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from evenside.models.base import OwnedRecord
-from evenside.models.zone import Zone
-
-ZONE_POINT = func.ST_PointOnSurface(Zone.geometry)
+from evenside.models.zone import ZONE_POINT_LAT, ZONE_POINT_LNG, Zone
 
 
 class Favorite(OwnedRecord):
@@ -21,8 +19,8 @@ class Favorite(OwnedRecord):
         select(Zone.retired_at.is_not(None)).where(Zone.id == zone_id).scalar_subquery()
     )
     lat: Mapped[float] = column_property(
-        select(func.ST_Y(ZONE_POINT).cast(Float)).where(Zone.id == zone_id).scalar_subquery()
+        select(ZONE_POINT_LAT).where(Zone.id == zone_id).scalar_subquery()
     )
     lng: Mapped[float] = column_property(
-        select(func.ST_X(ZONE_POINT).cast(Float)).where(Zone.id == zone_id).scalar_subquery()
+        select(ZONE_POINT_LNG).where(Zone.id == zone_id).scalar_subquery()
     )

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Literal
 
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import BigInteger, Text
+from sqlalchemy import BigInteger, Float, Text, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -34,3 +34,8 @@ class Zone(Base):
     source_updated_at: Mapped[datetime]
     # A zone that leaves its feed keeps its row, for the favorites and sessions that name it.
     retired_at: Mapped[datetime | None]
+
+
+# A position inside the zone, which a curved curb's centroid is not.
+ZONE_POINT_LAT = func.ST_Y(func.ST_PointOnSurface(Zone.geometry), type_=Float)
+ZONE_POINT_LNG = func.ST_X(func.ST_PointOnSurface(Zone.geometry), type_=Float)

@@ -8,6 +8,7 @@ from typing import Literal
 from dateutil.rrule import WEEKLY, rrule
 from pydantic import BaseModel
 
+from evenside.cities.city import City
 from evenside.rules.schedule_text import WEEKDAY_NAMES
 
 WEEKDAY_CODES = ("mon", "tue", "wed", "thu", "fri")
@@ -48,6 +49,10 @@ class CollectionArea:
 class Pickup:
     date: date
     move: HolidayMove | None
+
+
+def get_collection_calendar(city: City) -> CollectionCalendar:
+    return city.parse_section("collection", CollectionCalendar)
 
 
 def parse_collection_area(code: str, calendar: CollectionCalendar) -> CollectionArea | None:

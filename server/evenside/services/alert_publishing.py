@@ -8,10 +8,11 @@ from uuid import UUID
 
 from geoalchemy2.shape import from_shape
 from shapely import MultiPolygon
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from evenside.context import Context
+from evenside.database import acquire_advisory_lock
 from evenside.models.alert import Alert, AlertSource, Severity
 from evenside.models.push import PushDelivery
 from evenside.realtime.events import publish_event
@@ -55,7 +56,7 @@ def publish_alerts(
     end, and an ended alert that is listed again resumes.
     """
     # The ingest command can run beside the scheduled job.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(feed_name, 0))))
+    acquire_advisory_lock(session, feed_name)
     stored_alerts = session.scalars(select(Alert).where(Alert.feed_name == feed_name)).all()
     alerts_by_message_id = match_stored_alerts(messages, stored_alerts)
     has_changes = False

@@ -2,10 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from evenside.context import Context
+from evenside.database import acquire_advisory_lock
 from evenside.services.availability import publish_availability_changes
 
 REPORT_LIFETIME = timedelta(minutes=60)
@@ -57,20 +58,15 @@ SELECT zone_id FROM changed UNION ALL SELECT zone_id FROM removed
 def recompute_all_availability(context: Context) -> int:
     """Return the number of zones whose availability changed."""
     with context.begin() as session:
-        acquire_lock(session, "availability")
+        acquire_advisory_lock(session, "availability")
         return write_scores(context, session, zone_id=None)
 
 
 def recompute_zone_availability(context: Context, session: Session, zone_id: str) -> None:
     # Without both locks, a concurrent recomputation could store a score that lacks this report.
-    acquire_lock(session, "availability", is_shared=True)
-    acquire_lock(session, f"availability:{zone_id}")
+    acquire_advisory_lock(session, "availability", is_shared=True)
+    acquire_advisory_lock(session, f"availability:{zone_id}")
     write_scores(context, session, zone_id)
-
-
-def acquire_lock(session: Session, name: str, *, is_shared: bool = False) -> None:
-    lock = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
-    session.execute(select(lock(func.hashtextextended(name, 0))))
 
 
 def write_scores(context: Context, session: Session, zone_id: str | None) -> int:

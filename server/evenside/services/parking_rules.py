@@ -1,5 +1,5 @@
 from collections.abc import Collection
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -14,10 +14,6 @@ from evenside.services.snow_emergencies import list_snow_emergencies
 
 # Today and the next 14 days.
 WINDOW_DAY_COUNT = 15
-
-
-def get_city_date(context: Context) -> date:
-    return context.get_time().astimezone(context.city.time_zone).date()
 
 
 def load_rules(session: Session, rule_ids: Collection[str] | None = None) -> dict[str, Rule]:
@@ -47,5 +43,4 @@ def list_rules(context: Context, today: date) -> RuleList:
         )
         for rule_id, rule in rules.items()
     ]
-    valid_until = datetime.combine(end_date, time(), context.city.time_zone).astimezone(UTC)
-    return RuleList(items=items, valid_until=valid_until)
+    return RuleList(items=items, valid_until=context.city.convert_to_utc(end_date))

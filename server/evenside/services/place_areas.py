@@ -54,7 +54,7 @@ def resolve_place(session: Session, place: Place) -> schemas.Place:
 
 
 def list_nearby_curbs(session: Session, place: Place) -> Sequence[Zone]:
-    point = func.ST_SetSRID(func.ST_MakePoint(place.lng, place.lat), 4326)
+    point = func.ST_Point(place.lng, place.lat, 4326)
     # The index works in degrees, so the box allows for the shorter degrees of longitude.
     search_box = func.ST_Expand(point, 2 * MAX_ZONE_DISTANCE_METERS / METERS_PER_DEGREE)
     distance = func.ST_Distance(cast(Zone.geometry, Geography), cast(point, Geography), False)

@@ -86,7 +86,7 @@ def is_user_in_area(context: Context) -> ColumnElement[bool]:
 def is_point_in_area(
     lng: SQLColumnExpression[float], lat: SQLColumnExpression[float]
 ) -> ColumnElement[bool]:
-    return func.ST_Intersects(Alert.area, func.ST_SetSRID(func.ST_MakePoint(lng, lat), 4326))
+    return func.ST_Intersects(Alert.area, func.ST_Point(lng, lat, 4326))
 
 
 def dispatch_due_deliveries(context: Context) -> None:

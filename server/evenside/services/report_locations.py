@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from evenside.cities.city import City
-from evenside.models.zone import Zone
+from evenside.models.zone import ZONE_POINT_LAT, ZONE_POINT_LNG, Zone
 from evenside.schemas.reports import ReportCreate
 
 MAX_ZONE_DISTANCE_METERS = 30
@@ -28,9 +28,8 @@ def locate_report(session: Session, city: City, body: ReportCreate) -> ReportLoc
     """Choose `body.zone_id` if that zone is in range, else the nearest zone in range."""
     position = func.ST_Point(body.lng, body.lat, 4326)
     distance = func.ST_Distance(func.geography(Zone.geometry), func.geography(position))
-    pin = func.ST_PointOnSurface(Zone.geometry)
     row = session.execute(
-        select(Zone.id, func.ST_Y(pin), func.ST_X(pin))
+        select(Zone.id, ZONE_POINT_LAT, ZONE_POINT_LNG)
         .where(
             Zone.retired_at.is_(None),
             func.ST_DWithin(Zone.geometry, position, SEARCH_RADIUS_DEGREES),

@@ -1,7 +1,7 @@
 """Alternate-side, sweeping and collection schedules by area."""
 
 from collections.abc import Sequence
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -15,8 +15,8 @@ from evenside.models.zone import Zone
 from evenside.rules.alternate_side import list_enforced_nights
 from evenside.rules.collection import (
     COLLECTION_KINDS,
-    CollectionCalendar,
     format_collection_rule,
+    get_collection_calendar,
     list_pickups,
     parse_collection_area,
 )
@@ -30,14 +30,14 @@ from evenside.schemas.schedules import (
     ScheduleList,
     ScheduleOccurrence,
 )
-from evenside.services.parking_rules import get_city_date, load_rules
+from evenside.services.parking_rules import load_rules
 from evenside.services.snow_emergencies import list_snow_emergencies
 
 DAY_COUNT = 90
 
 
 def list_schedules(context: Context, area_codes: Sequence[str]) -> ScheduleList:
-    today = get_city_date(context)
+    today = context.get_city_date()
     with context.begin() as session:
         items = [
             *list_alternate_side_schedules(session, context.city, area_codes, today),
@@ -82,7 +82,7 @@ def list_alternate_side_schedules(
 def list_collection_schedules(
     session: Session, city: City, area_codes: Sequence[str], today: date
 ) -> list[Schedule]:
-    calendar = city.parse_section("collection", CollectionCalendar)
+    calendar = get_collection_calendar(city)
     areas = dict.fromkeys(parse_collection_area(code, calendar) for code in area_codes)
     source_updated_at = get_last_success_time(session, PARCEL_FEED_NAME)
     return [
@@ -94,8 +94,8 @@ def list_collection_schedules(
             occurrences=[
                 ScheduleOccurrence(
                     date=pickup.date,
-                    starts_at=convert_to_utc(pickup.date, calendar.set_out_time, city),
-                    ends_at=convert_to_utc(pickup.date + timedelta(days=1), time.min, city),
+                    starts_at=city.convert_to_utc(pickup.date, calendar.set_out_time),
+                    ends_at=city.convert_to_utc(pickup.date + timedelta(days=1)),
                     holiday_move=pickup.move,
                 )
                 for pickup in list_pickups(kind, area, calendar, today, DAY_COUNT)
@@ -158,7 +158,3 @@ def is_unknown_sweeping(rule: Rule) -> bool:
 
 def get_last_success_time(session: Session, feed_name: str) -> datetime | None:
     return session.scalar(select(FeedStatus.last_success_at).where(FeedStatus.name == feed_name))
-
-
-def convert_to_utc(day: date, local_time: time, city: City) -> datetime:
-    return datetime.combine(day, local_time, city.time_zone).astimezone(UTC)

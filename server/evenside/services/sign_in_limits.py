@@ -7,10 +7,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from ipaddress import IPv6Address, ip_address, ip_network
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from evenside.context import Context
+from evenside.database import acquire_advisory_lock
 from evenside.errors import RateLimitError
 
 
@@ -51,7 +52,7 @@ def enforce_rate_limits(
 
     The lock on `key` lasts until the transaction ends, so the caller must insert its row in it.
     """
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    acquire_advisory_lock(session, key)
     created_at = key_column.class_.created_at
     statement = select(created_at).where(key_column == key).order_by(created_at.desc())
     times = session.scalars(statement.limit(max(limit.max_count for limit in limits))).all()

@@ -58,5 +58,4 @@ def resolve_paid_on(
     """Only a paid ticket has a payment date, which defaults to today in the city."""
     if body.status != "paid":
         return None
-    today = context.get_time().astimezone(context.city.time_zone).date()
-    return body.paid_on or stored_paid_on or today
+    return body.paid_on or stored_paid_on or context.get_city_date()

@@ -2,10 +2,15 @@ from datetime import date
 
 import pytest
 
-from evenside.rules.collection import CollectionCalendar, list_pickups, parse_collection_area
+from evenside.rules.collection import (
+    CollectionCalendar,
+    get_collection_calendar,
+    list_pickups,
+    parse_collection_area,
+)
 from tests.madison import MADISON
 
-CALENDAR = MADISON.parse_section("collection", CollectionCalendar)
+CALENDAR = get_collection_calendar(MADISON)
 
 
 def list_pickup_dates(kind, area_code, start_date, day_count, calendar=CALENDAR):

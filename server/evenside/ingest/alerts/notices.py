@@ -10,11 +10,12 @@ from bs4 import BeautifulSoup, Tag
 from evenside.cities.city import City
 from evenside.clients.http import FeedError
 from evenside.context import Context
+from evenside.ingest.alerts.bulletins import summarize_body
 from evenside.ingest.alerts.config import get_notice_config
 from evenside.ingest.alerts.snow_emergency_titles import is_snow_emergency_declaration
-from evenside.ingest.alerts.text import collapse_whitespace, summarize_body
 from evenside.ingest.feed import FeedSummary
 from evenside.ingest.rows import parse_rows
+from evenside.ingest.text import collapse_whitespace
 from evenside.services.alert_publishing import AlertMessage, publish_alerts
 from evenside.services.snow_emergencies import declare_snow_emergency
 from evenside.services.snow_emergency_alerts import SNOW_EMERGENCY_SUMMARY, SNOW_EMERGENCY_TITLE
@@ -82,7 +83,7 @@ def build_message(post: Post, city: City) -> AlertMessage:
         title=SNOW_EMERGENCY_TITLE if is_emergency else post.title,
         summary=SNOW_EMERGENCY_SUMMARY if is_emergency else summarize_body(post.excerpt),
         body=f"{post.title}\n\n{post.excerpt}".strip() if is_emergency else post.excerpt,
-        publisher=f"City of {city.name}",
+        publisher=city.government_name,
         url=post.url,
         issued_at=post.posted_at,
         effective=post.posted_at,

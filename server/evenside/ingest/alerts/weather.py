@@ -9,9 +9,10 @@ from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
 from evenside.context import Context
-from evenside.ingest.alerts.text import collapse_whitespace, reflow_bulletin, summarize_body
+from evenside.ingest.alerts.bulletins import reflow_bulletin, summarize_body
 from evenside.ingest.feed import FeedSummary
 from evenside.ingest.rows import parse_rows, read_rows
+from evenside.ingest.text import collapse_whitespace
 from evenside.models.alert import Severity
 from evenside.services.alert_publishing import AlertMessage, publish_alerts
 

@@ -6,11 +6,11 @@ from collections.abc import Iterator
 import shapely
 from shapely import Polygon
 from shapely.geometry.base import BaseGeometry
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from evenside.cities.city import City
 from evenside.context import Context
+from evenside.database import acquire_advisory_lock
 from evenside.geometry import LocalProjection
 from evenside.ingest.parking import snapshots
 from evenside.ingest.parking.block_faces import BlockFace, build_block_faces
@@ -39,7 +39,7 @@ RULES_BY_MISSING_FEED = {
 def rebuild_curb_zones(context: Context) -> str:
     with context.begin() as session:
         # A rebuild from older snapshots must not commit after one from newer snapshots.
-        session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("curb-zones", 0))))
+        acquire_advisory_lock(session, "curb-zones")
         segments = snapshots.CENTERLINES.load(session)
         if not segments:
             return "zones: not built, the centerlines have never loaded"

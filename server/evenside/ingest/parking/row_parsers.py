@@ -18,6 +18,7 @@ from evenside.ingest.parking.rows import (
     StreetSegment,
     SweepingRow,
 )
+from evenside.ingest.text import collapse_whitespace
 
 METERS_PER_FOOT = 0.3048
 DEFAULT_WIDTH_FEET = 32
@@ -110,7 +111,7 @@ def read_paths(feature: ArcGisFeature) -> list[list[Position]]:
 def read_text(value: object) -> str:
     if isinstance(value, float) and value.is_integer():
         value = int(value)
-    text = "" if value is None else " ".join(str(value).replace("\x00", "").split())
+    text = "" if value is None else collapse_whitespace(str(value))
     return "" if text == "<Null>" else text
 
 
@@ -124,5 +125,7 @@ def read_number(value: object) -> float | None:
 
 
 def read_range(low: str, high: str, null_address: int) -> AddressRange | None:
-    numbers = [int(n) for n in map(read_number, (low, high)) if n and n != null_address]
+    numbers = [
+        int(number) for number in map(read_number, (low, high)) if number and number != null_address
+    ]
     return (numbers[0], numbers[-1]) if numbers else None

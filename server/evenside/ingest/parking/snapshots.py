@@ -62,7 +62,3 @@ SWEEPING = SnapshotStore("sweeping", TypeAdapter(list[SweepingRow]))
 METERS = SnapshotStore("meters", TypeAdapter(list[MeterRow]))
 ACCESSIBLE_SPACES = SnapshotStore("accessible-spaces", TypeAdapter(list[AccessibleSpaceRow]))
 SNOW_EMERGENCY_ZONE = SnapshotStore("snow-emergency-zone", TypeAdapter(list[AreaRow]))
-
-
-def load_street_segments(session: Session) -> list[StreetSegment]:
-    return CENTERLINES.load(session)

@@ -1,6 +1,5 @@
 """Estimates addresses from the centerlines' number ranges until the address points have loaded."""
 
-import math
 import re
 from collections.abc import Iterator
 
@@ -8,9 +7,13 @@ import numpy as np
 from sqlalchemy import exists, select
 
 from evenside.context import Context
-from evenside.geometry import COORDINATE_DECIMALS, METERS_PER_DEGREE, Position
+from evenside.geometry import (
+    COORDINATE_DECIMALS,
+    Position,
+    get_meters_per_degree,
+)
 from evenside.ingest.parking.rows import AddressRange, StreetSegment
-from evenside.ingest.parking.snapshots import load_street_segments
+from evenside.ingest.parking.snapshots import CENTERLINES
 from evenside.ingest.resident.address_table import AddressPoint, AddressTable
 from evenside.models.address import Address
 from evenside.realtime.events import publish_event
@@ -29,7 +32,7 @@ def interpolate_addresses(context: Context) -> str:
         if session.scalar(select(exists().where(~Address.is_interpolated))):
             return "addresses: taken from the address points"
         table = AddressTable()
-        for segment in load_street_segments(session):
+        for segment in CENTERLINES.load(session):
             if AUXILIARY_SEGMENT_PATTERN.search(segment.name):
                 continue
             for house_number, point in interpolate_segment(segment):
@@ -51,7 +54,7 @@ def distribute_points(
     line: list[Position], point_count: int, left_meters: float
 ) -> list[AddressPoint]:
     """Space points evenly beside `line`. A line of zero length has none."""
-    scale = METERS_PER_DEGREE * np.array([math.cos(math.radians(line[0][1])), 1])
+    scale = get_meters_per_degree(line[0][1])
     vertices = np.array(line) * scale
     edges = vertices[1:] - vertices[:-1]
     edge_lengths = np.hypot(*edges.T)

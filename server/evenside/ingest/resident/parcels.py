@@ -13,7 +13,11 @@ from evenside.ingest.resident.bulk_load import replace_rows
 from evenside.models.address import Parcel
 from evenside.realtime.events import publish_event
 from evenside.rules.address_text import parse_address
-from evenside.rules.collection import CollectionCalendar, parse_collection_area
+from evenside.rules.collection import (
+    CollectionCalendar,
+    get_collection_calendar,
+    parse_collection_area,
+)
 
 PARCEL_FEED_NAME = "parcels"
 
@@ -30,7 +34,7 @@ def get_parcel_layer(city: City) -> ArcGisLayer:
 
 
 def load_parcels(context: Context) -> FeedSummary:
-    calendar = context.city.parse_section("collection", CollectionCalendar)
+    calendar = get_collection_calendar(context.city)
     features = fetch_features(
         context.dependencies.feed_session, get_parcel_layer(context.city), return_geometry=False
     )

@@ -3,16 +3,13 @@
 import re
 import textwrap
 
+from evenside.ingest.text import collapse_whitespace
+
 MAX_SUMMARY_LENGTH = 240
 
 PRODUCT_CODE = re.compile(r"[A-Z]{5,6}")
 SECTION_LABEL = re.compile(r"^([A-Z][A-Z /]{2,30})\.\.\.\s*")
 SUMMARY_LABELS = ("What: ", "Hazard: ")
-
-
-def collapse_whitespace(text: str) -> str:
-    # PostgreSQL text columns cannot store U+0000.
-    return " ".join(text.replace("\x00", "").split())
 
 
 def reflow_bulletin(text: str) -> str:
