@@ -6,6 +6,7 @@ from flask import Response
 
 from evenside.api.cached_responses import DEFAULT_MAX_AGE, serve_cached_json
 from evenside.context import Context, get_context
+from evenside.ingest.data_sources import list_data_sources
 from evenside.schemas.base import ResponseModel
 from evenside.schemas.city import CityResponse
 from evenside.schemas.rules import RuleList
@@ -18,7 +19,9 @@ blueprint = APIBlueprint("city", __name__)
 @blueprint.get("/city")
 @blueprint.output(CityResponse)
 def get_city() -> Response:
-    return serve_daily_document(describe_city)
+    return serve_daily_document(
+        lambda context, today: describe_city(context, today, list_data_sources(context))
+    )
 
 
 @blueprint.get("/rules")

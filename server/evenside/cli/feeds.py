@@ -22,15 +22,17 @@ OVERDUE_MARGIN = timedelta(minutes=15)
 
 
 @click.command("ingest")
-@click.argument("feed_names", nargs=-1)
+@click.argument("selected_names", nargs=-1)
 @with_appcontext
-def ingest_feeds(feed_names: tuple[str, ...]) -> None:
+def ingest_feeds(selected_names: tuple[str, ...]) -> None:
     """Load the named feeds, or all of them."""
     context = get_context()
     feeds = {feed.name: feed for feed in list_feeds(context.city)}
-    if unknown_names := set(feed_names) - feeds.keys():
+    if unknown_names := set(selected_names) - feeds.keys():
         raise click.BadParameter(f"{sorted(unknown_names)} not in {list(feeds)}")
-    selected_feeds = [feed for name, feed in feeds.items() if not feed_names or name in feed_names]
+    selected_feeds = [
+        feed for name, feed in feeds.items() if not selected_names or name in selected_names
+    ]
     if failed_feeds := run_ingest(context, selected_feeds, click.echo):
         raise click.ClickException(f"Failed feeds: {', '.join(feed.name for feed in failed_feeds)}")
 

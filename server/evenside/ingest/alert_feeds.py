@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from evenside import feed_names
 from evenside.cities.city import City
 from evenside.clients.http import fetch_json, fetch_text
 from evenside.context import Context
@@ -9,8 +10,7 @@ from evenside.ingest.alerts.config import get_notice_config, get_weather_config
 from evenside.ingest.alerts.notices import publish_notices
 from evenside.ingest.alerts.weather import PUBLISHER, publish_weather_alerts
 from evenside.ingest.feed import Feed, FeedSummary
-from evenside.services.alerts import NOTICE_FEED_NAME, WEATHER_FEED_NAME
-from evenside.services.feed_statuses import load_feed_statuses
+from evenside.services.feed_statuses import load_success_times
 
 
 def list_feeds(city: City) -> list[Feed]:
@@ -18,7 +18,7 @@ def list_feeds(city: City) -> list[Feed]:
     notice_config = get_notice_config(city)
     return [
         Feed(
-            name=WEATHER_FEED_NAME,
+            name=feed_names.WEATHER_ALERTS,
             title=weather_config.title,
             publisher=PUBLISHER,
             url=weather_config.url,
@@ -26,7 +26,7 @@ def list_feeds(city: City) -> list[Feed]:
             load=load_weather_alerts,
         ),
         Feed(
-            name=NOTICE_FEED_NAME,
+            name=feed_names.CITY_NOTICES,
             title=notice_config.title,
             publisher=city.government_name,
             url=notice_config.url,
@@ -44,7 +44,7 @@ def load_weather_alerts(context: Context) -> FeedSummary:
         {"zone": ",".join(config.zones), "status": "actual"},
         {"Accept": "application/geo+json", "User-Agent": build_user_agent(context)},
     )
-    return publish_weather_alerts(context, WEATHER_FEED_NAME, document)
+    return publish_weather_alerts(context, feed_names.WEATHER_ALERTS, document)
 
 
 def load_notices(context: Context) -> FeedSummary:
@@ -53,9 +53,9 @@ def load_notices(context: Context) -> FeedSummary:
         get_notice_config(context.city).url,
         headers={"User-Agent": build_user_agent(context)},
     )
-    status = load_feed_statuses(context).get(NOTICE_FEED_NAME)
-    is_first_load = status is None or status.last_success_at is None
-    return publish_notices(context, NOTICE_FEED_NAME, html, should_push=not is_first_load)
+    with context.begin() as session:
+        is_first_load = feed_names.CITY_NOTICES not in load_success_times(session)
+    return publish_notices(context, feed_names.CITY_NOTICES, html, should_push=not is_first_load)
 
 
 def build_user_agent(context: Context) -> str:

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, func, select
 
+from evenside import feed_names
 from evenside.cities.city import City
 from evenside.clients.http import FeedError, fetch_json
 from evenside.context import Context
@@ -13,14 +14,13 @@ from evenside.ingest.feed import Feed, FeedSummary, check_row_count
 from evenside.ingest.rows import parse_rows, read_rows
 from evenside.models.charger import Charger
 from evenside.realtime.events import publish_event
-from evenside.services.chargers import CHARGER_FEED_NAME
 
 
 def list_feeds(city: City) -> list[Feed]:
     config = get_charger_config(city)
     return [
         Feed(
-            name=CHARGER_FEED_NAME,
+            name=feed_names.CHARGERS,
             title=config.title,
             publisher=config.publisher,
             url=config.url,

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from evenside import feed_names
 from evenside.cities.city import City
 from evenside.clients.http import fetch_json
 from evenside.context import Context
@@ -18,7 +19,7 @@ def list_feeds(city: City) -> list[Feed]:
     config = get_garage_config(city)
     return [
         Feed(
-            name="garages",
+            name=feed_names.GARAGES,
             title=config.title,
             publisher=city.government_name,
             url=config.url,

@@ -2,11 +2,12 @@
 
 from datetime import timedelta
 
+from evenside import feed_names
 from evenside.cities.city import City
 from evenside.clients.arcgis import ArcGisLayer
 from evenside.ingest.feed import Feed
 from evenside.ingest.resident.address_points import get_address_layer, load_address_points
-from evenside.ingest.resident.parcels import PARCEL_FEED_NAME, get_parcel_layer, load_parcels
+from evenside.ingest.resident.parcels import get_parcel_layer, load_parcels
 
 
 def list_layers(city: City) -> list[ArcGisLayer]:
@@ -17,7 +18,7 @@ def list_feeds(city: City) -> list[Feed]:
     return [
         Feed(name, layer.title, city.government_name, layer.url, timedelta(days=1), load)
         for name, layer, load in (
-            ("address-points", get_address_layer(city), load_address_points),
-            (PARCEL_FEED_NAME, get_parcel_layer(city), load_parcels),
+            (feed_names.ADDRESS_POINTS, get_address_layer(city), load_address_points),
+            (feed_names.PARCELS, get_parcel_layer(city), load_parcels),
         )
     ]

@@ -6,13 +6,12 @@ import shapely
 from geoalchemy2.shape import to_shape
 from sqlalchemy import delete, func, select
 
+from evenside import feed_names
 from evenside.context import Context
 from evenside.models.alert import Alert
 from evenside.schemas.alerts import AlertCheckTimes, AlertList, AlertResponse
-from evenside.services.feed_statuses import load_feed_statuses
+from evenside.services.feed_statuses import load_success_times
 
-WEATHER_FEED_NAME = "weather-alerts"
-NOTICE_FEED_NAME = "city-notices"
 RETENTION = timedelta(days=7)
 
 
@@ -22,14 +21,13 @@ def list_active_alerts(context: Context) -> AlertList:
         .where(Alert.is_active_at(context.get_time()))
         .order_by(Alert.issued_at.desc(), Alert.id)
     )
-    statuses = load_feed_statuses(context).values()
-    success_times = {status.name: status.last_success_at for status in statuses}
     with context.begin() as session:
+        success_times = load_success_times(session)
         return AlertList(
             items=[build_alert_response(alert) for alert in session.scalars(statement)],
             checked_at=AlertCheckTimes(
-                weather=success_times.get(WEATHER_FEED_NAME),
-                city=success_times.get(NOTICE_FEED_NAME),
+                weather=success_times.get(feed_names.WEATHER_ALERTS),
+                city=success_times.get(feed_names.CITY_NOTICES),
             ),
         )
 

@@ -3,20 +3,18 @@ from datetime import date
 
 from sqlalchemy import func, select
 
+from evenside import feed_names
 from evenside.context import Context
-from evenside.ingest import parking_feeds
-from evenside.ingest.registry import list_feeds
 from evenside.models.zone import Zone
 from evenside.rules.alternate_side import list_enforced_nights
 from evenside.rules.schedule_text import format_hours, format_season
 from evenside.rules.windows import Window
 from evenside.schemas.city import AlternateSide, CityResponse, DataSource
-from evenside.services.feed_statuses import load_feed_statuses
 from evenside.services.parking_rules import WINDOW_DAY_COUNT
 from evenside.services.snow_emergencies import list_snow_emergencies
 
 
-def describe_city(context: Context, today: date) -> CityResponse:
+def describe_city(context: Context, today: date, sources: list[DataSource]) -> CityResponse:
     city = context.city
     with context.begin() as session:
         tiles, zones_hash = session.execute(
@@ -25,9 +23,9 @@ def describe_city(context: Context, today: date) -> CityResponse:
             )
         ).one()
         snow_emergencies = list_snow_emergencies(session)
-    statuses = load_feed_statuses(context)
-    success_times = {name: status.last_success_at for name, status in statuses.items()}
-    parking_times = [success_times.get(feed.name) for feed in parking_feeds.list_feeds(city)]
+    parking_times = [
+        source.last_success_at for source in sources if source.name in feed_names.PARKING
+    ]
     return CityResponse(
         name=city.name,
         state=city.state,
@@ -40,16 +38,7 @@ def describe_city(context: Context, today: date) -> CityResponse:
         alternate_side=describe_alternate_side(context, today, snow_emergencies),
         tickets=city.tickets,
         is_sample_data=context.dependencies.is_sample_data,
-        sources=[
-            DataSource(
-                name=feed.name,
-                title=feed.title,
-                publisher=feed.publisher,
-                url=feed.url,
-                last_success_at=success_times.get(feed.name),
-            )
-            for feed in list_feeds(city)
-        ],
+        sources=sources,
     )
 
 

@@ -1,16 +1,14 @@
 """Alternate-side, sweeping and collection schedules by area."""
 
 from collections.abc import Sequence
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from evenside import feed_names
 from evenside.cities.city import City
 from evenside.context import Context
-from evenside.ingest.parking.snapshots import SWEEPING
-from evenside.ingest.resident.parcels import PARCEL_FEED_NAME
-from evenside.models.feed_status import FeedStatus
 from evenside.models.zone import Zone
 from evenside.rules.alternate_side import list_enforced_nights
 from evenside.rules.collection import (
@@ -30,6 +28,7 @@ from evenside.schemas.schedules import (
     ScheduleList,
     ScheduleOccurrence,
 )
+from evenside.services.feed_statuses import load_success_times
 from evenside.services.parking_rules import load_rules
 from evenside.services.snow_emergencies import list_snow_emergencies
 
@@ -84,7 +83,7 @@ def list_collection_schedules(
 ) -> list[Schedule]:
     calendar = get_collection_calendar(city)
     areas = dict.fromkeys(parse_collection_area(code, calendar) for code in area_codes)
-    source_updated_at = get_last_success_time(session, PARCEL_FEED_NAME)
+    source_updated_at = load_success_times(session).get(feed_names.PARCELS)
     return [
         Schedule(
             id=f"{kind}:{area.code}",
@@ -116,7 +115,7 @@ def list_sweeping_schedules(
         select(Zone).where(Zone.id.in_(area_codes), Zone.retired_at.is_(None))
     ).all()
     rules = load_rules(session, {rule_id for zone in zones for rule_id in zone.rule_ids})
-    source_updated_at = get_last_success_time(session, SWEEPING.name)
+    source_updated_at = load_success_times(session).get(feed_names.SWEEPING)
     schedules = []
     for zone in sorted(zones, key=lambda zone: area_codes.index(zone.id)):
         zone_rules = [rule for rule_id, rule in rules.items() if rule_id in zone.rule_ids]
@@ -154,7 +153,3 @@ def list_sweeping_schedules(
 def is_unknown_sweeping(rule: Rule) -> bool:
     """True for a sweeping sign that did not parse, and for a sweeping feed that never loaded."""
     return rule.kind == "unparsed" and "sweeping" in rule.description.lower()
-
-
-def get_last_success_time(session: Session, feed_name: str) -> datetime | None:
-    return session.scalar(select(FeedStatus.last_success_at).where(FeedStatus.name == feed_name))

@@ -8,6 +8,7 @@ from functools import lru_cache
 
 from shapely import MultiLineString
 
+from evenside import feed_names
 from evenside.geometry import Position
 from evenside.ingest.parking.config import MeterLayer, ParkingConfig
 from evenside.ingest.parking.rows import (
@@ -49,21 +50,25 @@ class CurbSigns:
         self.row_counts: dict[str, int] = {}
 
     def add_restrictions(self, rows: Sequence[RestrictionRow]) -> None:
-        self._add("restrictions", ((self._read_sign(r), self._locate_paths(r.paths)) for r in rows))
+        self._add(
+            feed_names.RESTRICTIONS,
+            ((self._read_sign(r), self._locate_paths(r.paths)) for r in rows),
+        )
 
     def add_sweeping(self, rows: Sequence[SweepingRow]) -> None:
         signs = (Sign((parse_sweeping_sign(r.text, r.column_text, r.season),)) for r in rows)
         stretches = (self._locate_paths(row.paths) for row in rows)
-        self._add("sweeping", zip(signs, stretches, strict=True))
+        self._add(feed_names.SWEEPING, zip(signs, stretches, strict=True))
 
     def add_meters(self, rows: Sequence[MeterRow]) -> None:
         signs = (Sign((build_meter_rule(row, self._config.meters),)) for row in rows)
         stretches = (self._locate_space(row.position) for row in rows)
-        self._add("meters", zip(signs, stretches, strict=True))
+        self._add(feed_names.METERS, zip(signs, stretches, strict=True))
 
     def add_accessible_spaces(self, rows: Sequence[AccessibleSpaceRow]) -> None:
         self._add(
-            "accessible-spaces", ((ACCESSIBLE_SPACE, self._locate_space(r.position)) for r in rows)
+            feed_names.ACCESSIBLE_SPACES,
+            ((ACCESSIBLE_SPACE, self._locate_space(r.position)) for r in rows),
         )
 
     def _add(self, feed_name: str, located_signs: Iterable[tuple[Sign, list[Stretch]]]) -> None:

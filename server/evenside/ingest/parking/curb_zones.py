@@ -8,6 +8,7 @@ from shapely import Polygon
 from shapely.geometry.base import BaseGeometry
 from sqlalchemy.orm import Session
 
+from evenside import feed_names
 from evenside.cities.city import City
 from evenside.context import Context
 from evenside.database import acquire_advisory_lock
@@ -27,10 +28,10 @@ from evenside.schemas.zones import ZoneFeature
 
 # Without these feeds a restricted block would look unrestricted, so no zone promises a deadline.
 RULES_BY_MISSING_FEED = {
-    snapshots.RESTRICTIONS.name: Rule(
+    feed_names.RESTRICTIONS: Rule(
         kind="unparsed", description="The city’s sign data isn’t available yet"
     ),
-    snapshots.SWEEPING.name: Rule(
+    feed_names.SWEEPING: Rule(
         kind="unparsed", description="The city’s sweeping data isn’t available yet"
     ),
 }
@@ -94,9 +95,8 @@ class CurbZoneBuilder:
         # A face that crosses the boundary is not exempt.
         is_exempt = self._exempt_area.covers(face.curb_line)
         rules.append(build_alternate_side_rule(self._city.alternate_side, face.parity, is_exempt))
-        may_have_meter = (
-            snapshots.METERS.name not in loaded_feeds
-            and self._meter_extent.intersects(face.curb_line)
+        may_have_meter = feed_names.METERS not in loaded_feeds and self._meter_extent.intersects(
+            face.curb_line
         )
         return CurbZone(face, rules, notes, may_have_meter, is_exempt)
 

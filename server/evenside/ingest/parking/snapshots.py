@@ -8,6 +8,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from evenside import feed_names
 from evenside.ingest.feed import check_row_count
 from evenside.ingest.parking.rows import (
     AccessibleSpaceRow,
@@ -56,9 +57,11 @@ class SnapshotStore(Generic[RowT]):
         return self._adapter.validate_json(gzip.decompress(gzip_json)) if gzip_json else []
 
 
-CENTERLINES = SnapshotStore("centerlines", TypeAdapter(list[StreetSegment]))
-RESTRICTIONS = SnapshotStore("restrictions", TypeAdapter(list[RestrictionRow]))
-SWEEPING = SnapshotStore("sweeping", TypeAdapter(list[SweepingRow]))
-METERS = SnapshotStore("meters", TypeAdapter(list[MeterRow]))
-ACCESSIBLE_SPACES = SnapshotStore("accessible-spaces", TypeAdapter(list[AccessibleSpaceRow]))
-SNOW_EMERGENCY_ZONE = SnapshotStore("snow-emergency-zone", TypeAdapter(list[AreaRow]))
+CENTERLINES = SnapshotStore(feed_names.CENTERLINES, TypeAdapter(list[StreetSegment]))
+RESTRICTIONS = SnapshotStore(feed_names.RESTRICTIONS, TypeAdapter(list[RestrictionRow]))
+SWEEPING = SnapshotStore(feed_names.SWEEPING, TypeAdapter(list[SweepingRow]))
+METERS = SnapshotStore(feed_names.METERS, TypeAdapter(list[MeterRow]))
+ACCESSIBLE_SPACES = SnapshotStore(
+    feed_names.ACCESSIBLE_SPACES, TypeAdapter(list[AccessibleSpaceRow])
+)
+SNOW_EMERGENCY_ZONE = SnapshotStore(feed_names.SNOW_EMERGENCY_ZONE, TypeAdapter(list[AreaRow]))

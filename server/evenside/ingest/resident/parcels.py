@@ -19,8 +19,6 @@ from evenside.rules.collection import (
     parse_collection_area,
 )
 
-PARCEL_FEED_NAME = "parcels"
-
 
 class ParcelRow(NamedTuple):
     id: str
