@@ -8,8 +8,9 @@ from dev.seed.ticket_image import draw_ticket_image
 from evenside.context import Context
 from evenside.models.ticket import TicketStatus
 from evenside.models.vehicle import Vehicle
+from evenside.schemas.permits import PermitCreate
 from evenside.schemas.tickets import TicketCreate
-from evenside.schemas.vehicles import PermitCreate, VehicleCreate
+from evenside.schemas.vehicles import VehicleCreate
 from evenside.services.permits import create_permit
 from evenside.services.ticket_photos import create_photo
 from evenside.services.tickets import create_ticket

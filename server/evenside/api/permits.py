@@ -6,9 +6,9 @@ from evenside.api.authentication import get_current_profile, token_auth
 from evenside.context import get_context
 from evenside.models.vehicle import Permit
 from evenside.schemas.base import PageQuery
-from evenside.schemas.vehicles import PermitCreate, PermitPage, PermitResponse, PermitUpdate
+from evenside.schemas.permits import PermitCreate, PermitPage, PermitResponse, PermitUpdate
 from evenside.services import permits
-from evenside.services.owned_records import Page
+from evenside.services.pagination import Page
 
 blueprint = APIBlueprint("permits", __name__)
 

@@ -18,7 +18,7 @@ from evenside.schemas.tickets import (
     TicketUpdate,
 )
 from evenside.services import images, ticket_photos, tickets
-from evenside.services.owned_records import Page
+from evenside.services.pagination import Page
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 

@@ -8,7 +8,7 @@ from evenside.models.vehicle import Vehicle
 from evenside.schemas.base import PageQuery
 from evenside.schemas.vehicles import VehicleCreate, VehiclePage, VehicleResponse, VehicleUpdate
 from evenside.services import vehicles
-from evenside.services.owned_records import Page
+from evenside.services.pagination import Page
 
 blueprint = APIBlueprint("vehicles", __name__)
 

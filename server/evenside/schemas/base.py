@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -17,16 +17,21 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
+ItemT = TypeVar("ItemT")
+
 # A larger page holds up the worker's other requests for longer.
 DEFAULT_PAGE_SIZE = 100
 MAX_PAGE_SIZE = 500
 
+JSON_NUMBER_SERIALIZER = PlainSerializer(float, when_used="json")
+JSON_NUMBER_SCHEMA = WithJsonSchema({"type": "number"})
+
 Money = Annotated[
-    Decimal,
-    Field(max_digits=8, decimal_places=2),
-    PlainSerializer(float, when_used="json"),
-    WithJsonSchema({"type": "number"}),
+    Decimal, Field(max_digits=8, decimal_places=2), JSON_NUMBER_SERIALIZER, JSON_NUMBER_SCHEMA
 ]
+# A sum can exceed the digits of Money.
+MoneyTotal = Annotated[Decimal, JSON_NUMBER_SERIALIZER, JSON_NUMBER_SCHEMA]
+ZoneId = Annotated[str, Field(max_length=100)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 BoundedDate = Annotated[date, Field(ge=date(2000, 1, 1), lt=date(2100, 1, 1))]
@@ -66,6 +71,11 @@ class RequestModel(BaseModel):
 class PageQuery(RequestModel):
     cursor: UUID | None = None
     limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class PageResponse(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: UUID | None
 
 
 class ErrorResponse(ResponseModel):

@@ -3,8 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from evenside.schemas.base import RequestModel, ResponseModel
-from evenside.schemas.reports import MAX_ZONE_ID_LENGTH
+from evenside.schemas.base import PageResponse, RequestModel, ResponseModel, ZoneId
 
 MAX_LABEL_LENGTH = 30
 
@@ -15,7 +14,7 @@ class FavoriteUpdate(RequestModel):
 
 class FavoriteCreate(FavoriteUpdate):
     id: UUID
-    zone_id: str = Field(max_length=MAX_ZONE_ID_LENGTH)
+    zone_id: ZoneId
 
 
 class Favorite(ResponseModel):
@@ -29,6 +28,5 @@ class Favorite(ResponseModel):
     created_at: datetime
 
 
-class FavoritePage(ResponseModel):
-    items: list[Favorite]
-    next_cursor: UUID | None
+class FavoritePage(PageResponse[Favorite]):
+    pass

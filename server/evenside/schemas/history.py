@@ -1,16 +1,9 @@
 from datetime import date, datetime
-from decimal import Decimal
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, PlainSerializer, WithJsonSchema
+from pydantic import Field
 
-from evenside.schemas.base import MAX_PAGE_SIZE, PageQuery, ResponseModel
-
-# A sum can exceed the digits of Money.
-MoneyTotal = Annotated[
-    Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})
-]
+from evenside.schemas.base import MAX_PAGE_SIZE, MoneyTotal, PageQuery, ResponseModel
 
 
 class HistoryQuery(PageQuery):

@@ -2,18 +2,17 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
-
 from evenside.models.meter_session import SessionKind, SessionState
 from evenside.schemas.base import (
     BoundedInstant,
     Latitude,
     Longitude,
     Money,
+    PageResponse,
     RequestModel,
     ResponseModel,
+    ZoneId,
 )
-from evenside.schemas.reports import MAX_ZONE_ID_LENGTH
 
 
 class MeterSessionUpdate(RequestModel):
@@ -26,7 +25,7 @@ class MeterSessionCreate(MeterSessionUpdate):
     id: UUID
     kind: SessionKind = "meter"
     vehicle_id: UUID | None = None
-    zone_id: str | None = Field(default=None, max_length=MAX_ZONE_ID_LENGTH)
+    zone_id: ZoneId | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
     started_at: BoundedInstant
@@ -48,6 +47,5 @@ class MeterSessionResponse(ResponseModel):
     state: SessionState
 
 
-class MeterSessionPage(ResponseModel):
-    items: list[MeterSessionResponse]
-    next_cursor: UUID | None
+class MeterSessionPage(PageResponse[MeterSessionResponse]):
+    pass

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from evenside.models.report import ModerationAction, ReportStatus
-from evenside.schemas.base import PageQuery, ResponseModel
+from evenside.schemas.base import PageQuery, PageResponse, ResponseModel
 
 
 class ModerationQuery(PageQuery):
@@ -24,6 +24,5 @@ class FlaggedReport(ResponseModel):
     moderator_name: str | None
 
 
-class FlaggedReportPage(ResponseModel):
-    items: list[FlaggedReport]
-    next_cursor: UUID | None
+class FlaggedReportPage(PageResponse[FlaggedReport]):
+    pass

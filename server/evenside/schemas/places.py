@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from evenside.rules.schedule import Parity
-from evenside.schemas.base import Latitude, Longitude, RequestModel, ResponseModel
+from evenside.schemas.base import Latitude, Longitude, PageResponse, RequestModel, ResponseModel
 
 PlaceKind = Literal["home", "work"]
 CollectionStatus = Literal["listed", "not_listed", "not_loaded"]
@@ -42,6 +42,5 @@ class Place(ResponseModel):
     areas: PlaceAreas
 
 
-class PlacePage(ResponseModel):
-    items: list[Place]
-    next_cursor: UUID | None
+class PlacePage(PageResponse[Place]):
+    pass

@@ -4,10 +4,16 @@ from uuid import UUID
 from pydantic import Field
 
 from evenside.models.report import ReportStatus
-from evenside.schemas.base import BoundedInstant, Latitude, Longitude, RequestModel, ResponseModel
+from evenside.schemas.base import (
+    BoundedInstant,
+    Latitude,
+    Longitude,
+    RequestModel,
+    ResponseModel,
+    ZoneId,
+)
 
 MAX_NOTE_LENGTH = 140
-MAX_ZONE_ID_LENGTH = 100
 
 
 class ReportCreate(RequestModel):
@@ -15,7 +21,7 @@ class ReportCreate(RequestModel):
     lat: Latitude
     lng: Longitude
     status: ReportStatus
-    zone_id: str | None = Field(default=None, max_length=MAX_ZONE_ID_LENGTH)
+    zone_id: ZoneId | None = None
     note: str | None = Field(default=None, max_length=MAX_NOTE_LENGTH)
     observed_at: BoundedInstant | None = None
 

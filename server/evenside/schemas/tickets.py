@@ -6,7 +6,7 @@ from apiflask.fields import UploadFile
 from pydantic import Field, ValidationInfo, field_validator
 
 from evenside.models.ticket import TicketStatus
-from evenside.schemas.base import BoundedDate, Money, RequestModel, ResponseModel
+from evenside.schemas.base import BoundedDate, Money, PageResponse, RequestModel, ResponseModel
 
 PhotoSize = Literal["full", "thumbnail"]
 
@@ -62,6 +62,5 @@ class TicketResponse(ResponseModel):
     photos: list[PhotoResponse]
 
 
-class TicketPage(ResponseModel):
-    items: list[TicketResponse]
-    next_cursor: UUID | None
+class TicketPage(PageResponse[TicketResponse]):
+    pass

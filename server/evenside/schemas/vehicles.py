@@ -1,10 +1,10 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
-from evenside.schemas.base import BoundedDate, RequestModel, ResponseModel
+from evenside.schemas.base import PageResponse, RequestModel, ResponseModel
 
 
 def convert_to_uppercase(value: object) -> object:
@@ -35,30 +35,5 @@ class VehicleResponse(ResponseModel):
     created_at: datetime
 
 
-class VehiclePage(ResponseModel):
-    items: list[VehicleResponse]
-    next_cursor: UUID | None
-
-
-class PermitUpdate(RequestModel):
-    vehicle_id: UUID
-    type: str = Field(min_length=1, max_length=30)
-    zone_code: str = Field(min_length=1, max_length=20)
-    expires_on: BoundedDate
-
-
-class PermitCreate(PermitUpdate):
-    id: UUID
-
-
-class PermitResponse(ResponseModel):
-    id: UUID
-    vehicle_id: UUID
-    type: str
-    zone_code: str
-    expires_on: date
-
-
-class PermitPage(ResponseModel):
-    items: list[PermitResponse]
-    next_cursor: UUID | None
+class VehiclePage(PageResponse[VehicleResponse]):
+    pass

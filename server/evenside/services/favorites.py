@@ -18,6 +18,7 @@ from evenside.services.owned_records import (
     list_owned_records,
     lock_user,
 )
+from evenside.services.zones import ZONE_NOT_FOUND_MESSAGE
 
 MAX_FAVORITE_COUNT = 100
 
@@ -34,7 +35,7 @@ def create_favorite(
     with context.begin() as session:
         lock_user(session, user_id)
         if not session.scalar(select(exists().where(Zone.id == body.zone_id))):
-            raise NotFoundError("We couldn’t find that block.")
+            raise NotFoundError(ZONE_NOT_FOUND_MESSAGE)
         is_duplicate = exists().where(
             Favorite.user_id == user_id, Favorite.zone_id == body.zone_id, Favorite.id != body.id
         )

@@ -27,6 +27,7 @@ from evenside.models.ticket import Ticket
 from evenside.models.vehicle import Vehicle
 from evenside.schemas.history import HistoryMonth, HistoryQuery, HistoryResponse, HistorySession
 from evenside.services.owned_records import get_owned_record
+from evenside.services.pagination import Page, build_page
 
 FREE_DAY_COUNT = 30
 # No record precedes the lower bound of BoundedDate and BoundedInstant.
@@ -49,14 +50,13 @@ def get_history(context: Context, profile: Profile, query: HistoryQuery) -> Hist
     start_time = datetime.combine(start_date, time.min, now.tzinfo)
 
     with context.begin() as session:
-        sessions = list_sessions(session, profile.id, start_time, now, query)
-        items = sessions[: query.limit]
+        page = list_sessions(session, profile.id, start_time, now, query)
         return HistoryResponse(
             start_date=None if is_premium else start_date,
             has_older_records=has_records_before(session, profile.id, start_time),
             months=sum_months(session, profile.id, start_time, now),
-            items=items,
-            next_cursor=items[-1].id if len(sessions) > query.limit else None,
+            items=page.items,
+            next_cursor=page.next_cursor,
         )
 
 
@@ -68,8 +68,7 @@ def build_parked_minutes(now: datetime) -> ColumnElement[int]:
 
 def list_sessions(
     session: Session, user_id: UUID, start_time: datetime, now: datetime, query: HistoryQuery
-) -> list[HistorySession]:
-    """Return up to query.limit + 1 sessions, so that the caller can tell if a page follows."""
+) -> Page[HistorySession]:
     statement = (
         select(
             MeterSession.id,
@@ -90,7 +89,8 @@ def list_sessions(
         last = get_owned_record(session, MeterSession, user_id, query.cursor)
         sort_key = tuple_(MeterSession.started_at, MeterSession.id)
         statement = statement.where(sort_key < (last.started_at, last.id))
-    return [HistorySession.model_validate(row._asdict()) for row in session.execute(statement)]
+    items = [HistorySession.model_validate(row._asdict()) for row in session.execute(statement)]
+    return build_page(items, query.limit, lambda item: item.id)
 
 
 def has_records_before(session: Session, user_id: UUID, start_time: datetime) -> bool:

@@ -28,6 +28,7 @@ from evenside.services.owned_records import (
     lock_user,
 )
 from evenside.services.vehicles import check_vehicle_ownership
+from evenside.services.zones import ZONE_NOT_FOUND_MESSAGE
 
 MAX_SESSION_COUNT = 20_000
 MAX_DURATION = timedelta(days=14)
@@ -120,7 +121,7 @@ def create_session(
         if body.zone_id is not None:
             zone = session.get(Zone, body.zone_id)
             if zone is None:
-                raise NotFoundError("We couldn’t find that block.")
+                raise NotFoundError(ZONE_NOT_FOUND_MESSAGE)
             record.zone_name, record.rate_per_hour = zone.name, zone.rate_per_hour
         store_state(session, record, now)
         return build_response(insert_owned_record(session, record, MAX_SESSION_COUNT), now)

@@ -11,6 +11,7 @@ from evenside.models.profile import Profile
 from evenside.models.report import ModerationAction, Report, ReportFlag
 from evenside.models.zone import Zone
 from evenside.schemas.moderation import FlaggedReport, FlaggedReportPage, ModerationQuery
+from evenside.services.pagination import build_page
 from evenside.services.reports import REPORT_NOT_FOUND_MESSAGE, publish_report_change
 
 AUTO_HIDE_FLAG_COUNT = 3
@@ -72,10 +73,8 @@ def list_flagged_reports(context: Context, query: ModerationQuery) -> FlaggedRep
     statement = statement.order_by(Report.queued_at.desc(), Report.id.desc())
     with context.begin() as session:
         rows = session.execute(statement.limit(query.limit + 1)).all()
-    items = [FlaggedReport.model_validate(row._asdict()) for row in rows[: query.limit]]
-    return FlaggedReportPage(
-        items=items, next_cursor=items[-1].id if len(rows) > query.limit else None
-    )
+    items = [FlaggedReport.model_validate(row._asdict()) for row in rows]
+    return FlaggedReportPage.model_validate(build_page(items, query.limit, lambda item: item.id))
 
 
 def lock_report(session: Session, report_id: UUID) -> Report:

@@ -1,8 +1,6 @@
 """Queries that every per-user collection shares: ownership, idempotency, limits and paging."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
-from typing import Generic, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -12,16 +10,11 @@ from evenside.errors import ConflictError, NotFoundError
 from evenside.models.base import OwnedRecord
 from evenside.models.profile import Profile
 from evenside.schemas.base import PageQuery, RequestModel
+from evenside.services.pagination import Page, build_page
 
 RecordT = TypeVar("RecordT", bound=OwnedRecord)
 
 NOT_FOUND_MESSAGE = "That item no longer exists."
-
-
-@dataclass(frozen=True)
-class Page(Generic[RecordT]):
-    items: Sequence[RecordT]
-    next_cursor: UUID | None
 
 
 def lock_user(session: Session, user_id: UUID) -> None:
@@ -61,8 +54,7 @@ def list_owned_records(
     if query.cursor is not None:
         statement = statement.where(model.id > query.cursor)
     records = session.scalars(statement.limit(query.limit + 1)).all()
-    items = records[: query.limit]
-    return Page(items, items[-1].id if len(records) > query.limit else None)
+    return build_page(records, query.limit, lambda record: record.id)
 
 
 def insert_owned_record(session: Session, record: RecordT, max_row_count: int) -> RecordT:

@@ -3,9 +3,8 @@ from uuid import UUID
 from evenside.context import Context
 from evenside.models.vehicle import Permit
 from evenside.schemas.base import PageQuery
-from evenside.schemas.vehicles import PermitCreate, PermitUpdate
+from evenside.schemas.permits import PermitCreate, PermitUpdate
 from evenside.services.owned_records import (
-    Page,
     assign_fields,
     delete_owned_record,
     get_owned_record,
@@ -13,6 +12,7 @@ from evenside.services.owned_records import (
     list_owned_records,
     lock_user,
 )
+from evenside.services.pagination import Page
 from evenside.services.vehicles import check_vehicle_ownership
 
 MAX_PERMIT_COUNT = 200

@@ -6,7 +6,6 @@ from evenside.models.ticket import Ticket
 from evenside.schemas.base import PageQuery
 from evenside.schemas.tickets import TicketCreate, TicketUpdate
 from evenside.services.owned_records import (
-    Page,
     assign_fields,
     delete_owned_record,
     get_owned_record,
@@ -14,6 +13,7 @@ from evenside.services.owned_records import (
     list_owned_records,
     lock_user,
 )
+from evenside.services.pagination import Page
 from evenside.services.photo_storage import remove_ticket_photos
 from evenside.services.vehicles import check_vehicle_ownership
 

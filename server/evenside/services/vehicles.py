@@ -8,7 +8,6 @@ from evenside.models.vehicle import Vehicle
 from evenside.schemas.base import PageQuery
 from evenside.schemas.vehicles import VehicleCreate, VehicleUpdate
 from evenside.services.owned_records import (
-    Page,
     assign_fields,
     delete_owned_record,
     get_owned_record,
@@ -16,6 +15,7 @@ from evenside.services.owned_records import (
     list_owned_records,
     lock_user,
 )
+from evenside.services.pagination import Page
 
 MAX_VEHICLE_COUNT = 50
 

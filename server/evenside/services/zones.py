@@ -9,6 +9,8 @@ from evenside.schemas.zones import ZoneDetail
 from evenside.services.availability import get_zone_availability
 from evenside.services.reports import list_public_zone_reports
 
+ZONE_NOT_FOUND_MESSAGE = "We couldn’t find that block."
+
 
 def build_zone_collection_json(context: Context, tile: str | None) -> str:
     """Return the zones of `tile`, or of the whole city, in the order that keeps ETags stable."""
@@ -27,7 +29,7 @@ def get_zone_detail(context: Context, zone_id: str) -> ZoneDetail:
             select(Zone.feature_json, Zone.retired_at).where(Zone.id == zone_id)
         ).one_or_none()
         if zone is None:
-            raise NotFoundError("We couldn’t find that block.")
+            raise NotFoundError(ZONE_NOT_FOUND_MESSAGE)
         return ZoneDetail(
             **json.loads(zone.feature_json),
             is_retired=zone.retired_at is not None,
