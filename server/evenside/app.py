@@ -11,6 +11,7 @@ from evenside.api.registry import BLUEPRINTS
 from evenside.api.request_log import register_request_log
 from evenside.cities.city import load_city
 from evenside.cli.registry import COMMANDS
+from evenside.clients.mail import register_mail_extension
 from evenside.context import EXTENSION_NAME, Context
 from evenside.database import create_database_engine
 from evenside.dependencies import Dependencies
@@ -39,6 +40,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     configure_openapi(app)
     register_error_handlers(app)
     register_request_log(app)
+    register_mail_extension(app)
     app.before_request(reject_nul_in_path)
     app.after_request(disable_caching_by_default)
     for blueprint in BLUEPRINTS:

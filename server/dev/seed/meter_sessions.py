@@ -9,7 +9,7 @@ from evenside.context import Context
 from evenside.models.vehicle import Vehicle
 from evenside.models.zone import Zone
 from evenside.schemas.meter_sessions import MeterSessionCreate
-from evenside.services.meter_sessions import create_session
+from evenside.services.meter_sessions import create_meter_session
 
 CONTESTED_TICKET_AGE_DAYS = 3
 PAID_MINUTE_CHOICES = (30, 45, 60, 60, 90, 120)
@@ -57,4 +57,4 @@ def seed_session(
         ended_at=expires_at - timedelta(minutes=random.randint(1, 12)),
         reminder_lead_min=10,
     )
-    create_session(context, vehicle.user_id, body)
+    create_meter_session(context, vehicle.user_id, body)

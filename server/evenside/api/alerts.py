@@ -6,7 +6,7 @@ from flask import Response
 from evenside.api.cached_responses import serve_cached_json
 from evenside.context import get_context
 from evenside.schemas.alerts import AlertList
-from evenside.services.alerts import list_active_alerts
+from evenside.services import alerts
 
 blueprint = APIBlueprint("alerts", __name__)
 
@@ -18,5 +18,5 @@ MAX_AGE = timedelta(seconds=10)
 @blueprint.output(AlertList)
 def list_alerts() -> Response:
     return serve_cached_json(
-        "alerts", lambda: list_active_alerts(get_context()).model_dump_json(), MAX_AGE
+        "alerts", lambda: alerts.list_active_alerts(get_context()).model_dump_json(), MAX_AGE
     )

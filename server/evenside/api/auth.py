@@ -1,7 +1,5 @@
 from apiflask import APIBlueprint
 from flask import request
-from flask.blueprints import BlueprintSetupState
-from flask_mail import Mail
 
 from evenside.api.authentication import get_current_token, token_auth
 from evenside.context import get_context
@@ -10,12 +8,6 @@ from evenside.services import email_sign_in
 from evenside.services.access_tokens import revoke_access_token
 
 blueprint = APIBlueprint("auth", __name__)
-
-
-@blueprint.record_once
-def register_mail_extension(state: BlueprintSetupState) -> None:
-    """Flask-Mail's Message reads this extension; the connection takes its values from Settings."""
-    state.app.extensions["mail"] = Mail().init_mail({})
 
 
 @blueprint.post("/auth/code")

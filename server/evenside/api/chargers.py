@@ -6,7 +6,7 @@ from flask import Response
 from evenside.api.cached_responses import serve_cached_json
 from evenside.context import get_context
 from evenside.schemas.chargers import ChargerList
-from evenside.services.chargers import list_public_chargers
+from evenside.services import chargers
 
 blueprint = APIBlueprint("chargers", __name__)
 
@@ -18,5 +18,5 @@ MAX_AGE = timedelta(minutes=1)
 @blueprint.output(ChargerList)
 def list_chargers() -> Response:
     return serve_cached_json(
-        "chargers", lambda: list_public_chargers(get_context()).model_dump_json(), MAX_AGE
+        "chargers", lambda: chargers.list_public_chargers(get_context()).model_dump_json(), MAX_AGE
     )

@@ -1,16 +1,10 @@
-from typing import Literal
-
 from apiflask import APIBlueprint
 from sqlalchemy import select
 
 from evenside.context import get_context
-from evenside.schemas.base import ResponseModel
+from evenside.schemas.health import Health
 
 blueprint = APIBlueprint("health", __name__)
-
-
-class Health(ResponseModel):
-    status: Literal["ok"]
 
 
 @blueprint.get("/health")

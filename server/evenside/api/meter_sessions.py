@@ -21,7 +21,7 @@ blueprint = APIBlueprint("meter_sessions", __name__)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(MeterSessionPage)
 def list_meter_sessions(query: PageQuery) -> MeterSessionPage:
-    return meter_sessions.list_sessions(get_context(), get_current_profile().id, query)
+    return meter_sessions.list_meter_sessions(get_context(), get_current_profile().id, query)
 
 
 @blueprint.post("/meter-sessions")
@@ -29,7 +29,7 @@ def list_meter_sessions(query: PageQuery) -> MeterSessionPage:
 @blueprint.input(MeterSessionCreate, arg_name="body")
 @blueprint.output(MeterSessionResponse, status_code=201)
 def create_meter_session(body: MeterSessionCreate) -> MeterSessionResponse:
-    return meter_sessions.create_session(get_context(), get_current_profile().id, body)
+    return meter_sessions.create_meter_session(get_context(), get_current_profile().id, body)
 
 
 @blueprint.put("/meter-sessions/<uuid:meter_session_id>")
@@ -37,7 +37,7 @@ def create_meter_session(body: MeterSessionCreate) -> MeterSessionResponse:
 @blueprint.input(MeterSessionUpdate, arg_name="body")
 @blueprint.output(MeterSessionResponse)
 def update_meter_session(meter_session_id: UUID, body: MeterSessionUpdate) -> MeterSessionResponse:
-    return meter_sessions.update_session(
+    return meter_sessions.update_meter_session(
         get_context(), get_current_profile().id, meter_session_id, body
     )
 
@@ -46,4 +46,4 @@ def update_meter_session(meter_session_id: UUID, body: MeterSessionUpdate) -> Me
 @blueprint.auth_required(token_auth)
 @blueprint.output({}, status_code=204)
 def delete_meter_session(meter_session_id: UUID) -> None:
-    meter_sessions.delete_session(get_context(), get_current_profile().id, meter_session_id)
+    meter_sessions.delete_meter_session(get_context(), get_current_profile().id, meter_session_id)

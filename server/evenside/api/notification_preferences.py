@@ -8,7 +8,7 @@ from evenside.schemas.notification_preferences import (
     NotificationPreferenceResponse,
     NotificationPreferenceUpdate,
 )
-from evenside.services.notification_preferences import list_preferences, save_preference
+from evenside.services import notification_preferences
 
 blueprint = APIBlueprint("notification_preferences", __name__)
 
@@ -17,7 +17,10 @@ blueprint = APIBlueprint("notification_preferences", __name__)
 @blueprint.auth_required(token_auth)
 @blueprint.output(NotificationPreferenceList)
 def list_notification_preferences() -> dict[str, object]:
-    return {"items": list_preferences(get_context(), get_current_profile().id), "next_cursor": None}
+    return {
+        "items": notification_preferences.list_preferences(get_context(), get_current_profile().id),
+        "next_cursor": None,
+    }
 
 
 @blueprint.put("/notification-preferences/<category>")
@@ -27,4 +30,6 @@ def list_notification_preferences() -> dict[str, object]:
 def save_notification_preference(
     category: str, body: NotificationPreferenceUpdate
 ) -> NotificationPreference:
-    return save_preference(get_context(), get_current_profile().id, category, body)
+    return notification_preferences.save_preference(
+        get_context(), get_current_profile().id, category, body
+    )

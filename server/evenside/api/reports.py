@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from apiflask import APIBlueprint
-from flask import Response, abort
+from flask import Response
 
 from evenside.api.authentication import get_current_profile, token_auth
 from evenside.api.cached_responses import serve_cached_json
@@ -36,7 +36,5 @@ def list_recent_reports() -> Response:
 @blueprint.output(ZoneReportList)
 def list_zone_reports(zone_id: str) -> ZoneReportList:
     """List a zone's reports of the last 60 minutes, newest first."""
-    if "\x00" in zone_id:
-        abort(404)
     user_id = get_current_profile().id if token_auth.current_user else None
     return reports.list_zone_reports(get_context(), zone_id, user_id)

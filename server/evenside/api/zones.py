@@ -6,7 +6,7 @@ from flask import Response
 from evenside.api.cached_responses import serve_cached_json
 from evenside.context import get_context
 from evenside.schemas.zones import ZoneCollection, ZoneDetail, ZoneQuery
-from evenside.services.zones import build_zone_collection_json, get_zone_detail
+from evenside.services import zones
 
 blueprint = APIBlueprint("zones", __name__)
 
@@ -20,7 +20,7 @@ TILE_MAX_AGE = timedelta(hours=1)
 def list_zones(query: ZoneQuery) -> Response:
     return serve_cached_json(
         "cityData",
-        lambda: build_zone_collection_json(get_context(), query.tile),
+        lambda: zones.build_zone_collection_json(get_context(), query.tile),
         TILE_MAX_AGE,
         canonical_query=f"tile={query.tile}" if query.tile else "",
     )
@@ -29,4 +29,4 @@ def list_zones(query: ZoneQuery) -> Response:
 @blueprint.get("/zones/<zone_id>")
 @blueprint.output(ZoneDetail)
 def get_zone(zone_id: str) -> ZoneDetail:
-    return get_zone_detail(get_context(), zone_id)
+    return zones.get_zone_detail(get_context(), zone_id)

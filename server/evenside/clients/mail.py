@@ -5,14 +5,19 @@ import ssl
 from contextlib import suppress
 from datetime import timedelta
 
-from flask import current_app, render_template
-from flask_mail import Connection, Message
+from flask import Flask, current_app, render_template
+from flask_mail import Connection, Mail, Message
 
 from evenside.settings import Settings
 
 # Below the app's request timeout of 8 seconds, so that the user sees the cause.
 SMTP_TIMEOUT_SECONDS = 5
 IMPLICIT_TLS_PORT = 465
+
+
+def register_mail_extension(app: Flask) -> None:
+    """Flask-Mail's Message reads this extension; the connection takes its values from Settings."""
+    app.extensions["mail"] = Mail().init_mail({})
 
 
 class VerifiedConnection(Connection):

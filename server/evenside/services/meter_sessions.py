@@ -53,7 +53,7 @@ def covers_ticket_date(context: Context) -> ColumnElement[bool]:
     )
 
 
-def list_sessions(context: Context, user_id: UUID, query: PageQuery) -> MeterSessionPage:
+def list_meter_sessions(context: Context, user_id: UUID, query: PageQuery) -> MeterSessionPage:
     """List recent sessions, and older ones that help to contest a ticket. History has the rest."""
     now = context.get_time()
     condition = or_(MeterSession.expires_at > now - RECENT_PERIOD, covers_ticket_date(context))
@@ -104,7 +104,7 @@ def store_state(session: Session, record: MeterSession, now: datetime) -> None:
     record.state = state
 
 
-def create_session(
+def create_meter_session(
     context: Context, user_id: UUID, body: MeterSessionCreate
 ) -> MeterSessionResponse:
     validate_times(body.started_at, body)
@@ -127,13 +127,13 @@ def create_session(
         return build_response(insert_owned_record(session, record, MAX_SESSION_COUNT), now)
 
 
-def update_session(
-    context: Context, user_id: UUID, session_id: UUID, body: MeterSessionUpdate
+def update_meter_session(
+    context: Context, user_id: UUID, meter_session_id: UUID, body: MeterSessionUpdate
 ) -> MeterSessionResponse:
     now = context.get_time()
     with context.begin() as session:
         lock_user(session, user_id)
-        record = get_owned_record(session, MeterSession, user_id, session_id)
+        record = get_owned_record(session, MeterSession, user_id, meter_session_id)
         validate_times(record.started_at, body)
         # Ending is final, so that a late write from another phone cannot restart the timer.
         if record.ended_at is None:
@@ -142,6 +142,6 @@ def update_session(
         return build_response(record, now)
 
 
-def delete_session(context: Context, user_id: UUID, session_id: UUID) -> None:
+def delete_meter_session(context: Context, user_id: UUID, meter_session_id: UUID) -> None:
     with context.begin() as session:
-        delete_owned_record(session, MeterSession, user_id, session_id)
+        delete_owned_record(session, MeterSession, user_id, meter_session_id)

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from evenside.schemas.base import ResponseModel
+
+
+class Health(ResponseModel):
+    status: Literal["ok"]
