@@ -17,10 +17,10 @@ from evenside.ingest.runner import run_ingest
 from evenside.models.profile import Profile
 
 
-def prepare_database(context: Context, report: Callable[[str], None]) -> None:
+def prepare_database(context: Context, write_line: Callable[[str], None]) -> None:
     create_database(context.settings.database_url)
     migrate_database(context.engine)
-    run_ingest(context, list_feeds(context.city), report)
+    run_ingest(context, list_feeds(context.city), write_line)
     with context.begin() as session:
         is_seeded = session.scalar(select(Profile.id).where(Profile.auth_subject == DRIVER_EMAIL))
     if not is_seeded:

@@ -1,4 +1,4 @@
-"""Conversion between longitude and latitude, local metres and map tiles."""
+"""Conversion between longitude and latitude, local meters and map tiles."""
 
 import math
 from collections.abc import Sequence
@@ -22,7 +22,7 @@ COORDINATE_DECIMALS = 6
 
 
 class LocalProjection:
-    """Metres east and north of an origin. Lengths are within 0.5% across a city."""
+    """Meters east and north of an origin. Lengths are within 0.5% across a city."""
 
     def __init__(self, origin: Coordinate) -> None:
         self._origin = np.array([origin.lng, origin.lat])
@@ -32,14 +32,14 @@ class LocalProjection:
         return shapely.transform(geometry, lambda points: (points - self._origin) * self._scale)
 
     def project_positions(self, positions: Sequence[Position]) -> NDArray[np.float64]:
-        """Return one row of metres per position."""
+        """Return one row of meters per position."""
         return np.asarray((np.array(positions) - self._origin) * self._scale, dtype=np.float64)
 
     def to_degrees(self, geometry: GeometryT) -> GeometryT:
         return shapely.transform(geometry, lambda points: points / self._scale + self._origin)
 
     def list_positions(self, geometry: BaseGeometry) -> list[Position]:
-        """Return the rounded longitudes and latitudes of `geometry`, which is in metres."""
+        """Return the rounded longitudes and latitudes of `geometry`, which is in meters."""
         return round_positions(shapely.get_coordinates(geometry) / self._scale + self._origin)
 
 

@@ -14,7 +14,7 @@ from evenside.schemas.addresses import AddressCandidate
 MAX_CANDIDATE_COUNT = 8
 MAX_NEAREST_NUMBER_COUNT = 3
 MIN_MISSPELLED_LENGTH = 3
-# In house numbers: the same side of the street is worth a few doors of distance.
+# In house numbers: the distance added to an address on the other side of the street.
 OPPOSITE_SIDE_PENALTY = 20
 
 # ~>=~ and ~<~ are the range operators of the text_pattern_ops index; "~" sorts after any name.
@@ -84,16 +84,18 @@ def search_addresses(context: Context, query_text: str) -> list[AddressCandidate
         return []
     matches = find_street_matches(context, typed, house_number)
     if house_number is None:
-        return [build_candidate(match, typed) for match in select_best(matches, typed)]
+        return [build_candidate(match, typed) for match in select_best_matches(matches, typed)]
     numbered_matches = [match for match in matches if match.house_number is not None]
-    candidates = [build_candidate(match, typed) for match in select_best(numbered_matches, typed)]
+    candidates = [
+        build_candidate(match, typed) for match in select_best_matches(numbered_matches, typed)
+    ]
     if any(candidate.is_exact for candidate in candidates):
         return candidates
     # The typed street may lack the number. Its closest one outranks a different street.
     exact_matches = [match for match in matches if match.is_exact(typed)]
     if candidates and not exact_matches:
         return candidates
-    best_matches = exact_matches or select_best(matches, typed)
+    best_matches = exact_matches or select_best_matches(matches, typed)
     consistent_matches = [match for match in best_matches if not match.count_conflicts(typed)]
     fallback_matches = consistent_matches or best_matches
     nearest_candidates = list_nearest_numbers(context, fallback_matches, house_number)
@@ -130,7 +132,7 @@ def find_street_matches(
     )
 
 
-def select_best(matches: list[StreetMatch], typed: StreetName) -> list[StreetMatch]:
+def select_best_matches(matches: list[StreetMatch], typed: StreetName) -> list[StreetMatch]:
     """Drop the weaker kinds of match when a stronger kind exists."""
     # Without a suffix the name may be incomplete, so longer names stay.
     exact_matches = [match for match in matches if typed.suffix and match.is_exact(typed)]

@@ -26,7 +26,7 @@ logger = logging.getLogger(__name__)
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 RESEND_INTERVAL = timedelta(seconds=30)
-ADDRESS_LIMITS = (
+EMAIL_LIMITS = (
     RateLimit(1, RESEND_INTERVAL),
     RateLimit(5, timedelta(hours=1)),
     RateLimit(10, timedelta(days=1)),
@@ -69,7 +69,7 @@ def reserve_code(context: Context, email: str, client_address: str) -> SignInCod
     )
     with context.begin() as session:
         enforce_rate_limits(session, SignInCode.client_hash, record.client_hash, CLIENT_LIMITS, now)
-        enforce_rate_limits(session, SignInCode.email_hash, record.email_hash, ADDRESS_LIMITS, now)
+        enforce_rate_limits(session, SignInCode.email_hash, record.email_hash, EMAIL_LIMITS, now)
         session.add(record)
     return record
 

@@ -5,11 +5,11 @@ from sqlalchemy import delete
 from evenside.context import Context
 from evenside.models.profile import AccessToken
 from evenside.models.sign_in import OAuthFlow, SignInCode
-from evenside.services.email_sign_in import ADDRESS_LIMITS, CLIENT_LIMITS
+from evenside.services.email_sign_in import CLIENT_LIMITS, EMAIL_LIMITS
 from evenside.services.social_sign_in import FLOW_LIFETIME
 
 # An expired code counts toward the resend limits for this long.
-CODE_RETENTION = max(limit.window for limit in (*ADDRESS_LIMITS, *CLIENT_LIMITS))
+CODE_RETENTION = max(limit.window for limit in (*EMAIL_LIMITS, *CLIENT_LIMITS))
 
 
 def delete_expired_credentials(context: Context) -> None:

@@ -105,7 +105,7 @@ def find_nearest_address(session: Session, place: Place, curb: Zone) -> Address 
 
 
 def build_distance_expression(place: Place) -> ColumnElement[float]:
-    """The distance in meters from an address to `place`, on a flat earth."""
+    """The distance in meters from an address to `place`, in an equirectangular projection."""
     north = Address.lat - place.lat
     east = (Address.lng - place.lng) * math.cos(math.radians(place.lat))
     return func.sqrt(north * north + east * east) * METERS_PER_DEGREE

@@ -26,7 +26,7 @@ CURB_INSET_METERS = 1.0
 INTERSECTION_CLEARANCE_METERS = 2.5
 MID_BLOCK_GAP_METERS = 1.0
 MIN_FACE_LENGTH_METERS = 10.0
-# A zone is served in the tile of its centre, and the app looks 300 m beyond a tile for its ends.
+# A zone is served in the tile of its center, and the app looks 300 m beyond a tile for its ends.
 MAX_FACE_LENGTH_METERS = 550.0
 SIMPLIFY_TOLERANCE_METERS = 0.5
 
@@ -36,10 +36,10 @@ class BlockFace:
     street_side: StreetSide
     segment: StreetSegment
     parity: Parity | None
-    # The range of metres along the centerline, without the intersections.
+    # The range of meters along the centerline, without the intersections.
     start: float
     end: float
-    # In metres, directed so that the street is on its left.
+    # In meters, directed so that the street is on its left.
     curb_line: LineString
     has_opposite: bool
     # A side longer than MAX_FACE_LENGTH_METERS is cut into equal parts.

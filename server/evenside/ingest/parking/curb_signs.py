@@ -1,7 +1,7 @@
 """Joins the rows of the sign and meter feeds to street sides."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import lru_cache
@@ -35,7 +35,7 @@ ACCESSIBLE_SPACE = Sign(closures=(Clause("no_parking", "Accessible parking", ALW
 
 
 @dataclass(frozen=True, slots=True)
-class PlacedSign:
+class LocatedSign:
     sign: Sign
     stretch: Stretch
     # The feed's name and the row's index in it.
@@ -46,36 +46,34 @@ class CurbSigns:
     def __init__(self, network: StreetNetwork, config: ParkingConfig) -> None:
         self._network = network
         self._config = config
-        self.by_side: defaultdict[StreetSide, list[PlacedSign]] = defaultdict(list)
+        self.by_side: defaultdict[StreetSide, list[LocatedSign]] = defaultdict(list)
         self.row_counts: dict[str, int] = {}
 
     def add_restrictions(self, rows: Sequence[RestrictionRow]) -> None:
-        self._add(
-            feed_names.RESTRICTIONS,
-            ((self._read_sign(r), self._locate_paths(r.paths)) for r in rows),
-        )
+        for row in rows:
+            self._add(feed_names.RESTRICTIONS, self._read_sign(row), self._locate_paths(row.paths))
 
     def add_sweeping(self, rows: Sequence[SweepingRow]) -> None:
-        signs = (Sign((parse_sweeping_sign(r.text, r.column_text, r.season),)) for r in rows)
-        stretches = (self._locate_paths(row.paths) for row in rows)
-        self._add(feed_names.SWEEPING, zip(signs, stretches, strict=True))
+        for row in rows:
+            sign = Sign(rules=(parse_sweeping_sign(row.text, row.column_text, row.season),))
+            self._add(feed_names.SWEEPING, sign, self._locate_paths(row.paths))
 
     def add_meters(self, rows: Sequence[MeterRow]) -> None:
-        signs = (Sign((build_meter_rule(row, self._config.meters),)) for row in rows)
-        stretches = (self._locate_space(row.position) for row in rows)
-        self._add(feed_names.METERS, zip(signs, stretches, strict=True))
+        for row in rows:
+            sign = Sign(rules=(build_meter_rule(row, self._config.meters),))
+            self._add(feed_names.METERS, sign, self._locate_space(row.position))
 
     def add_accessible_spaces(self, rows: Sequence[AccessibleSpaceRow]) -> None:
-        self._add(
-            feed_names.ACCESSIBLE_SPACES,
-            ((ACCESSIBLE_SPACE, self._locate_space(r.position)) for r in rows),
-        )
+        for row in rows:
+            self._add(
+                feed_names.ACCESSIBLE_SPACES, ACCESSIBLE_SPACE, self._locate_space(row.position)
+            )
 
-    def _add(self, feed_name: str, located_signs: Iterable[tuple[Sign, list[Stretch]]]) -> None:
-        for index, (sign, stretches) in enumerate(located_signs):
-            self.row_counts[feed_name] = index + 1
-            for stretch in stretches:
-                self.by_side[stretch.side].append(PlacedSign(sign, stretch, (feed_name, index)))
+    def _add(self, feed_name: str, sign: Sign, stretches: Sequence[Stretch]) -> None:
+        row_index = self.row_counts.get(feed_name, 0)
+        self.row_counts[feed_name] = row_index + 1
+        for stretch in stretches:
+            self.by_side[stretch.side].append(LocatedSign(sign, stretch, (feed_name, row_index)))
 
     def _read_sign(self, row: RestrictionRow) -> Sign:
         code = row.code if row.code or row.text else row.type

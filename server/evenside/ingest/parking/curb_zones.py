@@ -26,7 +26,7 @@ from evenside.rules.alternate_side import build_alternate_side_rule
 from evenside.rules.rule import Rule, get_rule_id
 from evenside.schemas.zones import ZoneFeature
 
-# Without these feeds a restricted block would look unrestricted, so no zone promises a deadline.
+# Without these feeds a restricted block would look unrestricted, so zones get an unparsed rule.
 RULES_BY_MISSING_FEED = {
     feed_names.RESTRICTIONS: Rule(
         kind="unparsed", description="The city’s sign data isn’t available yet"
@@ -88,8 +88,8 @@ class CurbZoneBuilder:
     def _build_zone(self, face: BlockFace) -> CurbZone:
         loaded_feeds = self._signs.row_counts.keys()
         side_signs = self._signs.by_side.get(face.street_side, [])
-        signs = [placed for placed in side_signs if face.overlaps(placed.stretch)]
-        self._joined_row_keys.update(placed.row_key for placed in signs)
+        signs = [located for located in side_signs if face.overlaps(located.stretch)]
+        self._joined_row_keys.update(located.row_key for located in signs)
         rules, notes = summarize_signs(face, signs)
         rules += [rule for name, rule in RULES_BY_MISSING_FEED.items() if name not in loaded_feeds]
         # A face that crosses the boundary is not exempt.

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 
 from evenside.ingest.parking.block_faces import BlockFace
-from evenside.ingest.parking.curb_signs import PlacedSign
+from evenside.ingest.parking.curb_signs import LocatedSign
 from evenside.ingest.parking.street_network import Stretch
 from evenside.rules.rule import Rule
 from evenside.rules.signs.clauses import Clause
@@ -13,16 +13,16 @@ from evenside.rules.signs.clauses import Clause
 FULL_COVERAGE = 0.8
 
 
-def summarize_signs(face: BlockFace, signs: Sequence[PlacedSign]) -> tuple[list[Rule], list[str]]:
+def summarize_signs(face: BlockFace, signs: Sequence[LocatedSign]) -> tuple[list[Rule], list[str]]:
     """Return the face's rules and notes."""
     stretches_by_rule: defaultdict[Rule, list[Stretch]] = defaultdict(list)
     stretches_by_closure: defaultdict[Clause, list[Stretch]] = defaultdict(list)
-    for placed in signs:
-        for rule in placed.sign.rules:
-            stretches_by_rule[rule].append(placed.stretch)
-        for closure in placed.sign.closures:
-            stretches_by_closure[closure].append(placed.stretch)
-    closed_stretches = [placed.stretch for placed in signs if placed.sign.closures]
+    for located in signs:
+        for rule in located.sign.rules:
+            stretches_by_rule[rule].append(located.stretch)
+        for closure in located.sign.closures:
+            stretches_by_closure[closure].append(located.stretch)
+    closed_stretches = [located.stretch for located in signs if located.sign.closures]
 
     # A rule is partial only if some curb that a driver can use lies outside it.
     rules = [
@@ -34,7 +34,8 @@ def summarize_signs(face: BlockFace, signs: Sequence[PlacedSign]) -> tuple[list[
     if measure_coverage(face, closed_stretches) < FULL_COVERAGE:
         return rules, sorted({format_note(closure) for closure in stretches_by_closure})
     longest = max(
-        stretches_by_closure, key=lambda c: measure_coverage(face, stretches_by_closure[c])
+        stretches_by_closure,
+        key=lambda closure: measure_coverage(face, stretches_by_closure[closure]),
     )
     is_whole_face = measure_coverage(face, stretches_by_closure[longest]) >= FULL_COVERAGE
     closed_rule = Rule(

@@ -33,7 +33,7 @@ class StreetSide(NamedTuple):
 
 @dataclass(frozen=True, slots=True)
 class Stretch:
-    """A range of metres from the start of a segment, on one of its sides."""
+    """A range of meters from the start of a segment, on one of its sides."""
 
     side: StreetSide
     start: float
@@ -41,14 +41,16 @@ class Stretch:
 
 
 class StreetNetwork:
-    """All centerlines, in metres. Alleys and ramps are included, to attract their own signs."""
+    """All centerlines, in meters. Alleys and ramps are included, so their signs join no street."""
 
     def __init__(self, segments: Sequence[StreetSegment], projection: LocalProjection) -> None:
         self.segments = segments
         self.projection = projection
-        points = projection.project_positions([p for row in segments for p in row.coordinates])
+        points = projection.project_positions(
+            [position for segment in segments for position in segment.coordinates]
+        )
         segment_indexes = np.arange(len(segments)).repeat(
-            [len(row.coordinates) for row in segments]
+            [len(segment.coordinates) for segment in segments]
         )
         lines = shapely.linestrings(points, indices=segment_indexes)
         self.lines: list[LineString] = np.asarray(lines).tolist()
@@ -71,12 +73,14 @@ class StreetNetwork:
         self._edges = STRtree(np.asarray(shapely.linestrings(edge_points)))
 
     def find_segment_indexes(self, line: LineString) -> set[int]:
-        """Return the segments that `line`, in metres, intersects."""
+        """Return the segments that `line`, in meters, intersects."""
         return set(self._segment_indexes[self._edges.query(line, "intersects")].tolist())
 
     def locate_point(self, position: Position) -> list[Stretch]:
         distances_by_side = self._match_samples(self.projection.project_positions([position]), None)
-        return [Stretch(side, at, at) for side, (at,) in distances_by_side.items()]
+        return [
+            Stretch(side, distance, distance) for side, (distance,) in distances_by_side.items()
+        ]
 
     def locate_path(self, path: Sequence[Position]) -> list[Stretch]:
         """Return the stretches that `path` runs along, which can be on several blocks."""

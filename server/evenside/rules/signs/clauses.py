@@ -70,7 +70,8 @@ def build_clause(tokens: Sequence[Token], football_season: Season | None) -> Cla
         raise SignSyntaxError(f"No restriction has categories={categories} and limits={limits}")
 
     # The most specific keyword names the clause: "NP DOPUO" is a drop-off zone.
-    keyword = min(filter(lambda other: other.label, keywords), key=lambda k: k.category == "ban")
+    labeled_keywords = [keyword for keyword in keywords if keyword.label]
+    keyword = min(labeled_keywords, key=lambda other: other.category == "ban")
     if is_football_ban:
         schedule = schedule.model_copy(update={"season": schedule.season or football_season})
     return Clause(
