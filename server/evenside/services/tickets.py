@@ -8,6 +8,7 @@ from evenside.schemas.tickets import TicketCreate, TicketUpdate
 from evenside.services.owned_records import (
     assign_fields,
     delete_owned_record,
+    find_owned_record,
     get_owned_record,
     insert_owned_record,
     list_owned_records,
@@ -30,6 +31,9 @@ def create_ticket(context: Context, user_id: UUID, body: TicketCreate) -> Ticket
     ticket.paid_on = resolve_paid_on(context, body, stored_paid_on=None)
     with context.begin() as session:
         lock_user(session, user_id)
+        # The vehicle of a replayed request can have been deleted since the first one.
+        if stored_ticket := find_owned_record(session, Ticket, user_id, body.id):
+            return stored_ticket
         check_vehicle_ownership(session, user_id, body.vehicle_id)
         return insert_owned_record(session, ticket, MAX_TICKET_COUNT)
 

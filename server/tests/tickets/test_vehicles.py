@@ -73,3 +73,13 @@ def test_update_returns_404_for_vehicle_of_other_user(
     record = post_record(collection).json
 
     assert put_record(collection, record, vehicleId=vehicle["id"]).status_code == 404
+
+
+def test_replayed_ticket_is_acknowledged_after_its_vehicle_is_deleted(client, user, post_record):
+    vehicle_id = post_record("vehicles").json["id"]
+    ticket_id = post_record("tickets", vehicleId=vehicle_id).json["id"]
+    client.delete(f"/vehicles/{vehicle_id}", headers=user.headers)
+
+    response = post_record("tickets", id=ticket_id, vehicleId=vehicle_id)
+
+    assert (response.status_code, response.json["vehicleId"]) == (201, None)
