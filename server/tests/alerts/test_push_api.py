@@ -20,6 +20,10 @@ def collect_notifications(client, user, token="phone"):
     return client.get(f"/push-tokens/{token}/notifications", headers=user.headers)
 
 
+def list_notifications(client, user):
+    return collect_notifications(client, user).json["items"]
+
+
 def acknowledge_deliveries(client, user, delivery_ids, token="phone"):
     body = {"deliveryIds": delivery_ids}
     return client.post(f"/push-tokens/{token}/acknowledgements", json=body, headers=user.headers)
@@ -36,7 +40,7 @@ def recipient(create_recipient, poll_weather, build_feature):
 def test_closed_app_collects_sent_notification(client, context, recipient, get_alerts):
     dispatch_due_deliveries(context)
 
-    assert collect_notifications(client, recipient).json["items"] == [
+    assert list_notifications(client, recipient) == [
         {
             "deliveryIds": [ANY],
             "title": "Wind Advisory",
@@ -52,36 +56,33 @@ def test_free_user_cannot_collect_before_batch(
     user = create_recipient("phone")
     poll_weather(build_feature())
 
-    assert collect_notifications(client, user).json["items"] == []
+    assert list_notifications(client, user) == []
 
 
 def test_severe_alert_is_not_merged_into_batch(client, recipient, poll_weather, build_feature):
     blizzard = build_feature("C", event="Blizzard Warning", severity="Severe")
     poll_weather(build_feature("A"), build_feature("B"), blizzard)
 
-    titles = [item["title"] for item in collect_notifications(client, recipient).json["items"]]
+    titles = [item["title"] for item in list_notifications(client, recipient)]
     assert titles == ["Blizzard Warning", "2 new alerts"]
 
 
 def test_acknowledged_delivery_is_neither_collected_nor_sent(client, context, recipient, gateway):
     acknowledge_deliveries(
-        client, recipient, collect_notifications(client, recipient).json["items"][0]["deliveryIds"]
+        client, recipient, list_notifications(client, recipient)[0]["deliveryIds"]
     )
     dispatch_due_deliveries(context)
 
-    assert (collect_notifications(client, recipient).json["items"], list(gateway.attempts)) == (
-        [],
-        [],
-    )
+    assert (list_notifications(client, recipient), list(gateway.attempts)) == ([], [])
 
 
 def test_acknowledgement_ignores_other_token_deliveries(client, recipient, user):
     register_token(client, user, "other")
-    delivery_ids = collect_notifications(client, recipient).json["items"][0]["deliveryIds"]
+    delivery_ids = list_notifications(client, recipient)[0]["deliveryIds"]
 
     acknowledge_deliveries(client, user, delivery_ids, "other")
 
-    assert len(collect_notifications(client, recipient).json["items"]) == 1
+    assert len(list_notifications(client, recipient)) == 1
 
 
 def test_other_user_token_returns_404(client, recipient, user):
@@ -97,19 +98,14 @@ def test_other_user_token_returns_404(client, recipient, user):
 def test_repeated_registration_keeps_deliveries(client, recipient):
     register_token(client, recipient)
 
-    assert len(collect_notifications(client, recipient).json["items"]) == 1
+    assert len(list_notifications(client, recipient)) == 1
 
 
 def test_token_moves_to_new_account_without_deliveries(client, recipient, user):
     register_token(client, user)
 
-    assert (
-        collect_notifications(client, recipient).status_code,
-        collect_notifications(client, user).json["items"],
-    ) == (
-        404,
-        [],
-    )
+    assert collect_notifications(client, recipient).status_code == 404
+    assert list_notifications(client, user) == []
 
 
 def test_unregistered_token_gets_no_push(client, context, recipient, gateway):
@@ -125,9 +121,8 @@ def test_eleventh_token_replaces_oldest(client, user, clock):
         register_token(client, user, f"phone-{index}")
         clock.advance(minutes=1)
 
-    assert [
-        collect_notifications(client, user, f"phone-{index}").status_code for index in (0, 1)
-    ] == [404, 200]
+    responses = [collect_notifications(client, user, f"phone-{index}") for index in (0, 1)]
+    assert [response.status_code for response in responses] == [404, 200]
 
 
 def test_token_idle_for_180_days_is_removed(client, context, user, clock):
@@ -138,9 +133,8 @@ def test_token_idle_for_180_days_is_removed(client, context, user, clock):
 
     delete_idle_tokens(context)
 
-    assert [
-        collect_notifications(client, user, name).status_code for name in ("idle", "active")
-    ] == [404, 200]
+    responses = [collect_notifications(client, user, name) for name in ("idle", "active")]
+    assert [response.status_code for response in responses] == [404, 200]
 
 
 @pytest.mark.parametrize("token", ["", "a/b", "a" * 256])
