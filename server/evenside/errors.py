@@ -14,11 +14,6 @@ class ApiError(Exception):
         self.fields = fields
 
 
-class ForbiddenError(ApiError):
-    status_code = 403
-    code = "forbidden"
-
-
 class NotFoundError(ApiError):
     status_code = 404
     code = "not_found"
