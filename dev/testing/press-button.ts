@@ -3,5 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Waits for the button named `name`, presses it, and flushes the resulting updates. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it can stay pending until a dialog is answered.
+  await act(async () => void fireEvent.press(button));
 }
