@@ -37,13 +37,17 @@ class User:
 def database_url():
     url = add_database_suffix(DevelopmentSettings().database_url, "test")
     create_database(url, drop_existing=True)
-    migrate_database(create_database_engine(url))
+    engine = create_database_engine(url)
+    migrate_database(engine)
+    engine.dispose()
     return url
 
 
 @pytest.fixture(scope="session")
 def engine(database_url):
-    return create_database_engine(database_url, pool_size=25)
+    engine = create_database_engine(database_url, pool_size=25)
+    yield engine
+    engine.dispose()
 
 
 @pytest.fixture(scope="session")

@@ -23,6 +23,7 @@ def provider_server():
     Thread(target=server.serve_forever, args=(0.01,)).start()
     yield server
     server.shutdown()
+    server.server_close()
 
 
 @pytest.fixture
