@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
+import { ListCell } from './list-cell';
 import type { ScreenProps } from './screen';
 import { ScreenFrame, useContentPadding } from './screen-frame';
 import { ScreenHeader } from './screen-header';
@@ -57,6 +58,7 @@ export function ListScreen<Item>({
         // The default anchors the first visible row, which scrolls a new first row out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemSeparator}
         ListEmptyComponent={empty}
         ListHeaderComponent={
