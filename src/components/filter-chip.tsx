@@ -57,7 +57,7 @@ const useStyles = createStyles(({ colors, tones, radii, sizes, spacing }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.track,
     backgroundColor: colors.card,
   },
   compact: { paddingHorizontal: 10 },

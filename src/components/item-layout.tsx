@@ -21,7 +21,11 @@ export function ItemLayout({ leading, trailing, align, style, children }: ItemLa
     return (
       <View style={[styles.stack, style]}>
         <View>{children}</View>
-        {!!trailing && <Row isWrapping>{trailing}</Row>}
+        {!!trailing && (
+          <Row isWrapping justify="space-between">
+            {trailing}
+          </Row>
+        )}
       </View>
     );
   }

@@ -44,7 +44,6 @@ export function ParkScreen({ navigation, route }: BottomTabScreenProps<TabParamL
     <Screen
       overline={vehicle && joinDetails(vehicle.nickname, vehicle.plate)}
       title={state === 'expired' ? expiredTitle : 'You’re parked'}
-      actions={<SyncBadge sync={session.sync} />}
       onRefresh={refetch}
     >
       {timers.length > 1 && (
@@ -66,6 +65,7 @@ export function ParkScreen({ navigation, route }: BottomTabScreenProps<TabParamL
       <ReminderStatus category="meter" />
       <RejectedWriteNotice sync={session.sync} onDiscard={() => discardTimer(session)} />
       <TimerCard key={session.id} timer={timer} now={now} timeZone={timeZone} />
+      <SyncBadge sync={session.sync} />
       <TimerDetails timer={timer} now={now} timeZone={timeZone} />
       {timer.zone && <DataStatusBanner />}
       <Button

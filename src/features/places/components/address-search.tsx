@@ -50,7 +50,7 @@ export function AddressSearch({
       <TextField
         label={label}
         icon="search"
-        placeholder="House number and street"
+        placeholder="Number and street"
         value={text}
         onChangeText={setText}
         maxLength={MAX_SEARCH_LENGTH}

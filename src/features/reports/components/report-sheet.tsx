@@ -44,7 +44,7 @@ export function ReportSheet({ onClose, ...options }: ReportSheetProps) {
       <TextField
         {...getFieldProps(form, 'note')}
         label="Note (optional)"
-        placeholder="Two spots by the corner"
+        placeholder="Two by the corner"
         characterLimit={MAX_NOTE_LENGTH}
         returnKeyType="done"
       />

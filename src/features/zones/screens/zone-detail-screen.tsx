@@ -1,9 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ApiError } from '@/api/api-error';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { Skeleton } from '@/components/skeleton';
 import type { StackScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/metrics';
 
 import { useCity } from '../api/use-city';
 import { useCityDataStatus } from '../api/use-city-data-status';
@@ -57,15 +60,17 @@ export function ZoneDetailScreen({ route, navigation }: StackScreenProps<'ZoneDe
       );
     }
     return (
-      <>
+      <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
         <Skeleton height={160} radius={16} />
         <Skeleton width="60%" height={24} />
         <Skeleton width="80%" height={40} />
         <Skeleton height={12} />
         <Skeleton height={180} radius={16} />
-      </>
+      </View>
     );
   }
 
   return <Screen title="Parking rules">{renderPlaceholder()}</Screen>;
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });
