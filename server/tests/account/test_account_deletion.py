@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import Text, cast, func, literal_column, select
 
 from evenside.models.report import Report
+from tests.concurrency import run_concurrently
 
 
 @pytest.fixture
@@ -66,3 +69,16 @@ def test_storage_failure_keeps_account(client, user, settings):
 
     assert client.delete("/me", headers=user.headers).status_code == 503
     assert client.get("/me", headers=user.headers).status_code == 200
+
+
+def test_moderators_of_each_others_reports_can_delete_at_once(app, client, create_user):
+    moderators = [create_user(role="moderator") for _ in range(8)]
+    for index, author in enumerate(moderators):
+        report = {"id": str(uuid4()), "lat": 43.1, "lng": -89.3, "status": "open"}
+        client.post("/reports", json=report, headers=author.headers)
+        client.post(f"/reports/{report['id']}/hide", headers=moderators[index ^ 1].headers)
+
+    def delete_moderator(index):
+        return app.test_client().delete("/me", headers=moderators[index].headers).status_code
+
+    assert run_concurrently(delete_moderator, len(moderators)) == [204] * 8
