@@ -6,6 +6,7 @@ import click
 
 from dev import simulated_drivers
 from dev.app import create_development_app
+from dev.database import add_database_suffix
 from dev.prepare import prepare_database
 from dev.settings import DevelopmentSettings
 from evenside.clock import get_system_time
@@ -19,6 +20,10 @@ for noisy_logger in ("alembic", "apscheduler", "evenside.api.request_log"):
 
 configure_garbage_collection()
 settings = DevelopmentSettings()
+if not settings.is_sample_data:
+    # A failed feed keeps its previous rows, so a shared database would mix samples into real data.
+    suffix = "live" if settings.feed_source == "live" else "recorded"
+    settings.database_url = add_database_suffix(settings.database_url, suffix)
 app = create_development_app(settings, get_system_time)
 
 
