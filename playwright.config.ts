@@ -20,9 +20,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
-  // react-native-web calls a stale onLayout handler a tick after measuring, which makes FlashList
-  // throw when a filter shortens a list in between. The reporter lists a retried test as flaky.
-  retries: 2,
+  // The reporter lists a test that passes only on a retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
