@@ -39,7 +39,7 @@ def prepare_e2e_database() -> None:
 @app.post("/dev/reset")
 def reset_state() -> dict[str, str]:
     restore_snapshot(context.engine, SNAPSHOT_SCHEMA)
-    context.response_cache.clear()
+    context.cache.clear()
     clock.set_time(TEST_START_TIME)
     return get_clock()
 
@@ -52,7 +52,7 @@ def get_clock() -> dict[str, str]:
 @app.post("/dev/clock")
 def set_clock() -> dict[str, str]:
     clock.set_time(datetime.fromisoformat(request.get_json()["time"]))
-    context.response_cache.clear()
+    context.cache.clear()
     return get_clock()
 
 

@@ -11,8 +11,8 @@ from sqlalchemy.orm import Session
 
 from evenside.cities.city import City
 from evenside.dependencies import Dependencies
+from evenside.event_cache import EventCache
 from evenside.realtime.events import get_published_event_names
-from evenside.response_cache import ResponseCache
 from evenside.settings import Settings
 
 EXTENSION_NAME = "evenside"
@@ -24,7 +24,7 @@ class Context:
     dependencies: Dependencies
     city: City
     engine: Engine
-    response_cache: ResponseCache = field(default_factory=ResponseCache)
+    cache: EventCache = field(default_factory=EventCache)
 
     def get_time(self) -> datetime:
         return self.dependencies.clock()
@@ -40,7 +40,7 @@ class Context:
                 yield session
             # NOTIFY is asynchronous, and this process must read its own writes at once.
             for event_name in get_published_event_names(session):
-                self.response_cache.invalidate(event_name)
+                self.cache.invalidate(event_name)
 
     def connect_autocommit(self) -> Connection:
         """Open a connection for a single read, which then needs no BEGIN and COMMIT round trips."""

@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from dev.clock import FrozenClock
-from evenside.response_cache import ResponseCache
+from evenside.event_cache import EventCache
 
 
 def test_cache_hit_has_the_body_and_headers_of_the_first_response(client):
@@ -40,7 +40,7 @@ def test_cached_rules_expire_at_midnight(client, clock):
 
 
 def test_concurrent_misses_build_the_body_once():
-    cache, barrier, builds = ResponseCache(), threading.Barrier(4), []
+    cache, barrier, builds = EventCache(), threading.Barrier(4), []
 
     def build():
         builds.append(gzip.compress(bytes(1_000_000)))

@@ -1,8 +1,10 @@
 """Public JSON responses with gzip and ETags."""
 
 import gzip
+import hashlib
 import time
 from collections.abc import Callable, Iterable, Mapping
+from dataclasses import dataclass
 from datetime import timedelta
 from functools import lru_cache
 from http import HTTPStatus
@@ -16,9 +18,20 @@ from werkzeug.http import parse_accept_header, parse_etags
 from evenside.api.request_log import REQUEST_ID_HEADER, generate_request_id, log_request
 from evenside.context import get_context
 from evenside.realtime.events import EventName
-from evenside.response_cache import CachedBody
 
 DEFAULT_MAX_AGE = timedelta(minutes=5)
+
+
+@dataclass(frozen=True)
+class CachedBody:
+    gzip_bytes: bytes
+    etag: str
+
+
+def compress_body(json_text: str) -> CachedBody:
+    content = json_text.encode()
+    etag = hashlib.blake2b(content, digest_size=12).hexdigest()
+    return CachedBody(gzip.compress(content, compresslevel=6, mtime=0), etag)
 
 
 def serve_cached_json(
@@ -33,7 +46,9 @@ def serve_cached_json(
     because CachedResponseMiddleware serves it again without calling the route.
     """
     context, key = get_context(), f"{request.path}?{canonical_query}"
-    body = context.response_cache.get_or_build(event_name, key, build, context.get_time, max_age)
+    body = context.cache.get_or_build(
+        event_name, key, lambda: compress_body(build()), context.get_time, max_age
+    )
     status, headers, content = negotiate_response(body, request.environ)
     return Response(content, status, headers)
 
@@ -49,11 +64,11 @@ class CachedResponseMiddleware:
         start_seconds = time.perf_counter()
         context, path = get_context(self._app), environ["PATH_INFO"]
         key = f"{path}?{unquote(environ.get('QUERY_STRING', ''))}"
-        body = context.response_cache.find(key, context.get_time())
+        entry = context.cache.find(key, context.get_time())
         # The response to a request with an Origin header can depend on Flask's hooks.
-        if body is None or environ["REQUEST_METHOD"] != "GET" or "HTTP_ORIGIN" in environ:
+        if entry is None or environ["REQUEST_METHOD"] != "GET" or "HTTP_ORIGIN" in environ:
             return self._next_application(environ, start_response)
-        status, headers, content = negotiate_response(body, environ)
+        status, headers, content = negotiate_response(entry.value, environ)
         headers[REQUEST_ID_HEADER] = generate_request_id()
         log_request(headers[REQUEST_ID_HEADER], "GET", path, status.value, start_seconds)
         start_response(f"{status.value} {status.phrase}", list(headers.items()))

@@ -1,7 +1,6 @@
 """The address table, which geocodes places without a hosted service."""
 
-from sqlalchemy import Index, Text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evenside.models.base import Base
@@ -9,29 +8,12 @@ from evenside.models.base import Base
 
 class Street(Base):
     __tablename__ = "streets"
-    __table_args__ = (
-        Index("ix_streets_name_prefix", "name", postgresql_ops={"name": "text_pattern_ops"}),
-        Index(
-            "ix_streets_name_trigram",
-            "name",
-            postgresql_using="gin",
-            postgresql_ops={"name": "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
-        ),
-        Index(
-            "ix_streets_name_variants",
-            "name_variants",
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
-        ),
-    )
 
     key: Mapped[str] = mapped_column(primary_key=True)
     label: Mapped[str]
     direction: Mapped[str]
     name: Mapped[str]
     suffix: Mapped[str]
-    name_variants: Mapped[list[str]] = mapped_column(ARRAY(Text))
     lat: Mapped[float]
     lng: Mapped[float]
 

@@ -37,12 +37,12 @@ def relay_events(context: Context, socket_server: SocketIO) -> None:
     ) as connection:
         connection.execute(f"LISTEN {CHANNEL}")
         # Events published before LISTEN are lost, so every cache and phone must refetch.
-        context.response_cache.clear()
+        context.cache.clear()
         socket_server.emit("resync")
         while True:
             for notification in connection.notifies(timeout=PING_INTERVAL_SECONDS):
                 event = Event.model_validate_json(notification.payload)
-                context.response_cache.invalidate(event.name)
+                context.cache.invalidate(event.name)
                 room = str(event.user_id) if event.user_id else None
                 socket_server.emit(event.name, event.payload, to=room)
             # Detects a connection that was dropped without a TCP reset.

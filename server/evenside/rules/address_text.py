@@ -49,14 +49,6 @@ def parse_address(text: str, city_name: str = "") -> ParsedAddress:
     )
 
 
-def list_name_variants(name: str) -> list[str]:
-    """Return `name` and its one-character deletions. Names one edit apart share a variant.
-
-    Trigrams miss such pairs when the name is short: ELM and ALM have one trigram in common.
-    """
-    return sorted({name, *(name[:index] + name[index + 1 :] for index in range(len(name)))})
-
-
 def normalize_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", text.replace("½", " 1/2").replace("–", "-"))
     ascii_text = decomposed.encode("ascii", "ignore").decode()

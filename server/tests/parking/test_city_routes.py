@@ -70,7 +70,7 @@ def test_tile_is_served_with_gzip(client):
 def test_etag_survives_a_new_process_and_an_unchanged_ingest(client, context, url):
     etag = client.get(url).headers["ETag"]
     run_ingest(context, parking_feeds.list_feeds(context.city))
-    context.response_cache.clear()
+    context.cache.clear()
 
     assert client.get(url, headers={"If-None-Match": etag}).status_code == 304
 

@@ -80,6 +80,22 @@ def test_search_tolerates_one_wrong_letter(search_addresses, text, expected_labe
     assert search_addresses(text)[0]["label"] == expected_label
 
 
+def test_search_tolerates_two_wrong_letters_in_a_long_name(search_addresses):
+    assert search_addresses("7 Burchwoed St")[0]["label"] == "7 Birchwood St"
+
+
+def test_search_finds_a_street_by_a_later_word_of_its_name(search_addresses):
+    assert search_addresses("210 King")[0]["label"] == "210 Martin Luther King Jr Blvd"
+
+
+def test_search_finds_addresses_published_after_an_earlier_search(ingest_feeds, search_addresses):
+    assert search_addresses("601 E Mifflin St") == []
+
+    ingest_feeds("address-points")
+
+    assert search_addresses("601 E Mifflin St")[0]["label"] == "601 E Mifflin St"
+
+
 def test_search_finds_the_address_after_every_keystroke(search_addresses):
     text = "12 north alder road"
 

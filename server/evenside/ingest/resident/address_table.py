@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from evenside.ingest.parking.street_names import format_street_name
 from evenside.ingest.resident.bulk_load import replace_rows
 from evenside.models.address import Address, Street
-from evenside.rules.address_text import list_name_variants, parse_street_name
+from evenside.rules.address_text import parse_street_name
 
 MAX_HOUSE_NUMBER = 999_999
 
@@ -47,7 +47,7 @@ class AddressTable:
         replace_rows(
             session,
             Street,
-            ("key", "label", "direction", "name", "suffix", "name_variants", "lat", "lng"),
+            ("key", "label", "direction", "name", "suffix", "lat", "lng"),
             map(self._build_street_row, self._points),
         )
         replace_rows(
@@ -65,4 +65,4 @@ class AddressTable:
         label, points = self._labels[street_key], self._points[street_key]
         street, middle = parse_street_name(label), points[median_low(points)]
         parts = (street.direction, street.name, street.suffix)
-        return (street_key, label, *parts, list_name_variants(street.name), middle.lat, middle.lng)
+        return (street_key, label, *parts, middle.lat, middle.lng)
