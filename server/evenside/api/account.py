@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint
+from flask import Response
 
 from evenside.api.authentication import get_current_profile, token_auth
 from evenside.context import get_context
@@ -11,8 +12,9 @@ blueprint = APIBlueprint("account", __name__)
 @blueprint.get("/me/export")
 @blueprint.auth_required(token_auth)
 @blueprint.output(AccountExport)
-def export_account() -> AccountExport:
-    return account_export.export_account(get_context(), get_current_profile())
+def export_account() -> Response:
+    export_json = account_export.build_export_json(get_context(), get_current_profile())
+    return Response(export_json, mimetype="application/json")
 
 
 @blueprint.delete("/me")

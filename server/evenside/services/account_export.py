@@ -1,15 +1,29 @@
-"""The export follows the schema: a new table with a `user_id` column is included by default."""
+"""The export follows the schema: a new table with a `user_id` column is included by default.
 
-from uuid import UUID
+PostgreSQL writes the JSON, because a long history would hold up the worker's other requests.
+"""
+
+from functools import cache
+from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Column, Float, Label, Numeric, Table, select
-from sqlalchemy.orm import Session
+from sqlalchemy import (
+    JSON,
+    Column,
+    ColumnElement,
+    DateTime,
+    Select,
+    Table,
+    Text,
+    bindparam,
+    func,
+    literal,
+    select,
+)
 
 from evenside.context import Context
 from evenside.models.base import Base
 from evenside.models.profile import Profile
-from evenside.schemas.account import AccountExport
 from evenside.services.profiles import build_profile_response
 
 FORMAT_VERSION = 1
@@ -24,36 +38,53 @@ OMITTED_COLUMNS = {
 }
 
 
-def export_account(context: Context, profile: Profile) -> AccountExport:
+def build_export_json(context: Context, profile: Profile) -> str:
+    """Return an AccountExport."""
+    parameters = {
+        "user_id": profile.id,
+        "now": context.get_time(),
+        "profile": build_profile_response(context, profile).model_dump(mode="json"),
+    }
+    with context.connect_autocommit() as connection:
+        return connection.execute(build_export_query(), parameters).scalar_one()
+
+
+@cache
+def build_export_query() -> Select[str]:
+    """One statement reads one snapshot, so no row refers to one that the export lacks."""
     tables = [table for table in Base.metadata.sorted_tables if "user_id" in table.columns]
-    with context.begin() as session:
-        # One snapshot, so that no row refers to one that the export lacks.
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        records = {to_camel(table.name): list_rows(session, table, profile.id) for table in tables}
-    return AccountExport(
-        format_version=FORMAT_VERSION,
-        exported_at=context.get_time(),
-        profile=build_profile_response(context, profile),
-        records=records,
-    )
+    records = {to_camel(table.name): build_row_array(table) for table in tables}
+    document: dict[str, ColumnElement[Any]] = {
+        "formatVersion": literal(FORMAT_VERSION),
+        "exportedAt": format_instant(bindparam("now", type_=DateTime(timezone=True))),
+        "profile": bindparam("profile", type_=JSON),
+        "records": build_json_object(records),
+    }
+    return select(build_json_object(document).cast(Text))
 
 
-def list_rows(session: Session, table: Table, user_id: UUID) -> list[dict[str, object]]:
+def build_json_object(values: dict[str, ColumnElement[Any]]) -> ColumnElement[Any]:
+    arguments = (part for name, value in values.items() for part in (literal(name, Text), value))
+    return func.json_build_object(*arguments)
+
+
+def build_row_array(table: Table) -> ColumnElement[Any]:
     columns = [
-        label_column(column)
+        format_column(column).label(to_camel(column.name))
         for column in table.columns
         if column.name != "user_id" and f"{table.name}.{column.name}" not in OMITTED_COLUMNS
     ]
-    statement = select(*columns).where(table.c.user_id == user_id)
+    statement = select(*columns).where(table.c.user_id == bindparam("user_id"))
     if "created_at" in table.columns:
         statement = statement.order_by(table.c.created_at)
-    result = session.execute(statement)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result]
+    rows = func.json_agg(statement.subquery().table_valued())
+    return select(func.coalesce(rows, func.json_build_array())).scalar_subquery()
 
 
-def label_column(column: Column[object]) -> Label[object] | Label[float]:
-    name = to_camel(column.name)
-    # Money is a JSON number, as in the rest of the API.
-    is_numeric = isinstance(column.type, Numeric)
-    return column.cast(Float[float]()).label(name) if is_numeric else column.label(name)
+def format_column(column: Column[Any]) -> ColumnElement[Any]:
+    return format_instant(column) if isinstance(column.type, DateTime) else column
+
+
+def format_instant(instant: ColumnElement[Any]) -> ColumnElement[str]:
+    """Write "2027-01-11T20:14:00Z", as the rest of the API does. Connections are in UTC."""
+    return func.replace(func.replace(instant.cast(Text), " ", "T"), "+00", "Z")
