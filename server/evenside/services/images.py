@@ -35,25 +35,40 @@ def encode_photo(upload: bytes) -> dict[PhotoSize, bytes]:
     except (OSError, ValueError, SyntaxError, IndexError) as error:
         raise InvalidInputError(NOT_AN_IMAGE_MESSAGE, code="not_an_image") from error
     full_jpeg = encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    shrink_image(image, THUMBNAIL_EDGE_PIXELS)
     return {"full": full_jpeg, "thumbnail": encode_jpeg(image)}
 
 
 def decode_image(upload: bytes) -> Image.Image:
-    with Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS) as source:
-        if source.width * source.height > MAX_PIXEL_COUNT:
-            raise Image.DecompressionBombError(f"size={source.size} exceeds MAX_PIXEL_COUNT")
-        # reducing_gap=1 lets the JPEG decoder scale down, which bounds time and memory.
-        source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
-        pixels = source.convert("RGBA" if source.has_transparency_data else "RGB")
-        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
-    # A new image inherits no metadata, and turns transparent pixels white.
-    image = Image.new("RGB", pixels.size, "white")
-    image.paste(pixels, mask=pixels if pixels.mode == "RGBA" else None)
+    """An RGB JPEG, as the app sends, is decoded without a copy of its pixels."""
+    image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise Image.DecompressionBombError(f"size={image.size} exceeds MAX_PIXEL_COUNT")
+    shrink_image(image, MAX_EDGE_PIXELS)
+    image.load()
+    orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    if (image.format, image.mode) != ("JPEG", "RGB"):
+        image = flatten_on_white(image)
+    # The JPEG encoder copies some of `info`, such as the comment, into its output.
+    image.info.clear()
     # exif_transpose fails on a malformed tag, so it receives only the one that it needs.
-    image.getexif()[ExifTags.Base.Orientation] = orientation
+    exif = image.getexif()
+    exif.clear()
+    exif[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(image, in_place=True)
     return image
+
+
+def shrink_image(image: Image.Image, max_edge_pixels: int) -> None:
+    # reducing_gap=1 scales down by whole factors first, in the decoder for a JPEG.
+    image.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
+
+
+def flatten_on_white(image: Image.Image) -> Image.Image:
+    pixels = image.convert("RGBA")
+    background = Image.new("RGB", image.size, "white")
+    background.paste(pixels, mask=pixels)
+    return background
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

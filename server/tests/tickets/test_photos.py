@@ -52,6 +52,20 @@ def test_upload_is_stored_upright_and_resized_without_metadata(post_photo, downl
     assert "comment" not in image.info
 
 
+@pytest.mark.parametrize(
+    ("image_format", "mode"), [("JPEG", "RGB"), ("JPEG", "CMYK"), ("PNG", "RGB"), ("WEBP", "RGB")]
+)
+def test_upload_that_needs_no_resize_loses_its_metadata(post_photo, settings, image_format, mode):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Artist] = "private"
+    metadata = {"exif": exif, "comment": "private", "xmp": b"private", "icc_profile": b"private"}
+
+    post_photo(encode_image(image_format=image_format, mode=mode, **metadata))
+
+    contents = [path.read_bytes() for path in list_stored_files(settings)]
+    assert [b"private" in content for content in contents] == [False, False]
+
+
 def test_thumbnail_is_320_pixels_on_longest_edge(post_photo, download_image):
     photo = post_photo(encode_image((1600, 1200))).json
 
