@@ -6,7 +6,7 @@ from flask import Response
 from evenside.context import get_context
 from evenside.schemas.schedules import ScheduleList, ScheduleQuery
 from evenside.services import schedules
-from evenside.services.schedule_calendar import build_calendar
+from evenside.services.schedule_calendar import format_calendar
 
 blueprint = APIBlueprint("schedules", __name__)
 
@@ -33,5 +33,5 @@ def export_schedules(query: ScheduleQuery) -> Response:
     """Export the areas' schedules as an iCalendar file."""
     context = get_context()
     schedule_list = schedules.list_schedules(context, query.list_area_codes())
-    calendar = build_calendar(schedule_list.items, context.city, context.get_time())
-    return Response(calendar.to_ical(), mimetype="text/calendar")
+    calendar = format_calendar(schedule_list.items, context.city, context.get_time())
+    return Response(calendar, mimetype="text/calendar")

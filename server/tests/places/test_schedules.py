@@ -3,6 +3,8 @@ from datetime import UTC, date, datetime
 import pytest
 from icalendar import Calendar
 
+from evenside.schemas.schedules import Schedule, ScheduleOccurrence
+from evenside.services.schedule_calendar import format_calendar
 from evenside.services.snow_emergencies import declare_snow_emergency
 
 
@@ -133,6 +135,24 @@ def test_calendar_identifies_a_moved_pickup_by_its_regular_date(export_events):
     event = export_events("monA")[1]
 
     assert (event["uid"], event.start) == ("garbage:monA:2027-01-18@evenside", date(2027, 1, 19))
+
+
+def test_calendar_escapes_and_folds_a_location(context):
+    now, location = context.get_time(), "1–99 Elm St; north,\nEND:VEVENT " * 4
+    occurrence = ScheduleOccurrence(date=now.date(), starts_at=now, ends_at=now)
+    schedule = Schedule(
+        id="1",
+        kind="sweeping",
+        area_code="1",
+        area_name=location,
+        rule="",
+        occurrences=[occurrence],
+    )
+
+    content = format_calendar([schedule], context.city, now).encode()
+
+    assert [event["location"] for event in Calendar.from_ical(content).events] == [location]
+    assert max(map(len, content.split(b"\r\n"))) <= 75
 
 
 def test_calendar_warns_past_the_holiday_table(clock, export_events):
