@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Literal
 
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import BigInteger, Float, Text, func
+from sqlalchemy import BigInteger, Float, Index, Text, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -17,6 +17,14 @@ class Zone(Base):
     """One side of one block, or one garage."""
 
     __tablename__ = "zones"
+    __table_args__ = (
+        # The few zones whose reports give no availability.
+        Index(
+            "ix_zones_unscored",
+            "id",
+            postgresql_where=text("kind <> 'curb' OR retired_at IS NOT NULL"),
+        ),
+    )
 
     id: Mapped[str] = mapped_column(primary_key=True)
     kind: Mapped[ZoneKind] = mapped_column(Text)

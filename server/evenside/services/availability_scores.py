@@ -13,6 +13,7 @@ REPORT_LIFETIME = timedelta(minutes=60)
 
 # All arithmetic is NUMERIC, because floats put an exact 0.6 below the threshold. The weight is
 # 1 - age / lifetime, scaled by the lifetime. The state uses the score before rounding.
+# The zones are read through ix_zones_unscored and by id, because a join would scan them all.
 RECOMPUTE_STATEMENT = """
 WITH weighted_reports AS (
     SELECT zone_id, observed_at,
@@ -28,17 +29,20 @@ WITH weighted_reports AS (
            round(sum(weight * value) / sum(weight), 2)::float8 AS score,
            (array_agg(observed_at ORDER BY observed_at DESC))[2] + :lifetime AS expires_at
     FROM weighted_reports
-    JOIN zones ON zones.id = zone_id AND zones.kind = 'curb' AND zones.retired_at IS NULL
+    WHERE zone_id IS NOT NULL AND NOT EXISTS (
+        SELECT FROM zones WHERE id = zone_id AND (kind <> 'curb' OR retired_at IS NOT NULL)
+    )
     GROUP BY zone_id
     HAVING count(*) >= 2
 ), changed AS (
     INSERT INTO zone_availability (zone_id, state, score, expires_at, computed_at, lat, lng)
     SELECT zone_id, scores.state, scores.score, scores.expires_at, :now,
-           coalesce(stored.lat, round(ST_Y(ST_PointOnSurface(zones.geometry))::numeric, 5)),
-           coalesce(stored.lng, round(ST_X(ST_PointOnSurface(zones.geometry))::numeric, 5))
+           coalesce(stored.lat, (SELECT round(ST_Y(ST_PointOnSurface(geometry))::numeric, 5)
+                                 FROM zones WHERE id = zone_id)),
+           coalesce(stored.lng, (SELECT round(ST_X(ST_PointOnSurface(geometry))::numeric, 5)
+                                 FROM zones WHERE id = zone_id))
     FROM scores
     LEFT JOIN zone_availability stored USING (zone_id)
-    LEFT JOIN zones ON zones.id = zone_id AND stored.zone_id IS NULL
     WHERE (scores.state, scores.score, scores.expires_at)
           IS DISTINCT FROM (stored.state, stored.score, stored.expires_at)
     ON CONFLICT (zone_id) DO UPDATE
