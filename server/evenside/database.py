@@ -1,19 +1,33 @@
-"""Engine creation, migrations and advisory locks."""
+"""Engine creation, migrations, advisory locks and shared SQL expressions."""
 
 import math
 import time
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
+from typing import TypeVar
 
 import psycopg
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine, create_engine, event, func, make_url, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Engine,
+    any_,
+    create_engine,
+    event,
+    func,
+    literal,
+    make_url,
+    select,
+)
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import InvalidatePoolError
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 from sqlalchemy.pool import ConnectionPoolEntry
+
+ValueT = TypeVar("ValueT")
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 MAX_UNCHECKED_IDLE_SECONDS = 0.5
@@ -53,6 +67,13 @@ def migrate_database(engine: Engine) -> None:
     with engine.begin() as connection:
         config = Config(toml_file=PYPROJECT_PATH, attributes={"connection": connection})
         command.upgrade(config, "head")
+
+
+def is_any_of(
+    column: InstrumentedAttribute[ValueT], values: Sequence[ValueT]
+) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, with one array parameter instead of one parameter per value."""
+    return column == any_(literal(values, ARRAY(column.type)))
 
 
 def acquire_advisory_lock(session: Session, name: str, *, is_shared: bool = False) -> None:

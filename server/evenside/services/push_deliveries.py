@@ -21,6 +21,7 @@ from sqlalchemy.orm import Session
 
 from evenside.clients.push_gateway import PushMessage, PushResult
 from evenside.context import Context
+from evenside.database import is_any_of
 from evenside.models.alert import Alert
 from evenside.models.place import Place
 from evenside.models.profile import Profile
@@ -113,7 +114,7 @@ def claim_due_messages(session: Session, now: datetime) -> list[PushMessage]:
     ).all()
     deliveries_by_token: defaultdict[str, list[DueDelivery]] = defaultdict(list)
     # This second statement sees what the previous holder of the locks committed.
-    for delivery in session.execute(pending.where(PushDelivery.token.in_(tokens))):
+    for delivery in session.execute(pending.where(is_any_of(PushDelivery.token, tokens))):
         deliveries_by_token[delivery.token].append(delivery)
     return [
         PushMessage(deliveries[0].user_id, token, notification)
@@ -153,4 +154,4 @@ def is_pending_in(messages: Sequence[PushMessage]) -> ColumnElement[bool]:
     delivery_ids = [
         delivery_id for message in messages for delivery_id in message.notification.delivery_ids
     ]
-    return PushDelivery.id.in_(delivery_ids) & (PushDelivery.state == "pending")
+    return is_any_of(PushDelivery.id, delivery_ids) & (PushDelivery.state == "pending")
