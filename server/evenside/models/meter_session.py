@@ -18,6 +18,7 @@ RUNNING_STATES = ("active", "reminded")
 class MeterSession(OwnedRecord):
     __tablename__ = "meter_sessions"
     __table_args__ = (
+        Index(None, "user_id", "started_at"),
         Index(
             "uq_meter_sessions_running_slot_id",
             "slot_id",
@@ -41,6 +42,8 @@ class MeterSession(OwnedRecord):
     lng: Mapped[float | None]
     started_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    # The meter's free hours, and any gap between an expiry and a later extension.
+    uncharged_minutes: Mapped[int] = mapped_column(server_default="0")
     ended_at: Mapped[datetime | None]
     reminder_lead_min: Mapped[int | None]
     # The state at the last write, which the unique index needs. Readers use `get_state`.

@@ -1,6 +1,8 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
+
+from pydantic import Field
 
 from evenside.models.meter_session import SessionKind, SessionState
 from evenside.schemas.base import (
@@ -14,11 +16,19 @@ from evenside.schemas.base import (
     ZoneId,
 )
 
+MAX_DURATION = timedelta(days=14)
+
 
 class MeterSessionUpdate(RequestModel):
     expires_at: BoundedInstant
     ended_at: BoundedInstant | None = None
     reminder_lead_min: Literal[5, 10, 15] | None = None
+    uncharged_minutes: int = Field(
+        default=0,
+        ge=0,
+        le=MAX_DURATION // timedelta(minutes=1),
+        description="Minutes that History does not price: free hours, and gaps between payments.",
+    )
 
 
 class MeterSessionCreate(MeterSessionUpdate):
@@ -44,6 +54,7 @@ class MeterSessionResponse(ResponseModel):
     expires_at: datetime
     ended_at: datetime | None
     reminder_lead_min: int | None
+    uncharged_minutes: int
     state: SessionState
 
 

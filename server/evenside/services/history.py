@@ -1,15 +1,20 @@
-"""Monthly totals and past sessions. A session counts toward the month in which it started."""
+"""Monthly totals and past sessions. A session counts toward the month in which it started.
 
+The statements are built once, because building them took half of a request.
+"""
+
+from collections import defaultdict
+from collections.abc import Mapping
 from datetime import date, datetime, time, timedelta
-from decimal import Decimal
-from uuid import UUID
+from typing import Any
 
 from dateutil.rrule import MONTHLY, rrule
 from sqlalchemy import (
-    ColumnElement,
     Date,
     DateTime,
     Integer,
+    Text,
+    bindparam,
     case,
     exists,
     extract,
@@ -32,119 +37,117 @@ from evenside.services.pagination import Page, build_page
 FREE_DAY_COUNT = 30
 # No record precedes the lower bound of BoundedDate and BoundedInstant.
 UNLIMITED_START_DATE = date(1999, 1, 1)
+EMPTY_TOTALS = dict.fromkeys(HistoryMonth.model_fields.keys() - {"month"}, 0)
 
-PAID_SECONDS = extract("epoch", MeterSession.expires_at - MeterSession.started_at)
+USER_ID = bindparam("user_id", type_=MeterSession.user_id.type)
+NOW = bindparam("now", type_=DateTime(timezone=True))
+START_TIME = bindparam("start_time", type_=DateTime(timezone=True))
+START_DATE = bindparam("start_date", type_=Date)
+
+TIMER_SECONDS = extract("epoch", MeterSession.expires_at - MeterSession.started_at)
+CHARGED_SECONDS = TIMER_SECONDS - 60 * MeterSession.uncharged_minutes
 # A meter refunds nothing when the session ends early.
 SESSION_COST = case(
-    (MeterSession.kind == "meter", func.round(MeterSession.rate_per_hour * PAID_SECONDS / 3600, 2)),
+    (
+        MeterSession.kind == "meter",
+        func.round(MeterSession.rate_per_hour * func.greatest(CHARGED_SECONDS, 0) / 3600, 2),
+    ),
     else_=0,
+)
+END_TIME = func.least(func.coalesce(MeterSession.ended_at, MeterSession.expires_at), NOW)
+PARKED_SECONDS = func.greatest(func.date_part("epoch", END_TIME - MeterSession.started_at), 0)
+PARKED_MINUTES = func.floor((PARKED_SECONDS + 30) / 60).cast(Integer)
+
+SESSIONS_QUERY = (
+    select(
+        MeterSession.id,
+        MeterSession.zone_id,
+        MeterSession.zone_name,
+        MeterSession.started_at,
+        Vehicle.nickname.label("vehicle_name"),
+        PARKED_MINUTES.label("parked_minutes"),
+        SESSION_COST.label("cost"),
+        (MeterSession.ended_at.is_(None) & (MeterSession.expires_at > NOW)).label("is_running"),
+    )
+    .outerjoin(Vehicle, Vehicle.id == MeterSession.vehicle_id)
+    .where(MeterSession.user_id == USER_ID, MeterSession.started_at >= START_TIME)
+    .order_by(MeterSession.started_at.desc(), MeterSession.id.desc())
+    .limit(bindparam("row_count"))
+)
+HAS_OLDER_RECORDS_QUERY = select(
+    or_(
+        exists().where(MeterSession.user_id == USER_ID, MeterSession.started_at < START_TIME),
+        exists().where(Ticket.user_id == USER_ID, Ticket.paid_on < START_DATE),
+    )
+)
+LOCAL_STARTED_AT = func.timezone(bindparam("time_zone", type_=Text), MeterSession.started_at)
+SESSION_TOTALS_QUERY = (
+    select(
+        func.date_trunc("month", LOCAL_STARTED_AT).cast(Date).label("month"),
+        func.count().label("session_count"),
+        func.sum(PARKED_MINUTES).label("parked_minutes"),
+        func.coalesce(func.sum(SESSION_COST), 0).label("meter_spend"),
+    )
+    .where(MeterSession.user_id == USER_ID, MeterSession.started_at >= START_TIME)
+    .group_by("month")
+)
+TICKET_TOTALS_QUERY = (
+    select(
+        func.date_trunc("month", Ticket.paid_on.cast(DateTime)).cast(Date).label("month"),
+        func.count().label("ticket_count"),
+        func.sum(Ticket.amount).label("ticket_spend"),
+    )
+    .where(Ticket.user_id == USER_ID, Ticket.paid_on >= START_DATE)
+    .group_by("month")
 )
 
 
 def get_history(context: Context, profile: Profile, query: HistoryQuery) -> HistoryResponse:
-    now = context.get_time().astimezone(context.city.time_zone)
+    now, today, time_zone = context.get_time(), context.get_city_date(), context.city.time_zone
     is_premium = profile.is_premium_at(now)
     # Whole days before today, so the range always covers the current month.
-    free_start_date = now.date() - timedelta(days=FREE_DAY_COUNT)
-    start_date = UNLIMITED_START_DATE if is_premium else free_start_date
-    start_time = datetime.combine(start_date, time.min, now.tzinfo)
-
+    start_date = UNLIMITED_START_DATE if is_premium else today - timedelta(days=FREE_DAY_COUNT)
+    parameters = {
+        "user_id": profile.id,
+        "now": now,
+        "start_date": start_date,
+        "start_time": datetime.combine(start_date, time.min, time_zone),
+        "time_zone": time_zone.key,
+    }
     with context.begin() as session:
-        page = list_sessions(session, profile.id, start_time, now, query)
+        page = list_sessions(session, parameters, query)
         return HistoryResponse(
             start_date=None if is_premium else start_date,
-            has_older_records=has_records_before(session, profile.id, start_time),
-            months=sum_months(session, profile.id, start_time, now),
+            has_older_records=session.execute(HAS_OLDER_RECORDS_QUERY, parameters).scalar_one(),
+            months=sum_months(session, parameters, today.replace(day=1)),
             items=page.items,
             next_cursor=page.next_cursor,
         )
 
 
-def build_parked_minutes(now: datetime) -> ColumnElement[int]:
-    end_time = func.least(func.coalesce(MeterSession.ended_at, MeterSession.expires_at), now)
-    seconds = func.greatest(extract("epoch", end_time - MeterSession.started_at), 0)
-    return (seconds / 60).cast(Integer)
-
-
 def list_sessions(
-    session: Session, user_id: UUID, start_time: datetime, now: datetime, query: HistoryQuery
+    session: Session, parameters: Mapping[str, Any], query: HistoryQuery
 ) -> Page[HistorySession]:
-    statement = (
-        select(
-            MeterSession.id,
-            MeterSession.zone_id,
-            MeterSession.zone_name,
-            MeterSession.started_at,
-            Vehicle.nickname.label("vehicle_name"),
-            build_parked_minutes(now).label("parked_minutes"),
-            SESSION_COST.label("cost"),
-            (MeterSession.ended_at.is_(None) & (MeterSession.expires_at > now)).label("is_running"),
-        )
-        .outerjoin(Vehicle, Vehicle.id == MeterSession.vehicle_id)
-        .where(MeterSession.user_id == user_id, MeterSession.started_at >= start_time)
-        .order_by(MeterSession.started_at.desc(), MeterSession.id.desc())
-        .limit(query.limit + 1)
-    )
+    statement = SESSIONS_QUERY
     if query.cursor is not None:
-        last = get_owned_record(session, MeterSession, user_id, query.cursor)
+        last = get_owned_record(session, MeterSession, parameters["user_id"], query.cursor)
         sort_key = tuple_(MeterSession.started_at, MeterSession.id)
         statement = statement.where(sort_key < (last.started_at, last.id))
-    items = [HistorySession.model_validate(row._asdict()) for row in session.execute(statement)]
+    rows = session.execute(statement, {**parameters, "row_count": query.limit + 1})
+    items = [HistorySession.model_validate(row._asdict()) for row in rows]
     return build_page(items, query.limit, lambda item: item.id)
 
 
-def has_records_before(session: Session, user_id: UUID, start_time: datetime) -> bool:
-    condition = or_(
-        exists().where(MeterSession.user_id == user_id, MeterSession.started_at < start_time),
-        exists().where(Ticket.user_id == user_id, Ticket.paid_on < start_time.date()),
-    )
-    return session.execute(select(condition)).scalar_one()
-
-
 def sum_months(
-    session: Session, user_id: UUID, start_time: datetime, now: datetime
+    session: Session, parameters: Mapping[str, Any], current_month: date
 ) -> list[HistoryMonth]:
-    """`start_time` and `now` are in the city's time zone."""
-    local_started_at = func.timezone(str(now.tzinfo), MeterSession.started_at)
-    session_rows = session.execute(
-        select(
-            func.date_trunc("month", local_started_at).cast(Date).label("month"),
-            func.count().label("session_count"),
-            func.sum(build_parked_minutes(now)).label("parked_minutes"),
-            func.coalesce(func.sum(SESSION_COST), 0).label("meter_spend"),
-        )
-        .where(MeterSession.user_id == user_id, MeterSession.started_at >= start_time)
-        .group_by("month")
-    ).all()
-    ticket_rows = session.execute(
-        select(
-            func.date_trunc("month", Ticket.paid_on.cast(DateTime)).cast(Date).label("month"),
-            func.count().label("ticket_count"),
-            func.sum(Ticket.amount).label("ticket_spend"),
-        )
-        .where(Ticket.user_id == user_id, Ticket.paid_on >= start_time.date())
-        .group_by("month")
-    ).all()
-
-    totals = [row._asdict() for row in (*session_rows, *ticket_rows)]
-    current_month = now.date().replace(day=1)
-    first_month = min([current_month, *(total["month"] for total in totals)])
-    months = {
-        start.date(): build_empty_month(start.date())
-        for start in rrule(MONTHLY, dtstart=first_month, until=current_month)
-    }
-    for total in totals:
-        if total["month"] in months:
-            months[total["month"]] = months[total["month"]].model_copy(update=total)
-    return list(months.values())
-
-
-def build_empty_month(month: date) -> HistoryMonth:
-    return HistoryMonth(
-        month=month,
-        session_count=0,
-        parked_minutes=0,
-        meter_spend=Decimal(0),
-        ticket_count=0,
-        ticket_spend=Decimal(0),
-    )
+    totals_by_month: defaultdict[date, dict[str, object]] = defaultdict(dict)
+    for statement in (SESSION_TOTALS_QUERY, TICKET_TOTALS_QUERY):
+        for row in session.execute(statement, parameters):
+            totals_by_month[row.month].update(row._asdict())
+    first_month = min([current_month, *totals_by_month])
+    months = (start.date() for start in rrule(MONTHLY, dtstart=first_month, until=current_month))
+    return [
+        HistoryMonth.model_validate({"month": month, **EMPTY_TOTALS, **totals_by_month[month]})
+        for month in months
+    ]

@@ -13,6 +13,7 @@ from evenside.models.ticket import Ticket
 from evenside.models.zone import Zone
 from evenside.schemas.base import PageQuery
 from evenside.schemas.meter_sessions import (
+    MAX_DURATION,
     MeterSessionCreate,
     MeterSessionPage,
     MeterSessionResponse,
@@ -31,7 +32,6 @@ from evenside.services.vehicles import check_vehicle_ownership
 from evenside.services.zones import ZONE_NOT_FOUND_MESSAGE
 
 MAX_SESSION_COUNT = 20_000
-MAX_DURATION = timedelta(days=14)
 RECENT_PERIOD = timedelta(days=30)
 
 

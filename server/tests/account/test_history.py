@@ -84,6 +84,12 @@ def test_month_sums_sessions_and_paid_tickets(get_history, add_session, add_tick
     ]
 
 
+def test_cost_leaves_out_uncharged_minutes(get_history, add_session, user):
+    add_session(user, "2027-01-04T23:30Z", 120, "2.00", uncharged_minutes=90)
+
+    assert list_values(get_history(user)["items"], "cost") == [1]
+
+
 def test_month_boundary_is_city_midnight(get_history, add_session, user):
     add_session(user, "2027-01-01T05:59Z")
     add_session(user, "2027-01-01T06:00Z")
