@@ -1,7 +1,6 @@
 from sqlalchemy import delete
 
 from evenside.context import Context
-from evenside.database import acquire_advisory_lock
 from evenside.models.profile import Profile
 from evenside.models.sign_in import OAuthFlow
 from evenside.services.owned_records import lock_user
@@ -12,8 +11,6 @@ from evenside.services.reports import anonymize_user_reports
 def delete_account(context: Context, profile: Profile) -> None:
     """Remove the profile, the rows that cascade from it (access tokens included) and its photos."""
     with context.begin() as session:
-        # Two deletions can update the same reports, as author and as moderator, and deadlock.
-        acquire_advisory_lock(session, "account-deletion")
         lock_user(session, profile.id)
         anonymize_user_reports(session, profile.id)
         session.execute(delete(OAuthFlow).where(OAuthFlow.email == profile.auth_subject))

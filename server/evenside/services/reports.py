@@ -111,6 +111,12 @@ def list_zone_reports(context: Context, zone_id: str, user_id: UUID | None) -> Z
 
 def anonymize_user_reports(session: Session, user_id: UUID) -> None:
     """Remove the author, the note and the exact position. Call it before deleting the profile."""
+    # Two deletions can update the same reports, as author and as moderator. Locking them in one
+    # order prevents a deadlock.
+    is_affected = (Report.user_id == user_id) | (Report.moderator_id == user_id)
+    session.execute(
+        select(Report.id).where(is_affected).order_by(Report.id).with_for_update(key_share=True)
+    )
     session.execute(
         update(Report)
         .where(Report.user_id == user_id)
