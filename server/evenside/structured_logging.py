@@ -5,16 +5,20 @@ import traceback
 from typing import Any
 
 from flask import g, has_request_context
-from pythonjsonlogger.json import JsonFormatter
+from pydantic_core import to_json
+from pythonjsonlogger.core import BaseJsonFormatter
 
 
-class RedactingJsonFormatter(JsonFormatter):
+class RedactingJsonFormatter(BaseJsonFormatter):
     def add_fields(
         self, log_data: dict[str, Any], record: logging.LogRecord, message_dict: dict[str, Any]
     ) -> None:
         super().add_fields(log_data, record, message_dict)
         if has_request_context() and "request_id" in g:
             log_data["request_id"] = g.request_id
+
+    def jsonify_log_record(self, log_data: dict[str, Any]) -> str:
+        return to_json(log_data, fallback=str).decode()
 
     def formatException(self, ei: Any) -> str:  # noqa: N802
         """Keep the stack and the exception type. The message can quote a user's input."""
