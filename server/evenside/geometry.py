@@ -14,6 +14,8 @@ from evenside.cities.city import Coordinate
 GeometryT = TypeVar("GeometryT", bound=BaseGeometry)
 # Longitude, latitude.
 Position = tuple[float, float]
+# West, south, east, north.
+Bounds = tuple[float, float, float, float]
 
 METERS_PER_DEGREE = 111_195
 TILE_ZOOM = 14
@@ -62,3 +64,21 @@ def get_tile(lng: float, lat: float) -> str:
     x = math.floor((lng + 180) / 360 * tile_count)
     y = math.floor((1 - math.asinh(math.tan(math.radians(lat))) / math.pi) / 2 * tile_count)
     return f"{TILE_ZOOM}/{x}/{y}"
+
+
+def get_tile_bounds(tile: str) -> Bounds:
+    zoom, x, y = map(int, tile.split("/"))
+    west, east = (column / 2**zoom * 360 - 180 for column in (x, x + 1))
+    north, south = (
+        math.degrees(math.atan(math.sinh(math.pi * (1 - 2 * row / 2**zoom)))) for row in (y, y + 1)
+    )
+    return west, south, east, north
+
+
+def get_overhang_meters(tile: str, bounds: Bounds) -> int:
+    """Return how far `bounds` reaches past the edges of `tile`, rounded up."""
+    west, south, east, north = bounds
+    tile_west, tile_south, tile_east, tile_north = get_tile_bounds(tile)
+    lng_degrees = max(tile_west - west, east - tile_east, 0)
+    lat_degrees = max(tile_south - south, north - tile_north, 0)
+    return math.ceil(float(max(get_meters_per_degree(south) * (lng_degrees, lat_degrees))))

@@ -47,6 +47,9 @@ class CityResponse(ResponseModel):
     time_zone: str
     center: CityCenter
     tiles: list[str] = Field(description='The tiles that hold zones, as "14/x/y".')
+    tile_overhangs: dict[str, int] = Field(
+        description="By tile, the meters by which its zones reach past its edges."
+    )
     data_version: str = Field(description="Changes when any zone changes.")
     data_updated_at: datetime | None = Field(
         description="The oldest last successful fetch among the parking feeds that have loaded."

@@ -1,10 +1,13 @@
 from collections.abc import Sequence
 from datetime import date
+from functools import reduce
+from operator import xor
 
 from sqlalchemy import func, select
 
 from evenside import feed_names
 from evenside.context import Context
+from evenside.geometry import get_overhang_meters
 from evenside.models.zone import Zone
 from evenside.rules.alternate_side import list_enforced_nights
 from evenside.rules.schedule_text import format_hours, format_season
@@ -13,16 +16,32 @@ from evenside.schemas.city import AlternateSide, CityResponse, DataSource
 from evenside.services.parking_rules import WINDOW_DAY_COUNT
 from evenside.services.snow_emergencies import list_snow_emergencies
 
+TILE_EXTENT = func.ST_Extent(Zone.geometry)
+TILES_QUERY = (
+    select(
+        Zone.tile,
+        func.bit_xor(Zone.content_hash).label("content_hash"),
+        func.ST_XMin(TILE_EXTENT),
+        func.ST_YMin(TILE_EXTENT),
+        func.ST_XMax(TILE_EXTENT),
+        func.ST_YMax(TILE_EXTENT),
+    )
+    .where(Zone.retired_at.is_(None))
+    .group_by(Zone.tile)
+    .order_by(Zone.tile)
+)
+
 
 def describe_city(context: Context, today: date, sources: list[DataSource]) -> CityResponse:
     city = context.city
     with context.begin() as session:
-        tiles, zones_hash = session.execute(
-            select(func.array_agg(Zone.tile.distinct()), func.bit_xor(Zone.content_hash)).where(
-                Zone.retired_at.is_(None)
-            )
-        ).one()
+        tile_rows = session.execute(TILES_QUERY).all()
         snow_emergencies = list_snow_emergencies(session)
+    overhangs = {
+        tile: get_overhang_meters(tile, (west, south, east, north))
+        for tile, _, west, south, east, north in tile_rows
+    }
+    zones_hash = reduce(xor, (row.content_hash for row in tile_rows), 0)
     parking_times = [
         source.last_success_at for source in sources if source.name in feed_names.PARKING
     ]
@@ -31,8 +50,9 @@ def describe_city(context: Context, today: date, sources: list[DataSource]) -> C
         state=city.state,
         time_zone=city.time_zone.key,
         center=city.center,
-        tiles=sorted(tiles or []),
-        data_version=f"{(zones_hash or 0) % 2**64:016x}",
+        tiles=list(overhangs),
+        tile_overhangs=overhangs,
+        data_version=f"{zones_hash % 2**64:016x}",
         data_updated_at=min(filter(None, parking_times), default=None),
         max_parking_hours=city.max_parking_hours,
         alternate_side=describe_alternate_side(context, today, snow_emergencies),

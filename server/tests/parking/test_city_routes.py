@@ -3,7 +3,10 @@ import json
 from datetime import UTC, datetime
 
 import pytest
+from shapely import total_bounds
+from shapely.geometry import shape
 
+from evenside.geometry import get_overhang_meters
 from evenside.ingest import parking_feeds
 from evenside.ingest.runner import run_ingest
 
@@ -27,6 +30,27 @@ def test_sample_district_has_over_300_faces_and_every_rule_kind(client):
     assert {rule["kind"] for rule in client.get("/rules").json["items"]} == {
         *("meter", "time_limit", "permit_only", "no_parking", "sweeping", "alt_side", "unparsed")
     }
+
+
+def test_tile_overhang_covers_the_zone_that_reaches_farthest(client):
+    overhangs = client.get("/city").json["tileOverhangs"]
+
+    for tile, overhang_meters in overhangs.items():
+        zones = [shape(zone["geometry"]) for zone in list_features(client, f"/zones?tile={tile}")]
+        assert overhang_meters == get_overhang_meters(tile, tuple(total_bounds(zones)))
+    assert max(overhangs.values()) > 0
+
+
+@pytest.mark.parametrize(
+    ("bounds", "expected_meters"),
+    [
+        ((-89.38, 43.07, -89.37, 43.08), 0),
+        ((-89.38, 43.067888, -89.37, 43.08), 112),
+        ((-89.38, 43.07, -89.361793, 43.08), 82),
+    ],
+)
+def test_overhang_is_the_distance_past_the_edge_of_the_tile(bounds, expected_meters):
+    assert get_overhang_meters("14/4124/6015", bounds) == expected_meters
 
 
 def test_tiles_partition_the_city(client):
