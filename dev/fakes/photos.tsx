@@ -22,6 +22,7 @@ export function createFakePhotoService(): FakePhotoService {
       service.storedPaths.add(`${id}.jpg`);
       return `${id}.jpg`;
     },
+    listPaths: async () => [...service.storedPaths],
     getUri: (path) => `file:///documents/${path}`,
     async upload(request) {
       if (!service.storedPaths.has(request.path)) return MISSING_PHOTO_RESPONSE;

@@ -24,6 +24,7 @@ export class SimulatedPhone {
     Camera: () => null,
     pickFromLibrary: jest.fn(),
     store: jest.fn(),
+    listPaths: jest.fn(async (): Promise<string[]> => []),
     getUri: jest.fn(),
     upload: jest.fn(),
     remove: jest.fn(async () => {}),

@@ -58,9 +58,11 @@ export function createQueryCache(storage: CacheStorage) {
   }
 
   async function removeAccountQueries(accountId: string) {
-    const queryKey = getAccountQueryKey(accountId);
-    queryClient.removeQueries({ queryKey });
-    await persister.removeQueries({ queryKey });
+    // Zones are public, but those cached singly reveal the account's favorites and parking spots.
+    for (const queryKey of [getAccountQueryKey(accountId), ['zones']]) {
+      queryClient.removeQueries({ queryKey });
+      await persister.removeQueries({ queryKey });
+    }
   }
 
   return {

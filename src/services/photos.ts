@@ -34,11 +34,13 @@ export interface PhotoService {
   pickFromLibrary(maxCount: number): Promise<string[]>;
   /** Stores the image durably. Returns a relative path, which survives an app update. */
   store(temporaryUri: string, id: string): Promise<string>;
+  /** Returns the path of every stored image, of all accounts. */
+  listPaths(): Promise<string[]>;
   getUri(path: string): string;
   /** Resolves for every HTTP status and rejects on a network failure. */
   upload(request: PhotoUpload): Promise<PhotoUploadResponse>;
   /** Idempotent. */
   remove(path: string): Promise<void>;
-  /** Removes every downloaded image. */
+  /** Removes every downloaded image and every temporary one. */
   clearCache(): Promise<void>;
 }

@@ -44,7 +44,7 @@ export function createDataLayer(services: DataServices, storage: KeyValueStorage
   const signOutCleanups = new Set<SignOutCleanup>([
     () => services.photos.clearCache(),
     () => services.share.clearCache(),
-    queueStorage.removeBackups,
+    removeUnsentData,
   ]);
   const writeQueue = createWriteQueue({
     store: queueStore,
@@ -55,6 +55,13 @@ export function createDataLayer(services: DataServices, storage: KeyValueStorage
     onAcknowledged: (...acknowledgement) => updateCache(queryCache, ...acknowledgement),
     onNotice: addNotice,
   });
+
+  /** Removes the account's unreadable queues, and every photo that no other account has queued. */
+  async function removeUnsentData(accountId: string) {
+    await queueStorage.removeBackups(accountId);
+    const paths = await queueStorage.selectUnreferencedPaths(await services.photos.listPaths());
+    await Promise.all(paths.map((path) => services.photos.remove(path)));
+  }
 
   async function restoreState() {
     await Promise.all([session.restore(), queryCache.restore()]);

@@ -7,6 +7,8 @@ import { type CacheStorage, MAX_VALUE_SIZE } from '@/api/cache-storage';
 import type { QueuedWrite, Writes } from './queued-write';
 
 const FORMAT_VERSION = 1;
+const QUEUE_KEY_PREFIX = 'write-queue-';
+const BACKUP_KEY_PREFIX = 'unreadable-write-queue-';
 const INSUFFICIENT_STORAGE_STATUS = 507;
 
 const storedQueueSchema = Joi.object<{ version: number; writes: unknown[] }>({
@@ -24,8 +26,8 @@ const storedWriteSchema = Joi.object({
   .unknown()
   .prefs({ presence: 'required' });
 
-const getQueueKey = (accountId: string) => `write-queue-${accountId}`;
-const getBackupKeyPrefix = (accountId: string) => `unreadable-write-queue-${accountId}:`;
+const getQueueKey = (accountId: string) => `${QUEUE_KEY_PREFIX}${accountId}`;
+const getBackupKeyPrefix = (accountId: string) => `${BACKUP_KEY_PREFIX}${accountId}:`;
 
 const isQueuedWrite = (value: unknown): value is QueuedWrite =>
   !storedWriteSchema.validate(value).error;
@@ -108,5 +110,14 @@ export function createQueueStorage(storage: CacheStorage, onUnreadableQueue: () 
     for (const key of await listBackupKeys(accountId)) await storage.removeItem(key);
   }
 
-  return { loadWrites, saveWrites, removeBackups };
+  /** Returns the `filePaths` that no account's queue names. It searches text, as backups do not parse. */
+  async function selectUnreferencedPaths(filePaths: readonly string[]): Promise<string[]> {
+    const keys = (await storage.getAllKeys()).filter(
+      (key) => key.startsWith(QUEUE_KEY_PREFIX) || key.startsWith(BACKUP_KEY_PREFIX),
+    );
+    const texts = await Promise.all(keys.map((key) => storage.getItem(key)));
+    return filePaths.filter((filePath) => !texts.some((text) => text?.includes(filePath)));
+  }
+
+  return { loadWrites, saveWrites, removeBackups, selectUnreferencedPaths };
 }

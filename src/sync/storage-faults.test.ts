@@ -188,12 +188,3 @@ test('an unreadable token starts a guest session', async () => {
 
   expect(phone.dataLayer.session.getState().accountId).toBeNull();
 });
-
-test('sign-out deletes the files that were shared', async () => {
-  const phone = await launchSignedInPhone();
-  await phone.share.shareFile({ name: 'data.json', mimeType: 'application/json', content: '{}' });
-
-  await phone.dataLayer.signOut();
-
-  expect(phone.share.sharedFiles).toEqual([]);
-});

@@ -33,6 +33,11 @@ export const browserPhotoService: PhotoService = {
     return path;
   },
 
+  async listPaths() {
+    const requests = await (await openFileCache()).keys();
+    return requests.map(({ url }) => new URL(url).pathname);
+  },
+
   getUri: (path) => localStorage.getItem(path) ?? path,
 
   async upload(request) {

@@ -2,6 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { nativePhotoService as photos } from './photos';
 
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
+
 const request = {
   url: 'http://127.0.0.1/tickets/1/photos',
   token: 'token',
@@ -67,4 +71,30 @@ test('upload of a removed photo returns 410 without a request', async () => {
 
 test('remove resolves for a missing file', async () => {
   await expect(photos.remove('unsent-photos/missing.jpg')).resolves.toBeUndefined();
+});
+
+test('listPaths returns the path that store returned', async () => {
+  await storePhoto();
+
+  expect(await photos.listPaths()).toEqual(['unsent-photos/photo-1.jpg']);
+});
+
+test.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
+  'clearCache deletes the temporary images in %s',
+  async (directoryName) => {
+    const file = new File(Paths.cache, directoryName, 'image.jpg');
+    file.create({ intermediates: true });
+
+    await photos.clearCache();
+
+    expect(file.exists).toBe(false);
+  },
+);
+
+test('clearCache keeps unsent photos', async () => {
+  const path = await storePhoto();
+
+  await photos.clearCache();
+
+  expect(new File(Paths.document, path).exists).toBe(true);
 });

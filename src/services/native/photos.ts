@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { MISSING_PHOTO_RESPONSE, type PhotoService } from '../photos';
@@ -7,6 +7,8 @@ import { PhotoCamera } from './photo-camera';
 import { pickFromLibrary } from './photo-images';
 
 const UNSENT_DIRECTORY = 'unsent-photos';
+/** Where expo-camera, expo-image-picker and expo-image-manipulator write, on both platforms. */
+const TEMPORARY_DIRECTORIES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 /** The OS may clear the cache directory, and iOS moves the container on an app update. */
 const getFile = (path: string) => new File(Paths.document, path);
@@ -21,6 +23,13 @@ export const nativePhotoService: PhotoService = {
     file.parentDirectory.create({ idempotent: true });
     await new File(temporaryUri).copy(file, { overwrite: true });
     return path;
+  },
+
+  async listPaths() {
+    const directory = new Directory(Paths.document, UNSENT_DIRECTORY);
+    return directory.exists
+      ? directory.list().map(({ name }) => `${UNSENT_DIRECTORY}/${name}`)
+      : [];
   },
 
   getUri: (path) => getFile(path).uri,
@@ -38,6 +47,10 @@ export const nativePhotoService: PhotoService = {
   },
 
   async clearCache() {
+    for (const name of TEMPORARY_DIRECTORIES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
