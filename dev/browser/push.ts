@@ -7,11 +7,17 @@ const STORAGE_KEY = 'evenside-preview-notifications';
 
 /** The schedule survives a reload, as a phone's survives a relaunch. */
 export function createBrowserPushService(): FakePushService {
+  const storedState = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
   const push = createFakePushService({
     clock: systemClock,
     initialState: {
-      permission: { status: 'undetermined', canScheduleExactAlarms: true },
-      ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+      ...storedState,
+      permission: {
+        status: 'undetermined',
+        canScheduleExactAlarms: true,
+        blockedChannels: [],
+        ...storedState.permission,
+      },
     },
     log: console.info,
   });

@@ -1,10 +1,12 @@
 import { createStore } from '@/lib/store';
 import type { Clock } from '@/services/clock';
-import type {
-  PushPayload,
-  PushPermission,
-  PushService,
-  ScheduledNotification,
+import {
+  canNotify,
+  type PushChannel,
+  type PushPayload,
+  type PushPermission,
+  type PushService,
+  type ScheduledNotification,
 } from '@/services/push';
 
 export interface FakePushState {
@@ -28,7 +30,7 @@ export type FakePushService = ReturnType<typeof createFakePushService>;
 /** An in-memory notification center. It has no timer: its owner calls `fireDue`. */
 export function createFakePushService({ clock, initialState, log }: FakePushOptions) {
   const { getState, setState, subscribe } = createStore<FakePushState>({
-    permission: { status: 'granted', canScheduleExactAlarms: true },
+    permission: { status: 'granted', canScheduleExactAlarms: true, blockedChannels: [] },
     scheduled: [],
     delivered: [],
     pendingTapUrl: null,
@@ -42,8 +44,12 @@ export function createFakePushService({ clock, initialState, log }: FakePushOpti
     updateState({ permission: { ...getState().permission, ...changes } });
   }
 
-  function deliver({ id, title, body, url }: PushPayload, deliveredAt: number) {
-    if (getState().permission.status !== 'granted') return;
+  function deliver(
+    { id, title, body, url }: PushPayload,
+    channel: PushChannel,
+    deliveredAt: number,
+  ) {
+    if (!canNotify(getState().permission, channel)) return;
     log?.(`Notification: ${title}. ${body}`);
     const otherItems = getState().delivered.filter((item) => item.id !== id);
     updateState({ delivered: [...otherItems, { id, title, body, url, deliveredAt }] });
@@ -54,7 +60,7 @@ export function createFakePushService({ clock, initialState, log }: FakePushOpti
     const notification = getState().scheduled.find((item) => item.id === id);
     if (!notification) throw new Error(`No scheduled notification has id=${id}`);
     updateState({ scheduled: listScheduledExcept(id) });
-    deliver(notification, Math.min(notification.fireAt, clock.now()));
+    deliver(notification, notification.channel, Math.min(notification.fireAt, clock.now()));
   }
 
   function fireDue() {
@@ -72,7 +78,7 @@ export function createFakePushService({ clock, initialState, log }: FakePushOpti
 
   const service: PushService = {
     register: async () => ({ token: 'fake-installation', platform: 'android' }),
-    send: async (_userId, payload) => deliver(payload, clock.now()),
+    send: async (_userId, payload) => deliver(payload, 'alerts', clock.now()),
     async schedule(notification) {
       const scheduled = [...listScheduledExcept(notification.id), notification];
       updateState({ scheduled: scheduled.sort((first, second) => first.fireAt - second.fireAt) });
@@ -91,7 +97,9 @@ export function createFakePushService({ clock, initialState, log }: FakePushOpti
     // The simulated user turns the setting on.
     openSettings: async (page) =>
       setPermission(
-        page === 'exactAlarms' ? { canScheduleExactAlarms: true } : { status: 'granted' },
+        page === 'exactAlarms'
+          ? { canScheduleExactAlarms: true }
+          : { status: 'granted', blockedChannels: [] },
       ),
     subscribeToTaps(listener) {
       const { pendingTapUrl } = getState();

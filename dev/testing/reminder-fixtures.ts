@@ -44,6 +44,7 @@ export function buildReminderSources(
     tickets: [],
     placeSchedules: [],
     preferences: [],
+    blockedChannels: [],
     fireTimes: {},
     zones: [parseZone(buildZoneFeature('zone', { ruleIds: rules.map(({ id }) => id) }))],
     ruleSet: parseRuleSet(buildRuleList(rules)),

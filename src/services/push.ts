@@ -1,6 +1,13 @@
 /** Android lets the user set the sound and visibility of each channel. */
 export type PushChannel = 'parking' | 'schedules' | 'alerts';
 
+/** The names that Android's settings show. */
+export const CHANNEL_NAMES: Record<PushChannel, string> = {
+  parking: 'Meter and move-your-car reminders',
+  schedules: 'Schedules, tickets and permits',
+  alerts: 'Weather and city alerts',
+};
+
 export interface PushPayload {
   /** A notification replaces an earlier one that has the same id. */
   id: string;
@@ -21,6 +28,12 @@ export interface PushPermission {
   status: 'undetermined' | 'granted' | 'denied';
   /** False when Android may delay a scheduled notification. */
   canScheduleExactAlarms: boolean;
+  /** The channels that the user turned off in Android's settings. They show nothing. */
+  blockedChannels: PushChannel[];
+}
+
+export function canNotify(permission: PushPermission | undefined, channel: PushChannel): boolean {
+  return permission?.status === 'granted' && !permission.blockedChannels.includes(channel);
 }
 
 export interface PushRegistration {

@@ -7,10 +7,11 @@ import { createPushService } from './push';
 jest.mock('expo-crypto', () => ({ randomUUID: () => String(Math.random()) }));
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelsAsync: jest.fn(async () => []),
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -95,6 +96,7 @@ test.each([
   expect(await createPushService().getPermission()).toEqual({
     status,
     canScheduleExactAlarms: true,
+    blockedChannels: [],
   });
 });
 
@@ -103,6 +105,19 @@ test('getPermission reports that exact alarms are off', async () => {
   requireOptionalNativeModule.mockReturnValueOnce({ canScheduleExactAlarms: () => false });
 
   expect((await createPushService().getPermission()).canScheduleExactAlarms).toBe(false);
+});
+
+test('getPermission lists the blocked channels of the app, only on Android', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  Notifications.getNotificationChannelsAsync.mockResolvedValueOnce([
+    { id: 'parking', importance: 2 },
+    { id: 'schedules', importance: 5 },
+    { id: 'fallback', importance: 2 },
+  ]);
+
+  expect((await createPushService().getPermission()).blockedChannels).toEqual(
+    isAndroid ? ['parking'] : [],
+  );
 });
 
 test('openSettings opens the exact alarm page', async () => {

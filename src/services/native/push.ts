@@ -4,16 +4,22 @@ import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { PushChannel, PushPermission, PushService, ScheduledNotification } from '../push';
+import {
+  CHANNEL_NAMES,
+  type PushChannel,
+  type PushPermission,
+  type PushService,
+  type ScheduledNotification,
+} from '../push';
 
 const TOKEN_KEY = 'evenside.push-token.v1';
 const EXACT_ALARM_SETTINGS_ACTION = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM';
 
-const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+const { HIGH, DEFAULT, NONE } = Notifications.AndroidImportance;
 const CHANNELS: Record<PushChannel, Notifications.NotificationChannelInput> = {
-  parking: { name: 'Meter and move-your-car reminders', importance: HIGH },
-  schedules: { name: 'Schedules, tickets and permits', importance: DEFAULT },
-  alerts: { name: 'Weather and city alerts', importance: HIGH },
+  parking: { name: CHANNEL_NAMES.parking, importance: HIGH },
+  schedules: { name: CHANNEL_NAMES.schedules, importance: DEFAULT },
+  alerts: { name: CHANNEL_NAMES.alerts, importance: HIGH },
 };
 
 /** Implemented in modules/exact-alarms, for Android only. */
@@ -29,18 +35,30 @@ async function createChannels(): Promise<void> {
   }
 }
 
+async function listBlockedChannels(): Promise<PushChannel[]> {
+  if (Platform.OS !== 'android') return [];
+  const channels = await Notifications.getNotificationChannelsAsync();
+  return channels
+    .filter(({ importance }) => importance === NONE)
+    .map(({ id }) => id)
+    .filter((id): id is PushChannel => id in CHANNELS);
+}
+
 async function loadToken(): Promise<string> {
   const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
   await AsyncStorage.setItem(TOKEN_KEY, token);
   return token;
 }
 
-function parsePermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
+async function buildPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): Promise<PushPermission> {
   const exactAlarms = requireOptionalNativeModule<ExactAlarmsModule>('ExactAlarms');
   const refusedStatus = response.canAskAgain ? 'undetermined' : 'denied';
   return {
     status: response.granted ? 'granted' : refusedStatus,
     canScheduleExactAlarms: exactAlarms?.canScheduleExactAlarms() ?? true,
+    blockedChannels: await listBlockedChannels(),
   };
 }
 
@@ -113,11 +131,11 @@ export function createPushService(): PushService {
 
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
-    getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => buildPermission(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
       await ensureChannels();
-      return parsePermission(await Notifications.requestPermissionsAsync());
+      return buildPermission(await Notifications.requestPermissionsAsync());
     },
 
     openSettings: (page) =>

@@ -79,3 +79,12 @@ test('registers again when the server does not know the token', async () => {
 
   expect(requestNames).toEqual(['notifications', 'push-tokens']);
 });
+
+test('a notification stays due while the alerts channel is blocked', async () => {
+  const { push, requestNames, deliver } = createScenario();
+  push.setPermission({ blockedChannels: ['alerts'] });
+
+  await deliver();
+
+  expect(requestNames).toEqual([]);
+});

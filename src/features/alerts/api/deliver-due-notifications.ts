@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import { memoizeByReference } from '@/lib/memoize-by-reference';
 import { createSerialQueue, type SerialQueue } from '@/lib/serial-queue';
-import type { PushService } from '@/services/push';
+import { canNotify, type PushService } from '@/services/push';
 
 import { registerPushToken } from './push-token';
 
@@ -23,8 +23,8 @@ export function deliverDueNotifications(options: DeliveryOptions): Promise<numbe
 }
 
 async function collectAndShowNotifications({ api, push, userId }: DeliveryOptions) {
-  // Unacknowledged notifications stay due, so active ones arrive once the permission is granted.
-  if ((await push.getPermission()).status !== 'granted') return 0;
+  // Unacknowledged notifications stay due, so active ones arrive once they can be shown.
+  if (!canNotify(await push.getPermission(), 'alerts')) return 0;
 
   const { token } = await push.register();
   const params = { path: { token } };

@@ -4,6 +4,7 @@ import { useRequireAccount } from '@/features/auth/hooks/use-require-account';
 import { useNotificationPreferences } from '@/features/reminders/api/use-notification-preferences';
 import { useNotificationPermission } from '@/features/reminders/hooks/use-notification-permission';
 import { useRequestNotificationPermission } from '@/features/reminders/hooks/use-request-notification-permission';
+import { canNotify } from '@/services/push';
 import { useServices } from '@/services/services';
 
 /** Says why this phone gets no alert notifications, unless the user turned them off. */
@@ -25,7 +26,7 @@ export function AlertPushStatus() {
       />
     );
   }
-  if (!permission || permission.status === 'granted' || !getPreference('alerts').enabled) {
+  if (!permission || canNotify(permission, 'alerts') || !getPreference('alerts').enabled) {
     return null;
   }
   return (
@@ -34,9 +35,9 @@ export function AlertPushStatus() {
       icon="notifications-off"
       message="Notifications are off, so you could miss an alert."
       action={
-        permission.status === 'denied'
-          ? { label: 'Turn on', onPress: () => push.openSettings('notifications') }
-          : { label: 'Allow', onPress: requestPermission }
+        permission.status === 'undetermined'
+          ? { label: 'Allow', onPress: requestPermission }
+          : { label: 'Turn on', onPress: () => push.openSettings('notifications') }
       }
     />
   );

@@ -4,6 +4,7 @@ import { useLiveEvent } from '@/api/use-live-event';
 import { useSession } from '@/api/use-session';
 import { useNotificationPermission } from '@/features/reminders/hooks/use-notification-permission';
 import { DAY_MS } from '@/lib/time-units';
+import { canNotify } from '@/services/push';
 import { useServices } from '@/services/services';
 import { useSignOutCleanup } from '@/sync/use-sign-out-cleanup';
 
@@ -24,7 +25,7 @@ export function useAlertPush(): void {
     meta: { persist: false },
   });
   const { refetch } = useAccountQuery({
-    queryKey: ['push-notifications', permission?.status],
+    queryKey: ['push-notifications', canNotify(permission, 'alerts')],
     queryFn: () => (accountId ? deliverDueNotifications({ api, push, userId: accountId }) : 0),
     staleTime: 0,
     meta: { persist: false },

@@ -8,6 +8,7 @@ import { useNotificationPreferences } from '@/features/reminders/api/use-notific
 import { useNotificationPermission } from '@/features/reminders/hooks/use-notification-permission';
 import { buildTimerReminders } from '@/features/reminders/lib/build-timer-reminders';
 import { formatShortDayTime } from '@/lib/format-time';
+import { canNotify } from '@/services/push';
 
 import { describeMoveWarning, describeSpot } from '../lib/describe-timer';
 import type { Timer } from '../lib/timers';
@@ -48,7 +49,7 @@ export function TimerDetails({ timer, now, timeZone }: TimerDetailsProps) {
         onPress={zoneId ? () => navigation.navigate('ZoneDetail', { zoneId }) : undefined}
         action={directionsButton}
       />
-      {nextTime && preference.enabled && permission?.status === 'granted' && (
+      {nextTime && preference.enabled && canNotify(permission, 'parking') && (
         <ListRow
           icon="alarm"
           tone="success"

@@ -43,7 +43,7 @@ function areSessionsUnknown(dataLayer: DataLayer): boolean {
 }
 
 async function runReconciliation(dataLayer: DataLayer, push: PushService, state: ReconcilerState) {
-  const { status, canScheduleExactAlarms } = await push.getPermission();
+  const { status, canScheduleExactAlarms, blockedChannels } = await push.getPermission();
   const { queryClient, session, clock, backend } = dataLayer;
   const { accountId } = session.getState();
   const queryKey = getAccountQueryKey(accountId, REMINDER_RECORD_KEY);
@@ -56,6 +56,7 @@ async function runReconciliation(dataLayer: DataLayer, push: PushService, state:
       tickets: getCollectionRows(dataLayer, ticketCollection),
       placeSchedules: getPlaceSchedules(dataLayer),
       preferences: getCollectionRows(dataLayer, preferenceCollection),
+      blockedChannels,
       fireTimes: previousFireTimes,
     },
     now,

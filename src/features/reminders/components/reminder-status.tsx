@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useSession } from '@/api/use-session';
 import { Banner } from '@/components/banner';
+import { CHANNEL_NAMES, type PushChannel } from '@/services/push';
 import { useServices } from '@/services/services';
 
 import { useNotificationPreferences } from '../api/use-notification-preferences';
@@ -10,10 +11,19 @@ import {
   useNotificationPermission,
 } from '../hooks/use-notification-permission';
 import { useRequestNotificationPermission } from '../hooks/use-request-notification-permission';
-import type { NotificationCategory } from '../lib/notification-preferences';
+import { CATEGORY_CHANNELS, type NotificationCategory } from '../lib/notification-preferences';
+
+interface ReminderStatusProps {
+  category?: NotificationCategory;
+  /** Defaults to the channel of `category`. Without either, every channel is checked. */
+  channel?: PushChannel;
+}
 
 /** Says why a reminder would not arrive on time, and renders nothing when it would. */
-export function ReminderStatus({ category }: { category?: NotificationCategory }) {
+export function ReminderStatus({
+  category,
+  channel = category && CATEGORY_CHANNELS[category],
+}: ReminderStatusProps) {
   const { push } = useServices();
   const { isSignedIn } = useSession();
   const queryClient = useQueryClient();
@@ -38,6 +48,17 @@ export function ReminderStatus({ category }: { category?: NotificationCategory }
             ? { label: 'Turn on', onPress: () => openSettings('notifications') }
             : { label: 'Allow', onPress: requestPermission }
         }
+      />
+    );
+  }
+  const blockedChannel = permission.blockedChannels.find((id) => !channel || id === channel);
+  if (blockedChannel) {
+    return (
+      <Banner
+        tone="warning"
+        icon="notifications-off"
+        message={`Notifications are off for “${CHANNEL_NAMES[blockedChannel]}”, so you won’t get them.`}
+        action={{ label: 'Turn on', onPress: () => openSettings('notifications') }}
       />
     );
   }

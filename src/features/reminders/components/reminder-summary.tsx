@@ -1,6 +1,7 @@
 import { Banner } from '@/components/banner';
 import { fromLocalDate } from '@/lib/date-only';
 import { formatDate } from '@/lib/format-date';
+import { canNotify } from '@/services/push';
 import { useServices } from '@/services/services';
 import { useDataLayer } from '@/sync/use-data-layer';
 
@@ -8,14 +9,15 @@ import { reconcileReminders } from '../api/reconcile-reminders';
 import { useReminderRecord } from '../api/use-reminder-record';
 import { useNotificationPermission } from '../hooks/use-notification-permission';
 
-/** Says how far ahead the phone holds reminders. `ReminderStatus` covers a missing permission. */
+/** Says how far ahead the phone holds reminders. `ReminderStatus` covers notifications that are off. */
 export function ReminderSummary() {
   const { push } = useServices();
   const dataLayer = useDataLayer();
   const record = useReminderRecord();
   const permission = useNotificationPermission();
 
-  if (!record || permission?.status !== 'granted') return null;
+  if (!record || !canNotify(permission, 'parking') || !canNotify(permission, 'schedules'))
+    return null;
   if (!record.isComplete) {
     return (
       <Banner

@@ -252,3 +252,16 @@ describe('the limit of 60', () => {
     expect(notifications[0].title).toBe('Your meter has expired');
   });
 });
+
+test('a reminder does not merge into one of a blocked channel', () => {
+  const expiresAt = new Date(MONDAY_EVENING).toISOString();
+  const sessions = [buildSession('09 12:00', '11 19:00', { expiresAt })];
+
+  const notifications = listNotifications({
+    sessions,
+    tickets: [buildTicket({ dueOn: '2027-01-14' })],
+    blockedChannels: ['parking'],
+  });
+
+  expect(notifications).toMatchObject([{ channel: 'schedules', fireAt: MONDAY_EVENING }]);
+});

@@ -3,7 +3,7 @@ import type { PlaceSchedules } from '@/features/schedules/api/use-place-schedule
 import type { Ticket } from '@/features/tickets/api/use-tickets';
 import { groupBy } from '@/lib/group-by';
 import { DAY_MS } from '@/lib/time-units';
-import type { ScheduledNotification } from '@/services/push';
+import type { PushChannel, ScheduledNotification } from '@/services/push';
 
 import { buildPermitReminders, buildTicketReminders } from './build-due-date-reminders';
 import { buildScheduleReminders } from './build-schedule-reminders';
@@ -23,6 +23,8 @@ export interface ReminderSources extends TimerSources {
   tickets: readonly Ticket[];
   placeSchedules: readonly PlaceSchedules[];
   preferences: readonly NotificationPreferenceRow[];
+  /** Their reminders are left out, since one would hide the others that merge with it. */
+  blockedChannels: readonly PushChannel[];
   /** The `fireTimes` of the previous plan. */
   fireTimes: FireTimes;
 }
@@ -57,7 +59,7 @@ function listReminders(sources: ReminderSources, now: number): Reminder[] {
       permitPreference.time,
       now,
     ),
-  ];
+  ].filter(({ channel }) => !sources.blockedChannels.includes(channel));
 }
 
 function groupByTime(reminders: readonly Reminder[]): ReminderGroup[] {

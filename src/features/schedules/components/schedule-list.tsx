@@ -24,7 +24,7 @@ export function ScheduleList({ rows }: { rows: readonly ScheduleRow[] }) {
           );
         })}
       </ListGroup>
-      {rows.some(({ hasSchedule }) => hasSchedule) && <ReminderStatus />}
+      {rows.some(({ hasSchedule }) => hasSchedule) && <ReminderStatus channel="schedules" />}
     </>
   );
 }
