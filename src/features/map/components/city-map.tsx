@@ -39,7 +39,7 @@ export function CityMap({ city }: { city: City }) {
   const { mapRef, initialCamera, viewport, moveCamera, setBounds, setWidthDp } = useMapCamera(
     startOrigin ?? { kind: 'center', point: city.center },
   );
-  const content = useMapContent(layer, viewport);
+  const content = useMapContent(city, layer, viewport);
   const shapes = useMapShapes(content);
   const markers = useMapMarkers(content, moveCamera);
 

@@ -20,10 +20,11 @@ export function MapNotices({ city, content, onShowCity }: MapNoticesProps) {
   const isOnline = useIsOnline();
   const cityData = useCityDataStatus();
   const failedLoad = [cityData, content].find(({ error }) => error);
+  const hasHiddenBlocks = content.layer === 'parking' && content.detailLevel !== 'blocks';
   const hint = joinDetails(
     city.isSampleData && 'Sample data',
     content.isLoading && 'Loading blocks…',
-    content.layer === 'parking' && content.detailLevel !== 'blocks' && 'Zoom in for every block',
+    content.isPartial ? 'Zoom in for more reports' : hasHiddenBlocks && 'Zoom in for every block',
   );
 
   return (

@@ -7,7 +7,7 @@ import {
   type HeatmapCell,
 } from '@/features/reports/lib/build-heatmap-cells';
 import { useBuildCurbLine } from '@/features/zones/hooks/use-build-curb-line';
-import { getClosedZoneIds } from '@/features/zones/lib/get-curbs';
+import { getLegalZoneIds } from '@/features/zones/lib/get-curbs';
 import { offsetPoint, type Point } from '@/lib/geometry';
 import { applyOpacity } from '@/theme/color';
 import { useTheme } from '@/theme/use-theme';
@@ -37,11 +37,11 @@ export function useMapShapes({ layer, detailLevel, viewport, curbs }: MapContent
       return { lines: [], polygons: [] };
     }
     if (layer === 'heatmap' || detailLevel !== 'blocks') {
-      const closedIds = getClosedZoneIds(curbs);
+      // A curb whose rules have not loaded may be closed, so it does not count.
+      const legalIds = getLegalZoneIds(curbs);
       // On the parking layer, a garage shows its own count.
-      const legalItems = items.filter(
-        ({ zoneId, garageName }) =>
-          !closedIds.has(zoneId) && (layer === 'heatmap' || garageName === null),
+      const legalItems = items.filter(({ zoneId, garageName }) =>
+        garageName === null ? legalIds.has(zoneId) : layer === 'heatmap',
       );
       const polygons = buildHeatmapCells(legalItems, viewport.outerBounds).map((cell) => ({
         id: cell.id,

@@ -11,7 +11,7 @@ const MAX_BLOCK_METERS_PER_DP = 3.5;
 /**
  * - `blocks`: every curb has a line.
  * - `areas`: availability cells, and a label with the rate of each area.
- * - `city`: availability cells only, which need no tiles.
+ * - `city`: availability cells only.
  */
 export type DetailLevel = 'blocks' | 'areas' | 'city';
 

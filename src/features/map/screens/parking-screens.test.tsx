@@ -139,6 +139,42 @@ describe('Map', () => {
   });
 });
 
+describe('Map, zoomed out', () => {
+  async function renderZoomedOut(zoneId, responses = {}) {
+    const items = [buildOpenItem(zoneId)];
+    await renderParking({ responses: { 'GET /availability': { items }, ...responses } });
+    fireEvent(await screen.findByTestId('map'), 'regionChange', getBoundsAround(position, 3000));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+  const queryCells = () => screen.queryAllByTestId(/^map-polygon-/);
+
+  test('a legal curb has a cell', async () => {
+    await renderZoomedOut('metered');
+
+    expect(queryCells()).toHaveLength(1);
+  });
+
+  test('a closed curb has no cell', async () => {
+    await renderZoomedOut('swept');
+
+    expect(queryCells()).toHaveLength(0);
+  });
+
+  test('a curb gets its cell when its closure ends', async () => {
+    await renderZoomedOut('swept');
+
+    await advanceMinutes(3);
+
+    expect(queryCells()).toHaveLength(1);
+  });
+
+  test('a curb whose tile did not load has no cell', async () => {
+    await renderZoomedOut('metered', { 'GET /zones': Response.json({}, { status: 400 }) });
+
+    expect(queryCells()).toHaveLength(0);
+  });
+});
+
 describe('Zone Detail', () => {
   test('the deadline moves with the clock', async () => {
     await renderParking({ path: '/zones/metered' });

@@ -53,9 +53,9 @@ export function useZoneTiles(tileKeys: readonly string[]) {
   });
 }
 
-export function useZoneTilesInBounds(bounds: Bounds | null) {
+export function useTileKeysInBounds(bounds: Bounds | null): string[] {
   const { data: city } = useCity();
-  return useZoneTiles(city && bounds ? getTileKeysInBounds(city.tiles, bounds) : []);
+  return city && bounds ? getTileKeysInBounds(city.tiles, bounds) : [];
 }
 
 /** Looks for `zoneId` in the tiles that were fetched after `minFetchedAt`. */

@@ -10,6 +10,7 @@ import type { MapHandle, MapLine } from '@/services/map';
 import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/use-theme';
 
+import { useTileKeysInBounds } from '../api/use-zone-tiles';
 import { useBuildCurbLine } from '../hooks/use-build-curb-line';
 import { useCurbs } from '../hooks/use-curbs';
 import { findTappedZone } from '../lib/find-nearest-zones';
@@ -49,7 +50,8 @@ export function ZoneMap({ zone, onSelectZone }: ZoneMapProps) {
   const { center, widthMeters, metersPerDp } = viewport;
   useEffect(() => mapRef.current?.moveCamera({ center, widthMeters }), [center, widthMeters]);
 
-  const { curbs, tiles } = useCurbs(viewport.outerBounds);
+  const tileKeys = useTileKeysInBounds(viewport.outerBounds);
+  const { curbs, tiles } = useCurbs(tileKeys, viewport.outerBounds);
   const buildLine = useBuildCurbLine(metersPerDp);
   const lines = useMemo(() => {
     const highlightLine = (line: MapLine): MapLine => ({
