@@ -67,7 +67,7 @@ export function FavoritesScreen() {
             onDiscard={() => discard(item.id)}
           />
         )}
-        listHeader={<DataStatusBanner fetchedAt={availability.dataUpdatedAt} />}
+        listHeader={<DataStatusBanner zones={{ zoneIds: favorites.map(({ zoneId }) => zoneId) }} />}
         empty={renderEmptyState()}
         onRefresh={isSignedIn ? () => Promise.all([refetch(), availability.refetch()]) : undefined}
       />

@@ -41,9 +41,8 @@ export function useFinderResults(
     progress.originKey === originKey ? progress.tileCount : INITIAL_TILE_COUNT,
     countTilesWithin(filters.maxDistanceMeters),
   );
-  const { tiles, isLoading, error, refetch } = useZoneTiles(
-    nearestTiles.slice(0, tileCount).map(({ key }) => key),
-  );
+  const tileKeys = nearestTiles.slice(0, tileCount).map(({ key }) => key);
+  const { tiles, isLoading, error, refetch } = useZoneTiles(tileKeys);
   const results = useMemo(
     () => (origin && context ? findParking(tiles, { origin, filters, maxCount }, context) : []),
     [tiles, origin, filters, maxCount, context],
@@ -58,6 +57,7 @@ export function useFinderResults(
 
   return {
     results,
+    tileKeys,
     isLoading: isLoading || !context,
     /** Set when a tile in range is neither cached nor reachable. */
     error,

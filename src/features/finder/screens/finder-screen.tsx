@@ -84,7 +84,7 @@ export function FinderScreen() {
       empty={renderEmptyState()}
       listHeader={
         <>
-          <DataStatusBanner />
+          <DataStatusBanner zones={{ tileKeys: search.tileKeys }} />
           <OriginPicker {...originChoice} />
           <FilterCard
             filters={filters}

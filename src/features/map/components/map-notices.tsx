@@ -2,6 +2,7 @@ import { useIsOnline } from '@/api/use-is-online';
 import { Banner } from '@/components/banner';
 import { StatusChip } from '@/components/status-chip';
 import { SevereAlertBanner } from '@/features/alerts/components/severe-alert-banner';
+import { ChargerDataBanner } from '@/features/chargers/components/charger-data-banner';
 import type { City } from '@/features/zones/api/use-city';
 import { useCityDataStatus } from '@/features/zones/api/use-city-data-status';
 import { DataStatusBanner } from '@/features/zones/components/data-status-banner';
@@ -30,7 +31,11 @@ export function MapNotices({ city, content, onShowCity }: MapNoticesProps) {
   return (
     <>
       <SevereAlertBanner />
-      <DataStatusBanner />
+      {content.layer === 'chargers' ? (
+        <ChargerDataBanner />
+      ) : (
+        <DataStatusBanner zones={{ tileKeys: content.tileKeys }} />
+      )}
       {failedLoad && (
         <Banner
           tone="warning"

@@ -63,7 +63,7 @@ export function StartForm({ onCancel, ...options }: StartFormOptions & { onCance
         />
       }
     >
-      <DataStatusBanner />
+      <DataStatusBanner zones={zoneChoice.selection} />
       {!isSignedIn && (
         <Banner icon="person-circle" message="You’ll sign in when you start the timer." />
       )}

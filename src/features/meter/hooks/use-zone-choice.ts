@@ -18,6 +18,7 @@ export function useZoneChoice(initialZoneId: string | undefined) {
     zone: isSuggested ? nearest.zones[0]?.zone : chosen.zone,
     isLoading: isSuggested ? nearest.isLoading : chosen.isLoading,
     error: isSuggested ? nearest.error : chosen.error,
+    selection: chosenZoneId ? { zoneIds: [chosenZoneId] } : { tileKeys: nearest.tileKeys },
     isSuggested,
     position,
     chooseZone,

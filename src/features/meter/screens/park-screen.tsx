@@ -67,7 +67,7 @@ export function ParkScreen({ navigation, route }: BottomTabScreenProps<TabParamL
       <TimerCard key={session.id} timer={timer} now={now} timeZone={timeZone} />
       <SyncBadge sync={session.sync} />
       <TimerDetails timer={timer} now={now} timeZone={timeZone} />
-      {timer.zone && <DataStatusBanner />}
+      {timer.zone && <DataStatusBanner zones={{ zoneIds: [timer.zone.id] }} />}
       <Button
         label="Park another car"
         icon="add"

@@ -17,5 +17,5 @@ export function useNearbyZones(point: Point | null, maxDistanceMeters = 200, max
         : findNearestZones(tiles, { origin: { lat, lng }, maxDistanceMeters, maxCount }),
     [tiles, lat, lng, maxDistanceMeters, maxCount],
   );
-  return { zones, ...state };
+  return { zones, tileKeys, ...state };
 }

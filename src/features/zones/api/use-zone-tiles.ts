@@ -22,7 +22,7 @@ interface TileData {
 
 const getZoneTile = memoizeByReference(({ features }: TileData) => new ZoneTile(features));
 
-function buildTileQuery(api: ApiClient, tile: string, dataVersion: string | undefined) {
+export function buildTileQuery(api: ApiClient, tile: string, dataVersion: string | undefined) {
   return queryOptions({
     queryKey: ['tiles', tile],
     async queryFn(): Promise<TileData> {
@@ -58,21 +58,21 @@ export function useTileKeysInBounds(bounds: Bounds | null): string[] {
   return city && bounds ? getTileKeysInBounds(city.tiles, bounds) : [];
 }
 
+/** Looks for the tile of `zoneId` among those that were fetched after `minFetchedAt`. */
+export function findTileState(queryClient: QueryClient, zoneId: string, minFetchedAt = 0) {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['tiles'], predicate: ({ state }) => state.dataUpdatedAt > minFetchedAt })
+    .map(({ queryKey }) => queryClient.getQueryState<TileData>(queryKey))
+    .find((state) => state?.data?.features.some(({ id }) => id === zoneId));
+}
+
 /** Looks for `zoneId` in the tiles that were fetched after `minFetchedAt`. */
 export function findCachedZone(
   queryClient: QueryClient,
   zoneId: string,
   minFetchedAt = 0,
 ): Zone | undefined {
-  const tiles = queryClient.getQueriesData<TileData>({
-    queryKey: ['tiles'],
-    predicate: ({ state }) => state.dataUpdatedAt > minFetchedAt,
-  });
-  for (const [, data] of tiles) {
-    const index = data?.features.findIndex(({ id }) => id === zoneId) ?? -1;
-    if (data && index >= 0) {
-      return getZoneTile(data).zones[index];
-    }
-  }
-  return undefined;
+  const data = findTileState(queryClient, zoneId, minFetchedAt)?.data;
+  return data && getZoneTile(data).zones.find(({ id }) => id === zoneId);
 }

@@ -69,7 +69,7 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
         {zone.kind === 'garage' && <GarageCountAge zoneId={zone.id} now={context.now} />}
       </ItemLayout>
       <DeadlineSummary zone={zone} deadline={deadline} context={context} />
-      <DataStatusBanner />
+      <DataStatusBanner zones={{ zoneIds: [zone.id] }} />
       {!zone.isRetired && !isAlwaysClosed && (
         <ZoneAttributes
           zone={zone}
