@@ -8,14 +8,14 @@ import { Text } from '@/components/text';
 import { AvailabilityChip } from '@/features/reports/components/availability-chip';
 import { GarageCountAge } from '@/features/zones/components/garage-count-age';
 import { type CityClock, describeDeadline } from '@/features/zones/lib/describe-deadline';
-import { formatTimeLimit, formatZoneSide } from '@/features/zones/lib/describe-zone';
-import { mayHaveUnlistedLimit } from '@/features/zones/lib/get-parking-deadline';
+import { formatZoneSide } from '@/features/zones/lib/describe-zone';
 import { formatMoney } from '@/lib/format-number';
 import { formatShortDayTime } from '@/lib/format-time';
 import { joinDetails } from '@/lib/text';
 import { useDistanceFormatter } from '@/lib/use-distance-formatter';
 import { spacing } from '@/theme/metrics';
 
+import { describeClosure, describeLimit } from '../lib/describe-result';
 import type { FinderResult } from '../lib/find-parking';
 
 interface FinderRowProps extends FinderResult {
@@ -32,10 +32,12 @@ function Price({ ratePerHour }: { ratePerHour: number | null }) {
   );
 }
 
-export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowProps) {
+export function FinderRow({ clock, ...result }: FinderRowProps) {
+  const { zone, distanceMeters, deadline } = result;
   const navigation = useNavigation();
   const formatDistance = useDistanceFormatter();
   const { ratePerHour, freeUntil } = deadline.price;
+  const closureText = describeClosure(result, clock);
 
   return (
     <Card
@@ -56,9 +58,7 @@ export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowPr
         <Text variant="caption">
           {joinDetails(
             formatZoneSide(zone),
-            deadline.hasPermit
-              ? 'Your permit applies'
-              : formatTimeLimit(zone, mayHaveUnlistedLimit(deadline)),
+            describeLimit(result),
             freeUntil !== null &&
               `Free until ${formatShortDayTime(freeUntil, clock.now, clock.timeZone)}`,
           )}
@@ -74,6 +74,7 @@ export function FinderRow({ zone, distanceMeters, deadline, clock }: FinderRowPr
           </Text>
         )}
       </Row>
+      {closureText && <Text variant="caption">{closureText}</Text>}
     </Card>
   );
 }

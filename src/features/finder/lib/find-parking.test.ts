@@ -78,6 +78,19 @@ test('an unlimited stay excludes a curb that may have a meter', () => {
   expect(findIds({ a: { mayHaveMeter: true }, b: {} }, { minStayMinutes: null })).toEqual(['b']);
 });
 
+test.each([
+  ['11 05:00', ['a']],
+  ['11 05:01', []],
+])('an unlimited stay from %s, before a closure at 15:00, gives %j', (arrival, expected) => {
+  const zones = { a: { ruleIds: ['sweeping'] } };
+
+  expect(findIds(zones, { minStayMinutes: null }, { arrival })).toEqual(expected);
+});
+
+test('an unlimited stay excludes a curb whose cached rules have run out', () => {
+  expect(findIds({ a: {} }, { minStayMinutes: null }, { arrival: '26 12:00' })).toEqual([]);
+});
+
 test('a permit makes a residential limit count as unlimited', () => {
   const permits = [{ zoneCode: '3', expiresAt: Infinity }];
 

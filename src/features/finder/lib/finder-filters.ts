@@ -10,12 +10,13 @@ export const MAX_RATE_PER_HOUR = 10;
 export const DISTANCE_STEPS_METERS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.8, 1, 1.5, 2, 3, 4, 5].map(
   (miles) => miles * METERS_PER_MILE,
 );
-export const STAY_STEPS_MINUTES = [15, 30, 60, 90, 120, 180, 240, 480, 600, null];
+const LONGEST_STAY_MINUTES = 600;
+export const STAY_STEPS_MINUTES = [15, 30, 60, 90, 120, 180, 240, 480, LONGEST_STAY_MINUTES, null];
 
 export interface FinderFilters {
   maxRatePerHour: number;
   maxDistanceMeters: number;
-  /** Null accepts only zones without a time limit. */
+  /** Null accepts only zones without a time limit that also allow the longest finite stay. */
   minStayMinutes: number | null;
 }
 
@@ -57,8 +58,9 @@ export function matchesStay(
   if (!isLimitLifted && !matchesPostedLimit(zone, filters)) {
     return false;
   }
-  if (filters.minStayMinutes === null) {
-    return !mayHaveUnlistedLimit(deadline);
+  if (filters.minStayMinutes === null && mayHaveUnlistedLimit(deadline)) {
+    return false;
   }
-  return (restriction?.startsAt ?? Infinity) - now >= filters.minStayMinutes * MINUTE_MS;
+  const stayMinutes = filters.minStayMinutes ?? LONGEST_STAY_MINUTES;
+  return (restriction?.startsAt ?? Infinity) - now >= stayMinutes * MINUTE_MS;
 }

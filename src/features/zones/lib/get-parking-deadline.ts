@@ -61,7 +61,7 @@ export interface ParkingDeadline {
 
 /** True when a sign or a meter may set a limit that the data lacks. */
 export function mayHaveUnlistedLimit({ status }: ParkingDeadline): boolean {
-  return status === 'check_sign' || status === 'check_meter';
+  return status === 'check_sign' || status === 'check_meter' || status === 'unknown';
 }
 
 /** Returns the rules of `zone` that `ruleSet` has, as they are posted. */
