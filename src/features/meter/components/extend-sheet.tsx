@@ -53,7 +53,12 @@ export function ExtendSheet({ timer, now, timeZone, isOpen, onClose }: ExtendShe
     >
       <MinutesField label="Minutes to add" {...getFieldProps(form, 'minutes')} />
       {minutes !== null && (
-        <PaymentEstimate minutes={minutes} ratePerHour={session.ratePerHour} {...estimate} />
+        <PaymentEstimate
+          minutes={minutes}
+          zone={timer.zone}
+          ratePerHour={session.ratePerHour}
+          {...estimate}
+        />
       )}
       <PastDeadlineWarning restriction={restriction} {...estimate} />
     </Sheet>

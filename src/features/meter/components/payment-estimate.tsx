@@ -1,12 +1,14 @@
 import { AttributeTile } from '@/components/attribute-tile';
 import { Banner } from '@/components/banner';
 import { TileGrid } from '@/components/tile-grid';
+import { useRules } from '@/features/zones/api/use-rules';
 import type { Restriction } from '@/features/zones/lib/get-parking-deadline';
 import { formatMoney } from '@/lib/format-number';
 import { formatShortDayTime } from '@/lib/format-time';
+import { MINUTE_MS } from '@/lib/time-units';
 
 import { getMoveReason } from '../lib/describe-timer';
-import { estimateCost } from '../lib/session-input';
+import { type CostSources, estimateCost } from '../lib/estimate-cost';
 
 interface EstimateProps {
   expiresAt: number;
@@ -14,15 +16,27 @@ interface EstimateProps {
   timeZone: string | undefined;
 }
 
+interface PaymentEstimateProps extends EstimateProps, Omit<CostSources, 'ruleSet'> {
+  /** The time being bought, which ends at `expiresAt`. */
+  minutes: number;
+}
+
+function formatCost(cost: number | null): string {
+  if (cost === null) return 'Not listed';
+  return cost === 0 ? 'Free' : formatMoney(cost);
+}
+
 export function PaymentEstimate({
   minutes,
+  zone,
   ratePerHour,
   expiresAt,
   now,
   timeZone,
-}: EstimateProps & { minutes: number; ratePerHour: number | null | undefined }) {
-  const cost = estimateCost(ratePerHour, minutes);
-  const missingCostText = ratePerHour === 0 ? 'Free' : 'Not listed';
+}: PaymentEstimateProps) {
+  const { data: ruleSet } = useRules();
+  const stay = { startsAt: expiresAt - minutes * MINUTE_MS, endsAt: expiresAt };
+  const cost = estimateCost(stay, { ratePerHour, zone, ruleSet });
   return (
     <TileGrid>
       <AttributeTile
@@ -30,11 +44,7 @@ export function PaymentEstimate({
         label="Ends"
         value={formatShortDayTime(expiresAt, now, timeZone)}
       />
-      <AttributeTile
-        icon="cash-outline"
-        label="Est. cost"
-        value={cost === null ? missingCostText : formatMoney(cost)}
-      />
+      <AttributeTile icon="cash-outline" label="Est. cost" value={formatCost(cost)} />
     </TileGrid>
   );
 }

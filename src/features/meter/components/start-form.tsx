@@ -116,6 +116,7 @@ export function StartForm({ onCancel, ...options }: StartFormOptions & { onCance
       {isMeter && minutes !== null && (
         <PaymentEstimate
           minutes={minutes}
+          zone={zoneChoice.zone}
           ratePerHour={zoneChoice.zone?.ratePerHour}
           {...estimate}
         />

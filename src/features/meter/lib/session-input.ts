@@ -35,13 +35,6 @@ export function parsePaidMinutes(text: string): number | null {
   return error ? null : value;
 }
 
-export function estimateCost(
-  ratePerHour: number | null | undefined,
-  minutes: number,
-): number | null {
-  return ratePerHour ? (ratePerHour * minutes) / 60 : null;
-}
-
 const toInstant = (epochMs: number) => new Date(epochMs).toISOString();
 
 export interface SessionDraft {

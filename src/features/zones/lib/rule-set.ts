@@ -38,7 +38,7 @@ export function findNextWindow(rule: Rule, instant: number): TimeWindow | undefi
 }
 
 /** Sorts `windows` and joins those that overlap or touch. */
-function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
+export function mergeWindows(windows: readonly TimeWindow[]): TimeWindow[] {
   const merged: TimeWindow[] = [];
   for (const { startsAt, endsAt } of [...windows].sort(
     (first, second) => first.startsAt - second.startsAt,

@@ -1,0 +1,36 @@
+import { getZoneRules } from '@/features/zones/lib/get-parking-deadline';
+import { mergeWindows, type RuleSet, type TimeWindow } from '@/features/zones/lib/rule-set';
+import type { Zone } from '@/features/zones/lib/zone';
+import { HOUR_MS } from '@/lib/time-units';
+
+export interface CostSources {
+  ratePerHour: number | null | undefined;
+  zone: Pick<Zone, 'ruleIds'> | undefined;
+  ruleSet: RuleSet | undefined;
+}
+
+const ALL_TIME: TimeWindow = { startsAt: -Infinity, endsAt: Infinity };
+
+/** Any time that the rules do not show to be free counts as charged. */
+function getChargedWindows({ zone, ruleSet }: CostSources): TimeWindow[] {
+  if (!zone || !ruleSet) return [ALL_TIME];
+  const rules = getZoneRules(zone, ruleSet);
+  const meterRules = rules.filter(({ kind }) => kind === 'meter');
+  if (meterRules.length === 0 || rules.length < zone.ruleIds.length) return [ALL_TIME];
+  return mergeWindows([
+    ...meterRules.flatMap(({ windows }) => windows),
+    { startsAt: ruleSet.validUntil, endsAt: Infinity },
+  ]);
+}
+
+/** Returns the cost of the part of `stay` in which the meter runs, or null for an unknown rate. */
+export function estimateCost(stay: TimeWindow, sources: CostSources): number | null {
+  const { ratePerHour } = sources;
+  if (ratePerHour === null || ratePerHour === undefined) return null;
+  const chargedMs = getChargedWindows(sources)
+    .map(
+      ({ startsAt, endsAt }) => Math.min(endsAt, stay.endsAt) - Math.max(startsAt, stay.startsAt),
+    )
+    .reduce((sum, overlapMs) => sum + Math.max(overlapMs, 0), 0);
+  return (ratePerHour * chargedMs) / HOUR_MS;
+}
