@@ -5,7 +5,7 @@ import { useRecentReports } from '@/features/reports/api/use-recent-reports';
 import { describeAvailability } from '@/features/reports/lib/availability';
 import { REPORT_STATUSES } from '@/features/reports/lib/report';
 import { formatRate } from '@/features/zones/lib/describe-zone';
-import { getClosedZoneIds } from '@/features/zones/lib/get-curbs';
+import { getLegalZoneIds } from '@/features/zones/lib/get-curbs';
 import { formatCount } from '@/lib/format-number';
 import { containsPoint, type Point } from '@/lib/geometry';
 import { joinDetails } from '@/lib/text';
@@ -21,6 +21,12 @@ import type { MapContent } from './use-map-content';
 /** More pins than this hide the curbs that they report on. */
 const MAX_REPORT_PIN_COUNT = 6;
 
+function listGarages(tiles: MapContent['tiles']) {
+  return tiles
+    .flatMap(({ groups }) => groups)
+    .flatMap(({ profile, zones }) => (profile.kind === 'garage' ? zones : []));
+}
+
 export function useGarageMarkers({ tiles }: MapContent): LayerMarker[] {
   const navigation = useNavigation();
   const colors = useTheme().map;
@@ -32,11 +38,7 @@ export function useGarageMarkers({ tiles }: MapContent): LayerMarker[] {
       garages.set(zoneId, { name: garageName, center: { lat, lng } });
     }
   }
-  for (const { profile, zones } of tiles.flatMap(({ groups }) => groups)) {
-    if (profile.kind === 'garage') {
-      zones.forEach((zone) => garages.set(zone.id, zone));
-    }
-  }
+  listGarages(tiles).forEach((zone) => garages.set(zone.id, zone));
 
   return [...garages].map(([zoneId, { name, center }]) => {
     const availability = getAvailability(zoneId);
@@ -59,13 +61,15 @@ export function useGarageMarkers({ tiles }: MapContent): LayerMarker[] {
   });
 }
 
-export function useReportMarkers({ viewport, curbs }: MapContent): LayerMarker[] {
+export function useReportMarkers({ viewport, curbs, tiles }: MapContent): LayerMarker[] {
   const navigation = useNavigation();
-  const closedIds = getClosedZoneIds(curbs);
+  const legalIds = getLegalZoneIds(curbs);
+  const garages = listGarages(tiles);
+  // A zone whose rules have not loaded may be closed, so it gets no pin.
+  const isLegal = (zoneId: string | null) =>
+    zoneId === null || legalIds.has(zoneId) || garages.some(({ id }) => id === zoneId);
   const reports = useRecentReports()
-    .filter(
-      (report) => containsPoint(viewport.bounds, report) && !closedIds.has(report.zoneId ?? ''),
-    )
+    .filter((report) => containsPoint(viewport.bounds, report) && isLegal(report.zoneId))
     .slice(0, MAX_REPORT_PIN_COUNT);
 
   return reports.map(({ id, zoneId, lat, lng, status }) => {

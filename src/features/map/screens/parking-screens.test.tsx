@@ -130,6 +130,20 @@ describe('Map', () => {
     expect(requests.filter(({ path }) => path.startsWith('/zones?'))).toHaveLength(1);
   });
 
+  test.each([
+    ['metered', 1],
+    ['swept', 0],
+    ['not-loaded', 0],
+  ])('a report in the zone %s has %d pins', async (zoneId, expectedCount) => {
+    const observedAt = new Date(TEST_START_TIME).toISOString();
+    const report = { id: 'r', zoneId, ...position, status: 'open', observedAt };
+
+    await renderParking({ responses: { 'GET /reports': { items: [report] } } });
+    await screen.findByTestId('map-line-metered');
+
+    expect(screen.queryAllByLabelText(/^Report: /)).toHaveLength(expectedCount);
+  });
+
   test('draws no curb until the rules can tell which are closed', async () => {
     await renderParking({ responses: { 'GET /rules': Response.json({}, { status: 400 }) } });
 

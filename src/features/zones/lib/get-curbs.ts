@@ -25,10 +25,6 @@ export function getCurbsInBounds(
     );
 }
 
-export function getClosedZoneIds(curbs: readonly Curb[]): Set<string> {
-  return new Set(curbs.filter(({ isClosed }) => isClosed).map(({ zone }) => zone.id));
-}
-
 export function getLegalZoneIds(curbs: readonly Curb[]): Set<string> {
   return new Set(curbs.filter(({ isClosed }) => !isClosed).map(({ zone }) => zone.id));
 }
