@@ -20,15 +20,19 @@ async function getCurbMidpoint(zoneId: string) {
 const SLIDER_THUMB_WIDTH = 20;
 
 /** Clicks the slider's track at `fraction` of its range. */
-async function setSlider(page: Page, name: string, fraction: number) {
+/** The web slider reads any click as its maximum until its first layout event, so this retries. */
+async function setSlider(page: Page, name: string, fraction: number, expectedText: string) {
   const slider = page.getByRole('slider', { name });
   const { width, height } = await slider.evaluate((element) => element.getBoundingClientRect());
-  await slider.click({
-    position: {
-      x: SLIDER_THUMB_WIDTH / 2 + fraction * (width - SLIDER_THUMB_WIDTH),
-      y: height / 2,
-    },
-  });
+  await expect(async () => {
+    await slider.click({
+      position: {
+        x: SLIDER_THUMB_WIDTH / 2 + fraction * (width - SLIDER_THUMB_WIDTH),
+        y: height / 2,
+      },
+    });
+    await expect(slider).toHaveAttribute('aria-valuetext', expectedText, { timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
 }
 
 function getResults(page: Page, text: string | RegExp = '') {
@@ -116,12 +120,8 @@ test('a $2 filter excludes a $3 zone', async ({ page }) => {
   await getButton(page, 'Where are you parking?').click();
   await expect(getResults(page).first()).toContainText(/2–36 N Pinckney St.*\$3\.00/);
 
-  await setSlider(page, 'Max price', 0.2);
+  await setSlider(page, 'Max price', 0.2, '$2.00 / hr');
 
-  await expect(page.getByRole('slider', { name: 'Max price' })).toHaveAttribute(
-    'aria-valuetext',
-    '$2.00 / hr',
-  );
   await expect(getResults(page, '$2.00').first()).toBeVisible();
   await expect(getResults(page, '$3.00')).toHaveCount(0);
 });
