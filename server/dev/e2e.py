@@ -1,9 +1,11 @@
 """The entry point for browser tests: a fresh database, a settable clock and no scheduler."""
 
+import shutil
 from datetime import datetime
 
 import click
 from flask import request
+from sqlalchemy import make_url
 
 from dev.app import create_development_app
 from dev.clock import TEST_START_TIME, OffsetClock
@@ -17,10 +19,14 @@ from evenside.ingest.runner import run_ingest
 from evenside.jobs.scheduler import list_jobs
 
 SNAPSHOT_SCHEMA = "seeded"
+DATABASE_URL = add_database_suffix(DevelopmentSettings().database_url, "e2e")
+# Runs on different databases can share a checkout.
+PHOTO_ROOT = INSTANCE_DIRECTORY / "e2e-photos" / str(make_url(DATABASE_URL).database)
+SNAPSHOT_PHOTO_DIRECTORY = PHOTO_ROOT / "seeded"
 
 settings = DevelopmentSettings(
-    database_url=add_database_suffix(DevelopmentSettings().database_url, "e2e"),
-    photo_directory=INSTANCE_DIRECTORY / "e2e-photos",
+    database_url=DATABASE_URL,
+    photo_directory=PHOTO_ROOT / "current",
     feed_source="sample",
     feed_snapshot_dir=None,
 )
@@ -32,13 +38,16 @@ context = get_context(app)
 @app.cli.command("prepare")
 def prepare_e2e_database() -> None:
     create_database(settings.database_url, drop_existing=True)
+    shutil.rmtree(PHOTO_ROOT, ignore_errors=True)
     prepare_database(context, click.echo)
     save_snapshot(context.engine, SNAPSHOT_SCHEMA)
+    shutil.copytree(settings.photo_directory, SNAPSHOT_PHOTO_DIRECTORY)
 
 
 @app.post("/dev/reset")
 def reset_state() -> dict[str, str]:
     restore_snapshot(context.engine, SNAPSHOT_SCHEMA)
+    shutil.copytree(SNAPSHOT_PHOTO_DIRECTORY, settings.photo_directory, dirs_exist_ok=True)
     context.cache.clear()
     clock.set_time(TEST_START_TIME)
     return get_clock()
