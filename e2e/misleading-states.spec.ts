@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, failRequests } from './support/api';
+import { callApi, failRequests, listItems } from './support/api';
 import { expect, openApp, setOffline, setTime, test } from './support/app';
 import { API_URL } from './support/environment';
 import { getButton } from './support/locators';
@@ -84,4 +84,15 @@ test('the cost estimate stops when the meter does', async ({ page }) => {
   await fillMeterForm(page, 120, '5 min');
 
   await expect(page.getByText(/^\$(1\.00|0\.9\d)$/)).toBeVisible();
+});
+
+test('History prices a stay past the meter’s hours as the timer did', async ({ page }) => {
+  await setTime('2027-01-11T23:30:00Z');
+  await openApp(page, { path: `/park?zoneId=${METER_ZONE_ID}`, email: NEW_EMAIL });
+
+  await startMeter(page, 120, '5 min');
+
+  await expect
+    .poll(async () => (await listItems('/history', NEW_EMAIL)).map(({ cost }) => cost))
+    .toEqual([1]);
 });

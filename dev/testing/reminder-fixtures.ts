@@ -26,6 +26,7 @@ export function buildSession(
     startedAt: startsAt,
     expiresAt: endsAt,
     endedAt: null,
+    unchargedMinutes: 0,
     reminderLeadMin: null,
     sync: { status: 'synced' },
     ...fields,

@@ -71,7 +71,7 @@ export function useStartForm({ zoneId, isAnotherCar, onStarted }: StartFormOptio
     if (!isSignedIn && !(await requireAccount())) return;
     const draft = { kind, vehicleId, zone, position, startedAt, expiresAt, leadMinutes };
     const sessionId = randomUUID();
-    if (await startTimer(sessionId, draft)) onStarted(sessionId);
+    if (await startTimer(sessionId, { ...draft, ruleSet: sources.ruleSet })) onStarted(sessionId);
   }
 
   const form = useFormik<StartFormValues>({

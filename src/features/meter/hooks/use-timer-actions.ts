@@ -4,6 +4,7 @@ import { getCollectionRows } from '@/sync/collection';
 import { createCollectionActions } from '@/sync/collection-actions';
 import { useDataLayer } from '@/sync/use-data-layer';
 
+import { readTimerSources } from '../api/read-timer-sources';
 import { type MeterSession, meterSessionCollection } from '../api/use-meter-sessions';
 import {
   buildEndedInput,
@@ -33,6 +34,12 @@ export function useTimerActions() {
   const writeEnd = (session: MeterSession) =>
     update(session.id, buildEndedInput(session, clock.now()));
 
+  function writeExtension(session: MeterSession, minutes: number) {
+    const { zones, ruleSet } = readTimerSources(dataLayer);
+    const meterHours = { zone: zones.find(({ id }) => id === session.zoneId), ruleSet };
+    return update(session.id, buildExtendedInput(session, minutes, clock.now(), meterHours));
+  }
+
   /** A car is in one spot at a time, so its running session ends first. */
   async function writeStart(id: string, draft: SessionDraft) {
     for (const session of getCollectionRows(dataLayer, meterSessionCollection)) {
@@ -45,7 +52,7 @@ export function useTimerActions() {
   return {
     startTimer: (id: string, draft: SessionDraft) => saveChange(() => writeStart(id, draft)),
     extendTimer: (session: MeterSession, minutes: number) =>
-      saveChange(() => update(session.id, buildExtendedInput(session, minutes, clock.now()))),
+      saveChange(() => writeExtension(session, minutes)),
     endTimer: (session: MeterSession) => saveChange(() => writeEnd(session)),
     discardTimer: (session: MeterSession) => discard(session.id),
   };

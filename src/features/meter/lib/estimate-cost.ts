@@ -3,16 +3,19 @@ import { mergeWindows, type RuleSet, type TimeWindow } from '@/features/zones/li
 import type { Zone } from '@/features/zones/lib/zone';
 import { HOUR_MS } from '@/lib/time-units';
 
-export interface CostSources {
+export interface MeterHours {
+  zone?: Pick<Zone, 'ruleIds'>;
+  ruleSet?: RuleSet;
+}
+
+export interface CostSources extends MeterHours {
   ratePerHour: number | null | undefined;
-  zone: Pick<Zone, 'ruleIds'> | undefined;
-  ruleSet: RuleSet | undefined;
 }
 
 const ALL_TIME: TimeWindow = { startsAt: -Infinity, endsAt: Infinity };
 
 /** Any time that the rules do not show to be free counts as charged. */
-function getChargedWindows({ zone, ruleSet }: CostSources): TimeWindow[] {
+function getChargedWindows({ zone, ruleSet }: MeterHours): TimeWindow[] {
   if (!zone || !ruleSet) return [ALL_TIME];
   const rules = getZoneRules(zone, ruleSet);
   const meterRules = rules.filter(({ kind }) => kind === 'meter');
@@ -23,14 +26,18 @@ function getChargedWindows({ zone, ruleSet }: CostSources): TimeWindow[] {
   ]);
 }
 
-/** Returns the cost of the part of `stay` in which the meter runs, or null for an unknown rate. */
-export function estimateCost(stay: TimeWindow, sources: CostSources): number | null {
-  const { ratePerHour } = sources;
-  if (ratePerHour === null || ratePerHour === undefined) return null;
-  const chargedMs = getChargedWindows(sources)
+/** Returns the length of the part of `stay` in which the meter runs. */
+export function getChargedMs(stay: TimeWindow, meterHours: MeterHours): number {
+  return getChargedWindows(meterHours)
     .map(
       ({ startsAt, endsAt }) => Math.min(endsAt, stay.endsAt) - Math.max(startsAt, stay.startsAt),
     )
     .reduce((sum, overlapMs) => sum + Math.max(overlapMs, 0), 0);
-  return (ratePerHour * chargedMs) / HOUR_MS;
+}
+
+/** Returns null for an unknown rate. */
+export function estimateCost(stay: TimeWindow, sources: CostSources): number | null {
+  const { ratePerHour } = sources;
+  if (ratePerHour === null || ratePerHour === undefined) return null;
+  return (ratePerHour * getChargedMs(stay, sources)) / HOUR_MS;
 }

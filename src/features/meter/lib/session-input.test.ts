@@ -1,8 +1,14 @@
+import { parseRuleSet } from '@/features/zones/lib/rule-set';
 import { createFormValidator } from '@/lib/form-validation';
 import { formatTime } from '@/lib/format-time';
 
 import { buildSession } from '../../../../dev/testing/reminder-fixtures';
-import { parseJanuaryTime } from '../../../../dev/testing/zone-fixtures';
+import {
+  buildDailyWindows,
+  buildRule,
+  buildRuleList,
+  parseJanuaryTime,
+} from '../../../../dev/testing/zone-fixtures';
 import {
   buildEndedInput,
   buildExtendedInput,
@@ -13,6 +19,11 @@ import {
 
 const validate = createFormValidator(meterFormSchema);
 const session = buildSession('11 14:00', '11 15:00');
+const meterRule = buildRule({ kind: 'meter', windows: buildDailyWindows([11], '08:00', '18:00') });
+const meterHours = {
+  zone: { ruleIds: ['meter'] },
+  ruleSet: parseRuleSet(buildRuleList([meterRule])),
+};
 
 test.each(['5', '10'])('a 10-minute lead is invalid with %s paid minutes', (minutes) => {
   expect(validate({ minutes, leadMinutes: 10 })).toEqual({
@@ -55,6 +66,27 @@ test.each([
   ['11 15:10', '2027-01-11T21:40:00.000Z'],
 ])('30 minutes added on %s end at %s', (time, expectedExpiry) => {
   expect(buildExtendedInput(session, 30, parseJanuaryTime(time)).expiresAt).toBe(expectedExpiry);
+});
+
+test('a stay from 5:30 PM to 7:30 PM at a meter that stops at 6 PM has 90 uncharged minutes', () => {
+  const times = {
+    startedAt: parseJanuaryTime('11 17:30'),
+    expiresAt: parseJanuaryTime('11 19:30'),
+  };
+
+  expect(buildSessionInput({ kind: 'meter', ...times, ...meterHours }).unchargedMinutes).toBe(90);
+});
+
+test('an extension adds its minutes after the meter stops to the uncharged ones', () => {
+  const earlySession = { ...session, unchargedMinutes: 5 };
+
+  const input = buildExtendedInput(earlySession, 200, parseJanuaryTime('11 14:50'), meterHours);
+
+  expect(input.unchargedMinutes).toBe(25);
+});
+
+test('the gap between an expiry and an extension is uncharged', () => {
+  expect(buildExtendedInput(session, 30, parseJanuaryTime('11 15:10')).unchargedMinutes).toBe(10);
 });
 
 test.each([

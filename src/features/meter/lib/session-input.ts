@@ -1,10 +1,12 @@
 import Joi from 'joi';
 
+import type { RuleSet } from '@/features/zones/lib/rule-set';
 import type { Zone } from '@/features/zones/lib/zone';
 import type { Point } from '@/lib/geometry';
 import { MINUTE_MS } from '@/lib/time-units';
 
 import type { MeterSession, MeterSessionInput } from '../api/use-meter-sessions';
+import { getChargedMs, type MeterHours } from './estimate-cost';
 
 const MAX_PAID_MINUTES = 24 * 60;
 
@@ -37,10 +39,13 @@ export function parsePaidMinutes(text: string): number | null {
 
 const toInstant = (epochMs: number) => new Date(epochMs).toISOString();
 
+const toMinutes = (durationMs: number) => Math.round(durationMs / MINUTE_MS);
+
 export interface SessionDraft {
   kind: MeterSession['kind'];
   vehicleId: string | null;
   zone: Zone | undefined;
+  ruleSet: RuleSet | undefined;
   /** Locates a car that is parked outside every zone. */
   position: Point | null;
   startedAt: number;
@@ -53,6 +58,7 @@ export function buildSessionInput(draft: SessionDraft): MeterSessionInput {
   const { kind, vehicleId, zone, startedAt, expiresAt, leadMinutes } = draft;
   const point = zone?.center ?? draft.position;
   const hasTimeForLead = (leadMinutes ?? 0) * MINUTE_MS < expiresAt - startedAt;
+  const chargedMs = getChargedMs({ startsAt: startedAt, endsAt: expiresAt }, draft);
   return {
     kind,
     vehicleId,
@@ -65,14 +71,17 @@ export function buildSessionInput(draft: SessionDraft): MeterSessionInput {
     expiresAt: toInstant(expiresAt),
     endedAt: null,
     reminderLeadMin: hasTimeForLead ? leadMinutes : null,
+    unchargedMinutes: toMinutes(expiresAt - startedAt - chargedMs),
   };
 }
 
 function selectInput(session: MeterSession): MeterSessionInput {
   const { kind, vehicleId, zoneId, zoneName, ratePerHour, lat, lng } = session;
-  const { startedAt, expiresAt, endedAt, reminderLeadMin } = session;
+  // A session that version 1.0 stored on the phone has no `unchargedMinutes`.
+  const { startedAt, expiresAt, endedAt, reminderLeadMin, unchargedMinutes = 0 } = session;
   const location = { zoneId, zoneName, ratePerHour, lat, lng };
-  return { kind, vehicleId, ...location, startedAt, expiresAt, endedAt, reminderLeadMin };
+  const times = { startedAt, expiresAt, endedAt, reminderLeadMin, unchargedMinutes };
+  return { kind, vehicleId, ...location, ...times };
 }
 
 export function getExpiry(startedAt: number, minutes: number): number {
@@ -84,10 +93,20 @@ export function getExtendedExpiry(session: MeterSession, minutes: number, now: n
   return getExpiry(Math.max(Date.parse(session.expiresAt), now), minutes);
 }
 
-export function buildExtendedInput(session: MeterSession, minutes: number, now: number) {
+export function buildExtendedInput(
+  session: MeterSession,
+  minutes: number,
+  now: number,
+  meterHours: MeterHours = {},
+): MeterSessionInput {
+  const input = selectInput(session);
+  const endsAt = getExtendedExpiry(session, minutes, now);
+  const chargedMs = getChargedMs({ startsAt: endsAt - minutes * MINUTE_MS, endsAt }, meterHours);
+  const addedMs = endsAt - Date.parse(session.expiresAt);
   return {
-    ...selectInput(session),
-    expiresAt: toInstant(getExtendedExpiry(session, minutes, now)),
+    ...input,
+    expiresAt: toInstant(endsAt),
+    unchargedMinutes: input.unchargedMinutes + toMinutes(addedMs - chargedMs),
   };
 }
 
