@@ -23,6 +23,7 @@ export function buildCity(nights = buildNights('2027-01-11', 15)): Schema<'CityR
     timeZone: 'America/Chicago',
     center: { lat: 43.0747, lng: -89.3842 },
     tiles: [],
+    tileOverhangs: {},
     dataVersion: '1',
     dataUpdatedAt: '2027-01-11T12:00:00Z',
     maxParkingHours: 48,

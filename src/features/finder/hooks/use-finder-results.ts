@@ -23,7 +23,7 @@ export function useFinderResults(
   const nearestTiles = useMemo(
     () =>
       city && origin
-        ? getTileExtents(city.tiles)
+        ? getTileExtents(city)
             .map(({ key, bounds }) => ({
               key,
               distanceMeters: getDistanceToBounds(origin, bounds),

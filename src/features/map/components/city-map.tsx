@@ -33,9 +33,7 @@ export function CityMap({ city }: { city: City }) {
   const { position } = useLocation();
   const [layer, setLayer] = useState<MapLayer>('parking');
   // A visitor who is still far away opens on the city, not on an empty map.
-  const startOrigin = useOrigins().find(({ point }) =>
-    isInCity(city.tiles, getBoundsAround(point, 0)),
-  );
+  const startOrigin = useOrigins().find(({ point }) => isInCity(city, getBoundsAround(point, 0)));
   const { mapRef, initialCamera, viewport, moveCamera, setBounds, setWidthDp } = useMapCamera(
     startOrigin ?? { kind: 'center', point: city.center },
   );

@@ -47,7 +47,7 @@ export function MapNotices({ city, content, onShowCity }: MapNoticesProps) {
           action={{ label: 'Retry', onPress: failedLoad.refetch }}
         />
       )}
-      {!isInCity(city.tiles, content.viewport.bounds) && (
+      {!isInCity(city, content.viewport.bounds) && (
         <Banner
           message="We have no parking data here."
           action={{ label: `Show ${city.name}`, onPress: onShowCity }}

@@ -16,8 +16,8 @@ export type MapContent = ReturnType<typeof useMapContent>;
 export function useMapContent(city: City, layer: MapLayer, viewport: Viewport) {
   const { items } = useAvailability();
   const { tileKeys, isPartial } = useMemo(
-    () => selectTileKeys(layer === 'chargers' ? [] : city.tiles, items, viewport),
-    [layer, city.tiles, items, viewport],
+    () => selectTileKeys(layer === 'chargers' ? { tiles: [] } : city, items, viewport),
+    [layer, city, items, viewport],
   );
   const { curbs, ...tileState } = useCurbs(tileKeys, viewport.outerBounds);
   const detailLevel = useMemo(() => selectDetailLevel(curbs, viewport), [curbs, viewport]);

@@ -1,5 +1,5 @@
 import type { AvailabilityItem } from '@/features/reports/lib/availability';
-import { getTileKeysInBounds } from '@/features/zones/lib/zone-tile';
+import { type CityTiles, getTileKeysInBounds } from '@/features/zones/lib/zone-tile';
 import { getTileKey } from '@/lib/geometry-tiles';
 
 import { MAX_TILE_VIEW_WIDTH_METERS } from './select-detail-level';
@@ -13,19 +13,19 @@ const MAX_CITY_VIEW_TILE_COUNT = 12;
  * are closed, and takes those nearest to its center. `isPartial` is true when it omits some.
  */
 export function selectTileKeys(
-  cityTileKeys: string[],
+  city: CityTiles,
   items: readonly AvailabilityItem[],
   viewport: Viewport,
 ): { tileKeys: string[]; isPartial: boolean } {
   if (viewport.widthMeters <= MAX_TILE_VIEW_WIDTH_METERS) {
-    return { tileKeys: getTileKeysInBounds(cityTileKeys, viewport.outerBounds), isPartial: false };
+    return { tileKeys: getTileKeysInBounds(city, viewport.outerBounds), isPartial: false };
   }
   const scoredCurbs = items.filter(
     ({ score, garageName }) => score !== null && garageName === null,
   );
   const nearestCurbs = selectNearestInView(scoredCurbs, (item) => item, viewport, Infinity);
   const tileKeys = [...new Set(nearestCurbs.map(getTileKey))].filter((key) =>
-    cityTileKeys.includes(key),
+    city.tiles.includes(key),
   );
   return {
     tileKeys: tileKeys.slice(0, MAX_CITY_VIEW_TILE_COUNT),

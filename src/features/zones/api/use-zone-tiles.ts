@@ -55,7 +55,7 @@ export function useZoneTiles(tileKeys: readonly string[]) {
 
 export function useTileKeysInBounds(bounds: Bounds | null): string[] {
   const { data: city } = useCity();
-  return city && bounds ? getTileKeysInBounds(city.tiles, bounds) : [];
+  return city && bounds ? getTileKeysInBounds(city, bounds) : [];
 }
 
 /** Looks for the tile of `zoneId` among those that were fetched after `minFetchedAt`. */

@@ -13,8 +13,14 @@ import { memoizeByReference } from '@/lib/memoize-by-reference';
 import { parseZone, type Zone, type ZoneFeature } from './zone';
 import { getZoneProfile, type ZoneProfile } from './zone-profile';
 
-/** A zone belongs to the tile of its midpoint, so its ends can reach into the next tile. */
-const TILE_OVERHANG_METERS = 300;
+/** For a city that version 1.0 cached, which has no `tileOverhangs`. */
+const DEFAULT_OVERHANG_METERS = 300;
+
+export interface CityTiles {
+  tiles: string[];
+  /** A zone belongs to the tile of its midpoint, so its ends can reach into the next tile. */
+  tileOverhangs?: Record<string, number>;
+}
 
 export interface ZoneGroup {
   profile: ZoneProfile;
@@ -43,27 +49,27 @@ export class ZoneTile {
 }
 
 /** Returns bounds that enclose the zones of a tile that has not been loaded. */
-function getTileExtent(tileKey: string): Bounds {
+function getTileExtent(tileKey: string, overhangMeters = DEFAULT_OVERHANG_METERS): Bounds {
   const bounds = getTileBounds(tileKey);
   const { widthMeters, heightMeters } = getBoundsSize(bounds);
   return getBoundsAround(
     getBoundsCenter(bounds),
-    widthMeters / 2 + TILE_OVERHANG_METERS,
-    heightMeters / 2 + TILE_OVERHANG_METERS,
+    widthMeters / 2 + overhangMeters,
+    heightMeters / 2 + overhangMeters,
   );
 }
 
 /** Returns each of the city's tile keys with the bounds that its zones can reach. */
-export const getTileExtents = memoizeByReference((tileKeys: string[]) =>
-  tileKeys.map((key) => ({ key, bounds: getTileExtent(key) })),
+export const getTileExtents = memoizeByReference(({ tiles, tileOverhangs }: CityTiles) =>
+  tiles.map((key) => ({ key, bounds: getTileExtent(key, tileOverhangs?.[key]) })),
 );
 
-export function getTileKeysInBounds(tileKeys: string[], bounds: Bounds): string[] {
-  return getTileExtents(tileKeys)
+export function getTileKeysInBounds(city: CityTiles, bounds: Bounds): string[] {
+  return getTileExtents(city)
     .filter((tile) => intersectsBounds(tile.bounds, bounds))
     .map(({ key }) => key);
 }
 
-export function isInCity(tileKeys: string[], bounds: Bounds): boolean {
-  return getTileKeysInBounds(tileKeys, bounds).length > 0;
+export function isInCity(city: CityTiles, bounds: Bounds): boolean {
+  return getTileKeysInBounds(city, bounds).length > 0;
 }
