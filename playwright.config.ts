@@ -37,8 +37,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'timings/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'timings', testDir: 'e2e/timings', timeout: 300_000 },
   ],
   webServer: [
     {

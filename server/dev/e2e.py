@@ -1,7 +1,9 @@
 """The entry point for browser tests: a fresh database, a settable clock and no scheduler."""
 
+import os
 import shutil
 from datetime import datetime
+from pathlib import Path
 
 import click
 from flask import request
@@ -23,12 +25,14 @@ DATABASE_URL = add_database_suffix(DevelopmentSettings().database_url, "e2e")
 # Runs on different databases can share a checkout.
 PHOTO_ROOT = INSTANCE_DIRECTORY / "e2e-photos" / str(make_url(DATABASE_URL).database)
 SNAPSHOT_PHOTO_DIRECTORY = PHOTO_ROOT / "seeded"
+# For the screen timings. The tests need the sample district, so FEED_SNAPSHOT_DIR is ignored.
+RECORDED_FEEDS = os.environ.get("E2E_FEED_SNAPSHOT_DIR")
 
 settings = DevelopmentSettings(
     database_url=DATABASE_URL,
     photo_directory=PHOTO_ROOT / "current",
     feed_source="sample",
-    feed_snapshot_dir=None,
+    feed_snapshot_dir=Path(RECORDED_FEEDS) if RECORDED_FEEDS else None,
 )
 clock = OffsetClock()
 app = create_development_app(settings, clock)
