@@ -73,10 +73,7 @@ test('a new time moves the reminders of that category only', async ({ page }) =>
   await openWithReminders(page);
 
   await getButton(page, 'Alternate side reminder time, 7:00 PM').click();
-  await getButton(page, 'Type the time').click();
-  const hourInput = page.getByRole('dialog').getByRole('textbox').first();
-  await hourInput.click();
-  await hourInput.fill('9');
+  await page.getByRole('radio', { name: '9 o’clock' }).click();
   await getButton(page, 'Done').click();
 
   await expect

@@ -29,6 +29,7 @@ const screenCases: ScreenCase[] = [
   { name: 'tickets', path: '/tickets', loadedText: 'Coolidge' },
   { name: 'ticket-unpaid', path: '/tickets', linkText: 'Coolidge', loadedText: 'Mark paid' },
   { name: 'ticket-form', path: '/ticket-form', loadedText: 'Outback' },
+  { name: 'calendar', path: '/ticket-form', linkText: 'Jan 25', loadedText: 'January 2027' },
   { name: 'vehicles', path: '/vehicles', loadedText: 'Area 3' },
   { name: 'vehicle-form', path: '/vehicle-form', loadedText: 'Nickname' },
   { name: 'permit-form', path: '/vehicles', linkText: 'Area 3', loadedText: 'Valid through' },
@@ -38,6 +39,12 @@ const screenCases: ScreenCase[] = [
   { name: 'premium-offer', path: '/premium', loadedText: 'Subscribe' },
   { name: 'settings', path: '/settings', loadedText: DRIVER_EMAIL },
   { name: 'notifications', path: '/settings/notifications', loadedText: 'Permits' },
+  {
+    name: 'notifications-time',
+    path: '/settings/notifications',
+    linkText: '7:00',
+    loadedText: ':55',
+  },
   { name: 'data-sources', path: '/settings/data-sources', loadedText: 'Updated' },
   { name: 'disclaimer', path: '/settings/disclaimer', loadedText: 'Check the signs' },
   {

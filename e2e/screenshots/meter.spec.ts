@@ -88,6 +88,10 @@ test('notification settings', async ({ page }) => {
   await expect(page.getByText(/^Reminders set through/)).toBeVisible();
   await captureScreen(page, 'notifications');
 
+  await page.getByRole('button', { name: 'Permits reminder time' }).click();
+  await captureScreen(page, 'notifications-time');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await setPushPermission(page, { canScheduleExactAlarms: false });
   await expect(page.getByText('Reminders may be late')).toBeVisible();
   await captureScreen(page, 'notifications-inexact');

@@ -35,6 +35,14 @@ test('tickets of a driver', async ({ page }) => {
   await captureScreen(page, 'ticket-photo');
 });
 
+test('calendar', async ({ page }) => {
+  await openApp(page, { path: '/ticket-form', email });
+  await getButton(page, 'Due date, Jan 25').click();
+  await captureScreen(page, 'calendar-days');
+  await getButton(page, 'January 2027').click();
+  await captureScreen(page, 'calendar-months');
+});
+
 test('ticket form, offline', async ({ page }) => {
   await openApp(page, { path: '/tickets', email });
   await getButton(page, 'Add ticket').click();
@@ -55,6 +63,7 @@ test('ticket form, offline', async ({ page }) => {
   await captureScreen(page, 'ticket-form-end');
   await getButton(page, 'Save ticket').click();
   await expect(page.getByText('Ticket saved')).toBeVisible();
+  await expect(page).toHaveURL('/tickets');
   await page.reload();
   await expect(page.getByText('Waiting to sync')).toBeVisible();
   await captureScreen(page, 'tickets-offline');

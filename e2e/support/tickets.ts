@@ -34,7 +34,7 @@ export async function fillVehicle(page: Page) {
 /** `day` must be in January 2027, the month that the picker opens on. */
 export async function pickJanuaryDate(page: Page, label: string, day: number) {
   await getButton(page, label).click();
-  await page.getByTestId(`react-native-paper-dates-day-2027-0-${day}`).click();
+  await page.getByRole('radio', { name: new RegExp(`January ${day}$`) }).click();
   await getButton(page, 'Done').click();
 }
 

@@ -1,53 +1,84 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-paper-dates';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { fromLocalDate, toLocalDate } from '@/lib/date-only';
+import { fromLocalDate } from '@/lib/date-only';
 import { formatDate } from '@/lib/format-date';
+import { useServices } from '@/services/services';
+import { spacing } from '@/theme/metrics';
 
+import { Calendar } from './calendar';
 import { Dialog } from './dialog';
-import {
-  PICKER_LOCALE,
-  PickerField,
-  type PickerDialogProps,
-  type PickerValueProps,
-} from './picker-field';
+import { Field, type FieldProps, useInputBoxStyles } from './field';
+import { Icon } from './icon';
+import { PressableScale } from './pressable-scale';
+import { Text } from './text';
 
-function DateDialog({ title, initialValue, onConfirm, onCancel }: PickerDialogProps) {
-  const [date, setDate] = useState(initialValue ? toLocalDate(initialValue) : undefined);
+/** The names match those of `TextField`, so `getFieldProps` binds either. */
+interface DateFieldProps extends FieldProps {
+  /** `YYYY-MM-DD`, or an empty string for no date. */
+  value: string;
+  onChangeText(value: string): void;
+  onBlur?(): void;
+}
+
+/** A field that shows a date and opens a calendar to change it. */
+export function DateField({ value, onChangeText, onBlur, ...fieldProps }: DateFieldProps) {
+  const boxStyles = useInputBoxStyles();
+  const { clock } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const [draftDate, setDraftDate] = useState(value);
+  const text = value ? formatDate(value, 'withYear') : 'Choose a date';
+
+  function openDialog() {
+    Keyboard.dismiss();
+    setDraftDate(value);
+    setIsOpen(true);
+  }
+
+  function closeDialog() {
+    setIsOpen(false);
+    onBlur?.();
+  }
+
+  function confirmDate() {
+    onChangeText(draftDate);
+    closeDialog();
+  }
+
   return (
-    <Dialog
-      title={title}
-      confirmLabel="Done"
-      onConfirm={date ? () => onConfirm(fromLocalDate(date)) : onCancel}
-      onCancel={onCancel}
-    >
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={PICKER_LOCALE}
-          startYear={2000}
-          endYear={2100}
-          date={date}
-          onChange={(selection) => setDate(selection.date)}
-        />
-      </View>
-    </Dialog>
+    <Field {...fieldProps}>
+      <PressableScale
+        aria-label={`${fieldProps.label}, ${text}`}
+        onPress={openDialog}
+        style={[boxStyles.box, !!fieldProps.error && boxStyles.invalid]}
+      >
+        <Text color={value ? 'text' : 'caption'} style={styles.value}>
+          {text}
+        </Text>
+        <Icon name="calendar-outline" size={18} color="caption" />
+      </PressableScale>
+      {isOpen && (
+        <Dialog
+          title={fieldProps.label}
+          confirmLabel="Done"
+          isWide
+          onConfirm={confirmDate}
+          onCancel={closeDialog}
+        >
+          <View style={styles.calendar}>
+            <Calendar
+              value={draftDate}
+              today={fromLocalDate(new Date(clock.now()))}
+              onChange={setDraftDate}
+            />
+          </View>
+        </Dialog>
+      )}
+    </Field>
   );
 }
 
-/** `value` is `YYYY-MM-DD`, or an empty string for no date. */
-export function DateField(props: PickerValueProps) {
-  return (
-    <PickerField
-      {...props}
-      icon="calendar-outline"
-      valueText={props.value && formatDate(props.value, 'withYear')}
-      placeholder="Choose a date"
-      PickerDialog={DateDialog}
-    />
-  );
-}
-
-// The calendar has no intrinsic height. This fits its header and six weeks.
-const styles = StyleSheet.create({ calendar: { height: 424, marginHorizontal: 4 } });
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: spacing.sm },
+  calendar: { width: '100%', maxWidth: 332, alignSelf: 'center', paddingTop: spacing.xs },
+});

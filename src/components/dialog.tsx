@@ -15,6 +15,8 @@ export interface DialogText {
 }
 
 interface DialogProps extends PropsWithChildren<DialogText> {
+  /** Leaves room for seven 44 dp columns on a 320 dp screen. */
+  isWide?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -26,6 +28,7 @@ export function Dialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isWide = false,
   onConfirm,
   onCancel,
   children,
@@ -48,7 +51,7 @@ export function Dialog({
           onPress={onCancel}
           style={StyleSheet.absoluteFill}
         />
-        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <View onAccessibilityEscape={onCancel} style={[styles.dialog, isWide && styles.wide]}>
           <ScrollView bounces={false}>
             <View style={styles.texts}>
               <Text variant="cardTitle" role="heading">
@@ -60,9 +63,8 @@ export function Dialog({
                 </Text>
               )}
             </View>
+            {children}
           </ScrollView>
-          {/* Outside the ScrollView, because the pickers have their own list and drag gestures. */}
-          {children}
           <View style={styles.actions}>
             <Button
               label={cancelLabel}
@@ -100,6 +102,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  wide: { width: '98%' },
   texts: { gap: spacing.sm, paddingTop: 20, paddingHorizontal: 20 },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm, padding: 20 },
   action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },

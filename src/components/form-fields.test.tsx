@@ -39,16 +39,37 @@ test('DateField returns an unchanged date as the same string', async () => {
 });
 
 test.each([
+  [['Next month'], 'Friday, April 2', '2027-04-02'],
+  [['Previous month'], 'Sunday, February 28', '2027-02-28'],
+  [['March 2027', 'Next year', '2028'], 'Friday, March 31', '2028-03-31'],
+])('DateField pages with %j and picks %s', async (buttonNames, dayName, expected) => {
+  const onChangeText = jest.fn();
+  await renderComponent(() => (
+    <DateField label="Due" value="2027-03-01" onChangeText={onChangeText} />
+  ));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Due, Mar 1, 2027' }));
+  buttonNames.forEach((name) => fireEvent.press(screen.getByRole('button', { name })));
+  fireEvent.press(screen.getByRole('radio', { name: dayName }));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onChangeText).toHaveBeenCalledWith(expected);
+});
+
+test.each([
   ['19:00', 'AM', '07:00'],
   ['12:30', 'AM', '00:30'],
   ['00:30', 'PM', '12:30'],
-])('TimeDialog changes %s with %s to %s', async (value, period, expected) => {
+  ['19:00', '12 o’clock', '12:00'],
+  ['07:00', '12 o’clock', '00:00'],
+  ['19:00', '45 minutes', '19:45'],
+])('TimeDialog changes %s with %s to %s', async (value, option, expected) => {
   const onConfirm = jest.fn();
   await renderComponent(() => (
     <TimeDialog title="Time" initialValue={value} onConfirm={onConfirm} onCancel={jest.fn()} />
   ));
 
-  fireEvent.press(screen.getByRole('button', { name: period }));
+  fireEvent.press(screen.getByRole('radio', { name: option }));
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onConfirm).toHaveBeenCalledWith(expected);

@@ -6,7 +6,6 @@ import { PaperProvider } from 'react-native-paper';
 
 import { useDevicePreferences } from '@/lib/device-preferences';
 
-import { paperSettings } from './paper-settings';
 import { createPaperTheme } from './paper-theme';
 import { themes } from './themes';
 import { ThemeContext } from './use-theme';
@@ -24,9 +23,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <PaperProvider theme={paperTheme} settings={paperSettings}>
-        {children}
-      </PaperProvider>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
     </ThemeContext>
   );
 }
