@@ -11,8 +11,6 @@ const EXPECTED_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
   /^WebSocket connection to/,
   /GL Driver Message/,
-  // Libraries request the native animation driver, which react-native-web lacks.
-  /^Animated: `useNativeDriver` is not supported/,
 ];
 
 function isUnexpectedMessage(message: ConsoleMessage): boolean {

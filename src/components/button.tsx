@@ -1,5 +1,4 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
 import type { ColorName } from '@/theme/palettes';
@@ -72,7 +71,7 @@ export function Button({
       </View>
       {isLoading && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.content]}>
-          <ActivityIndicator size={20} color={colors[color]} />
+          <ActivityIndicator color={colors[color]} />
         </View>
       )}
     </PressableScale>

@@ -1,16 +1,17 @@
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
 import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useCity } from '@/features/zones/api/use-city';
 import { createStyles } from '@/theme/create-styles';
+import { useTheme } from '@/theme/use-theme';
 
 import { CityMap } from '../components/city-map';
 
 export function MapScreen() {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { data: city, error, refetch } = useCity();
 
   if (city) {
@@ -25,7 +26,7 @@ export function MapScreen() {
   }
   return (
     <View style={styles.placeholder}>
-      <ActivityIndicator aria-label="Loading" />
+      <ActivityIndicator aria-label="Loading" color={colors.accent} />
       <Text variant="caption">Loading the map…</Text>
     </View>
   );

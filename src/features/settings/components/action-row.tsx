@@ -1,7 +1,8 @@
 import type { ComponentProps } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/list-row';
+import { useTheme } from '@/theme/use-theme';
 
 interface ActionRowProps extends ComponentProps<typeof ListRow> {
   isPending?: boolean;
@@ -9,11 +10,12 @@ interface ActionRowProps extends ComponentProps<typeof ListRow> {
 
 /** A row that runs an action in place, so it has no chevron. */
 export function ActionRow({ isPending = false, ...rowProps }: ActionRowProps) {
+  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
       isDisabled={isPending}
-      trailing={isPending ? <ActivityIndicator aria-label="Working" size={18} /> : null}
+      trailing={isPending ? <ActivityIndicator aria-label="Working" color={colors.accent} /> : null}
     />
   );
 }
