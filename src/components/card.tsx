@@ -1,11 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { createStyles } from '@/theme/create-styles';
 import type { Tone } from '@/theme/palettes';
 import { useTheme } from '@/theme/use-theme';
 
 import { PressableScale } from './pressable-scale';
+import { useFadeInStyle } from './use-fade-in-style';
 
 interface CardProps extends PropsWithChildren {
   onPress?(): void;
@@ -20,7 +22,8 @@ interface CardProps extends PropsWithChildren {
 export function Card({ onPress, stripe, isPadded = true, style, children, ...props }: CardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const cardStyle = [styles.card, isPadded && styles.padded, style];
+  const fadeInStyle = useFadeInStyle();
+  const cardStyle = [styles.card, isPadded && styles.padded, style, fadeInStyle];
   const content = (
     <>
       {stripe && <View style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
@@ -33,9 +36,9 @@ export function Card({ onPress, stripe, isPadded = true, style, children, ...pro
       {content}
     </PressableScale>
   ) : (
-    <View {...props} role={props['aria-label'] ? 'group' : undefined} style={cardStyle}>
+    <Animated.View {...props} role={props['aria-label'] ? 'group' : undefined} style={cardStyle}>
       {content}
-    </View>
+    </Animated.View>
   );
 }
 

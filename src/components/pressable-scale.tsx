@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ComponentProps } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -13,7 +14,7 @@ export interface PressableScaleProps extends Omit<
   PressableProps,
   'style' | 'onPressIn' | 'onPressOut'
 > {
-  style?: StyleProp<ViewStyle>;
+  style?: ComponentProps<typeof Animated.View>['style'];
 }
 
 /** A button that shrinks and dims while pressed. With reduced motion it only dims. */

@@ -1,18 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/metrics';
 
 import { useBottomClearance } from './use-bottom-clearance';
+import { useFadeInStyle } from './use-fade-in-style';
 
 const FAB_CLEARANCE = 72;
-
-const animations = css.create({
-  fadeIn: { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: 280 },
-});
 
 export interface ScreenFrameProps {
   /** Stays below the scrolling content and above the keyboard. */
@@ -36,7 +33,7 @@ export function ScreenFrame({ footer, fab, children }: PropsWithChildren<ScreenF
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
-  const isMotionReduced = useReducedMotion();
+  const fadeInStyle = useFadeInStyle();
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
@@ -47,7 +44,7 @@ export function ScreenFrame({ footer, fab, children }: PropsWithChildren<ScreenF
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <View style={styles.column}>
-        <Animated.View style={[styles.body, !isMotionReduced && animations.fadeIn]}>
+        <Animated.View style={[styles.body, fadeInStyle]}>
           {children}
           {!!fab && (
             <View style={[styles.fab, { bottom: spacing.lg + (footer ? 0 : bottomClearance) }]}>
