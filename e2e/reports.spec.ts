@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { callApi } from './support/api';
 import { expect, openApp, setOffline, setTime, test } from './support/app';
 import { getButton, waitForSheet } from './support/locators';
+import { waitForMapIdle } from './support/map';
 import {
   draftReport,
   getReportSheet,
@@ -160,3 +161,23 @@ test.describe('offline', () => {
     await expect(page.getByText('Missed while offline')).toBeVisible();
   });
 });
+
+const pinTapCases = [
+  { target: 'on a report pin', offsetDp: 0, expectedName: UNREPORTED_ZONE.name },
+  { target: 'just behind a report pin', offsetDp: 15, expectedName: UNREPORTED_ZONE.name },
+  { target: 'across from a report pin', offsetDp: -12, expectedName: UNREPORTED_ZONE.oppositeName },
+];
+
+for (const { target, offsetDp, expectedName } of pinTapCases) {
+  test(`a tap ${target} opens ${expectedName}`, async ({ page }) => {
+    await postReport(NEW_EMAIL, { status: 'full' });
+    await openApp(page, { position });
+    await waitForMapIdle(page, 50);
+    const pin = (await getButton(page, 'Report: Full').first().boundingBox())!;
+
+    // The street runs northeast, so an equal offset on both axes crosses it.
+    await page.mouse.click(pin.x + pin.width / 2 + offsetDp, pin.y + pin.height / 2 + offsetDp);
+
+    await expect(page.getByRole('heading', { name: expectedName })).toBeVisible();
+  });
+}

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { listSmallTouchTargets } from './touch-targets';
+
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const variants = [
@@ -14,8 +16,7 @@ export async function captureScreen(page: Page, name: string) {
   for (const { suffix, colorScheme, viewport } of variants) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await waitForRendering(page);
-    await page.screenshot({ path: `screenshots/${name}.${suffix}.png`, animations: 'disabled' });
+    await saveScreenshot(page, `${name}.${suffix}`);
   }
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const seriousViolations = violations
@@ -27,8 +28,14 @@ export async function captureScreen(page: Page, name: string) {
 /** Saves screenshots/<name>.large-text.png at 200% text size, which stays set on `page`. */
 export async function captureLargeText(page: Page, name: string) {
   await page.evaluate(() => window.evenside.setFontScale(2));
+  await saveScreenshot(page, `${name}.large-text`);
+}
+
+/** Fails on a touch target under 44 dp. */
+async function saveScreenshot(page: Page, fileName: string) {
   await waitForRendering(page);
-  await page.screenshot({ path: `screenshots/${name}.large-text.png`, animations: 'disabled' });
+  await page.screenshot({ path: `screenshots/${fileName}.png`, animations: 'disabled' });
+  expect.soft(await listSmallTouchTargets(page), `small touch targets of ${fileName}`).toEqual([]);
 }
 
 async function waitForRendering(page: Page) {

@@ -7,6 +7,7 @@ import type { ColorName } from '@/theme/palettes';
 interface IconMarkerProps {
   icon: IconName;
   color?: ColorName;
+  /** For a marker on a curb, where a 44 dp box would cover the opposite curb. */
   isSmall?: boolean;
   /** Fills the marker with the accent, for what the driver is looking for. */
   isProminent?: boolean;
