@@ -33,7 +33,13 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: chromiumPath,
-      args: ['--disable-gpu', '--disable-quic', '--enable-unsafe-swiftshader'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--enable-unsafe-swiftshader',
+        // Hinting rounds glyph widths, so text would wrap where it does not on a phone.
+        '--font-render-hinting=none',
+      ],
     },
   },
   projects: [

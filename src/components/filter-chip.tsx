@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 import { createStyles } from '@/theme/create-styles';
@@ -14,6 +14,7 @@ interface FilterChipProps {
   role?: 'radio' | 'checkbox';
   isDisabled?: boolean;
   onPress(): void;
+  onLayout?: ViewProps['onLayout'];
 }
 
 export function FilterChip({
@@ -23,6 +24,7 @@ export function FilterChip({
   role = 'checkbox',
   isDisabled,
   onPress,
+  onLayout,
 }: FilterChipProps) {
   const styles = useStyles();
   const isCompact = useIsCompactWidth();
@@ -34,6 +36,7 @@ export function FilterChip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}>
@@ -47,7 +50,12 @@ export function FilterChip({
 }
 
 const useStyles = createStyles(({ colors, tones, radii, sizes, spacing }) => ({
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

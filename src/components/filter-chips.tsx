@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
@@ -30,6 +31,17 @@ export function FilterChips<Value extends string | number | null>({
   onChange,
   isWrapping = false,
 }: FilterChipsProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const chipCenters = useRef(new Map<Value, number>());
+  const { width } = useWindowDimensions();
+
+  function selectOption(optionValue: Value) {
+    onChange(optionValue);
+    // Centering reveals a chip that the screen's edge cuts off, and its neighbors.
+    const center = spacing.lg + (chipCenters.current.get(optionValue) ?? 0);
+    scrollRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+  }
+
   const group = (
     <View
       role="radiogroup"
@@ -42,7 +54,10 @@ export function FilterChips<Value extends string | number | null>({
           {...chipProps}
           role="radio"
           isSelected={optionValue === value}
-          onPress={() => onChange(optionValue)}
+          onPress={() => selectOption(optionValue)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            chipCenters.current.set(optionValue, layout.x + layout.width / 2)
+          }
         />
       ))}
     </View>
@@ -52,6 +67,7 @@ export function FilterChips<Value extends string | number | null>({
     group
   ) : (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       // iOS ignores a tap on the status bar when two scroll views accept it.

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/icon';
-import { sizes } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 import { ParkTabItem } from './park-tab-item';
 import type { TabParamList } from './routes';
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   tabs: {
     flexDirection: 'row',
     height: sizes.tabBarHeight + sizes.tabBarOverhang,
+    paddingHorizontal: spacing.xs,
     pointerEvents: 'box-none',
   },
 });

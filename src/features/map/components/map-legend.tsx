@@ -46,7 +46,7 @@ export function MapLegend({ layer }: { layer: keyof typeof LABELS }) {
   }
 
   return (
-    <Row role="group" aria-label="Legend" justify="space-around" isWrapping style={styles.legend}>
+    <View role="group" aria-label="Legend" style={styles.legend}>
       {LABELS[layer].map(([state, label]) => (
         <Row key={state} style={styles.entry}>
           {renderSwatch(state)}
@@ -54,12 +54,19 @@ export function MapLegend({ layer }: { layer: keyof typeof LABELS }) {
         </Row>
       ))}
       {layer === 'heatmap' && <Text {...textProps}>Blank: no reports</Text>}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  legend: { paddingHorizontal: spacing.xs, paddingVertical: 10, columnGap: 0, rowGap: 2 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    rowGap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 10,
+  },
   entry: { gap: 3 },
   line: { width: 9, height: 4, borderRadius: radii.pill },
   disc: { width: 11, height: 11, borderRadius: radii.pill },

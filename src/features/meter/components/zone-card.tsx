@@ -6,6 +6,7 @@ import { SkeletonList } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { formatRate, formatZoneSide } from '@/features/zones/lib/describe-zone';
 import { joinDetails } from '@/lib/text';
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 import { useIsLargeText } from '@/lib/use-is-large-text';
 
 import type { ZoneChoice } from '../hooks/use-zone-choice';
@@ -24,6 +25,7 @@ function describeChoice({ zone, isSuggested, error }: ZoneChoice): string {
 export function ZoneCard({ choice }: { choice: ZoneChoice }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactWidth();
   const actionLabel = (
     <Text variant="label" weight="semibold" color="accent">
       {choice.zone ? 'Change' : 'Choose'}
@@ -36,7 +38,7 @@ export function ZoneCard({ choice }: { choice: ZoneChoice }) {
       ) : (
         <ListGroup>
           <ListRow
-            icon="location"
+            icon={isCompact ? undefined : 'location'}
             title={choice.zone?.name ?? 'No block chosen'}
             subtitle={describeChoice(choice)}
             onPress={() => setIsPickerOpen(true)}

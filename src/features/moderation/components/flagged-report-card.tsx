@@ -5,6 +5,7 @@ import { Card } from '@/components/card';
 import { Row } from '@/components/row';
 import { StatusChip } from '@/components/status-chip';
 import { Text } from '@/components/text';
+import { TileGrid } from '@/components/tile-grid';
 import { REPORT_STATUSES } from '@/features/reports/lib/report';
 import { formatCount } from '@/lib/format-number';
 import { formatAge } from '@/lib/format-time';
@@ -50,7 +51,7 @@ export function FlaggedReportCard({ report }: { report: FlaggedReport }) {
         {isPending && <SyncBadge sync={{ status: 'pending' }} />}
       </Row>
       {history && <Text variant="caption">{history}</Text>}
-      <Row isWrapping>
+      <TileGrid>
         {(needsReview || hidden) && (
           <Button
             variant="outlined"
@@ -58,7 +59,6 @@ export function FlaggedReportCard({ report }: { report: FlaggedReport }) {
             label={hidden ? 'Restore' : 'Clear flags'}
             isDisabled={isPending}
             onPress={() => moderateReport(id, 'restore')}
-            style={styles.action}
           />
         )}
         {(needsReview || !hidden) && (
@@ -68,15 +68,13 @@ export function FlaggedReportCard({ report }: { report: FlaggedReport }) {
             label={hidden ? 'Keep hidden' : 'Hide'}
             isDisabled={isPending}
             onPress={() => moderateReport(id, 'hide')}
-            style={styles.action}
           />
         )}
-      </Row>
+      </TileGrid>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   note: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.input },
-  action: { flexGrow: 1, minWidth: '45%' },
 }));

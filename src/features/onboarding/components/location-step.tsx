@@ -24,6 +24,7 @@ export function LocationStep({ onContinue }: { onContinue(): void }) {
     <StepLayout
       stepNumber={2}
       illustration={<StreetIllustration hasLocationDot />}
+      minIllustratedHeight={620}
       title="See the rules right where you are."
       message="Evenside uses your location only while the app is open. Without it, the map starts at your home, your work or the city center."
       actions={

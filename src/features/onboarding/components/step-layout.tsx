@@ -8,12 +8,12 @@ import { Text } from '@/components/text';
 import { createStyles } from '@/theme/create-styles';
 
 const STEP_NUMBERS = [1, 2, 3];
-/** In a shorter window the illustration would push the text out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface StepLayoutProps extends PropsWithChildren {
   stepNumber: number;
   illustration: ReactNode;
+  /** In a shorter window `illustration` would push the text out of view, so it is omitted. */
+  minIllustratedHeight?: number;
   title: string;
   message: string;
   actions: ReactNode;
@@ -22,6 +22,7 @@ interface StepLayoutProps extends PropsWithChildren {
 export function StepLayout({
   stepNumber,
   illustration,
+  minIllustratedHeight = 700,
   title,
   message,
   actions,
@@ -47,7 +48,7 @@ export function StepLayout({
           ))}
         </Row>
       </Row>
-      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && illustration}
+      {height / fontScale >= minIllustratedHeight && illustration}
       <View style={styles.texts}>
         <Text variant="display" role="heading">
           {title}

@@ -33,8 +33,8 @@ export function CategorySettings({ timeLabel, ...switchProps }: CategoryDescript
     <View>
       <ReminderSwitch {...switchProps} />
       {enabled && timeLabel && (
-        <Row style={[styles.timeRow, !isLargeText && styles.indented]}>
-          <Text variant="caption" style={styles.timeLabel}>
+        <Row isWrapping style={[styles.timeRow, !isLargeText && styles.indented]}>
+          <Text variant="caption" style={isLargeText ? styles.stackedTimeLabel : styles.timeLabel}>
             {timeLabel}
           </Text>
           <Button
@@ -65,4 +65,5 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   indented: { marginLeft: ICON_WIDTH + spacing.md },
   timeLabel: { flex: 1 },
+  stackedTimeLabel: { width: '100%' },
 }));

@@ -8,6 +8,7 @@ import { ItemLayout } from '@/components/item-layout';
 import { Text } from '@/components/text';
 import { PinPicker } from '@/features/map/components/pin-picker';
 import { formatZoneLocation } from '@/features/zones/lib/describe-zone';
+import { useIsCompactWidth } from '@/lib/use-is-compact-width';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/use-theme';
 
@@ -36,6 +37,7 @@ interface ReportLocationCardProps {
 export function ReportLocationCard({ location, hasError }: ReportLocationCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompactWidth();
   const mapGesture = useMemo(() => Gesture.Native().disallowInterruption(true), []);
   const { zone, alternativeZone, pinPoint } = location;
   const { title, detail } = describeLocation(location);
@@ -59,7 +61,7 @@ export function ReportLocationCard({ location, hasError }: ReportLocationCardPro
         </GestureDetector>
       )}
       <ItemLayout
-        leading={<IconTile icon="location" tone={hasError ? 'danger' : 'accent'} />}
+        leading={!isCompact && <IconTile icon="location" tone={hasError ? 'danger' : 'accent'} />}
         trailing={
           alternativeZone && (
             <InlineAction

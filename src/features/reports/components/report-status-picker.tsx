@@ -52,10 +52,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   option: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
-    minHeight: 84,
-    padding: spacing.xs,
+    paddingVertical: spacing.md,
     borderRadius: radii.md,
     borderWidth: 2,
     borderColor: colors.input,
