@@ -39,7 +39,7 @@ test('a due date before the issue date shows an error', async ({ page }) => {
 
   await expect(page.getByText('The due date can’t be before the issue date.')).toBeVisible();
   await getButton(page, 'Save ticket').click();
-  await expect(page.getByText('Fix the fields marked in red to save.')).toBeVisible();
+  await expect(page.getByText('Fix the marked fields to save.')).toBeVisible();
   expect(await listItems('/tickets', NEW_EMAIL)).toEqual([]);
 });
 
@@ -188,4 +188,14 @@ test('a double tap zooms the photo', async ({ page }) => {
   await image.dblclick();
 
   await expect.poll(async () => (await image.boundingBox())?.width).toBe(895);
+});
+
+test('choosing a filter at the edge of the screen scrolls it into view', async ({ page }) => {
+  await openApp(page, { path: '/tickets', email: DRIVER_EMAIL });
+  const chip = page.getByRole('radio', { name: 'Dismissed' });
+
+  // A real click would make Playwright scroll first.
+  await chip.dispatchEvent('click');
+
+  await expect(chip).toBeInViewport({ ratio: 1 });
 });

@@ -37,7 +37,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
     gap: 2,
-    minHeight: 72,
     padding: spacing.md,
     borderRadius: radii.md,
     borderWidth: 1,

@@ -23,7 +23,9 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action, style }: BannerProps) {
   const styles = useStyles();
-  const { fill, border } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  // A gray tint is indistinguishable from the light background.
+  const backgroundColor = tone === 'neutral' ? colors.card : tones[tone].fill;
   const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   const actionButton = action && (
@@ -33,7 +35,7 @@ export function Banner({ message, title, tone = 'info', icon, action, style }: B
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: fill, borderColor: border }, style]}
+      style={[styles.banner, { backgroundColor, borderColor: tones[tone].border }, style]}
     >
       <Icon name={icon ?? toneIcons[tone]} size={18} color={tone} />
       <View style={styles.texts}>

@@ -15,7 +15,7 @@ export function SaveFooter({ label, form }: SaveFooterProps) {
     <>
       {hasErrors && (
         <Text variant="caption" color="danger" align="center">
-          Fix the fields marked in red to save.
+          Fix the marked fields to save.
         </Text>
       )}
       <Button label={label} isLoading={form.isSubmitting} onPress={form.submitForm} />

@@ -70,12 +70,12 @@ export function ChargerDetails({ charger }: { charger: Charger }) {
 
       <SectionLabel>Station</SectionLabel>
       <ListGroup>
-        <ListRow icon="time-outline" title="Hours" subtitle={charger.hours ?? NOT_LISTED} />
-        <ListRow icon="card-outline" title="Price" subtitle={charger.pricing ?? NOT_LISTED} />
-        <ListRow icon="globe-outline" title="Network" subtitle={charger.network ?? NOT_LISTED} />
+        <ListRow icon="time" title="Hours" subtitle={charger.hours ?? NOT_LISTED} />
+        <ListRow icon="card" title="Price" subtitle={charger.pricing ?? NOT_LISTED} />
+        <ListRow icon="globe" title="Network" subtitle={charger.network ?? NOT_LISTED} />
         {!!phone && (
           <ListRow
-            icon="call-outline"
+            icon="call"
             title="Call"
             subtitle={phone}
             onPress={() => openLink(getPhoneUrl(phone))}

@@ -43,7 +43,7 @@ export function PremiumScreen() {
       ) : (
         <PremiumHero
           title="Get the full picture"
-          message="No ads, your whole history, and city alerts first."
+          message="No ads, full history and faster alerts."
         />
       )}
       <ListGroup>

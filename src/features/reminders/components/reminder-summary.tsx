@@ -42,7 +42,7 @@ export function ReminderSummary() {
       tone="success"
       icon="alarm"
       title={`Reminders set through ${formatDate(fromLocalDate(new Date(record.setThrough)))}`}
-      message="They work offline. Opening the app adds more."
+      message="They work offline, and renew each time you open the app."
     />
   );
 }

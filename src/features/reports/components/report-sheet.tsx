@@ -44,7 +44,7 @@ export function ReportSheet({ onClose, ...options }: ReportSheetProps) {
       <TextField
         {...getFieldProps(form, 'note')}
         label="Note (optional)"
-        placeholder="Two by the corner"
+        placeholder="Add a tip for other drivers"
         characterLimit={MAX_NOTE_LENGTH}
         returnKeyType="done"
       />

@@ -25,8 +25,10 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const photo = photos[index];
   if (!photo) return null;
 
+  const title = photos.length > 1 ? `Photo ${index + 1} of ${photos.length}` : 'Photo';
+
   return (
-    <FullScreenModal title={`Photo ${index + 1} of ${photos.length}`} onClose={onClose}>
+    <FullScreenModal title={title} onClose={onClose}>
       <ZoomableView key={photo.id} onSwipe={(step) => setRequestedIndex(index + step)}>
         {/* The cached thumbnail shows until the full image arrives, which offline it may not. */}
         {'url' in photo && <PhotoImage photo={photo} size="thumbnail" contentFit="contain" />}

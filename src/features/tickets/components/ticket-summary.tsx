@@ -8,7 +8,6 @@ import { TileGrid } from '@/components/tile-grid';
 import { useVehicles } from '@/features/vehicles/api/use-vehicles';
 import { formatDate } from '@/lib/format-date';
 import { formatMoney } from '@/lib/format-number';
-import { joinDetails } from '@/lib/text';
 import { SyncBadge } from '@/sync/components/sync-badge';
 import type { Synced } from '@/sync/overlay-writes';
 
@@ -33,8 +32,13 @@ export function TicketSummary({ ticket, today }: { ticket: Synced<Ticket>; today
       </View>
       <View>
         <Text variant="small" color="secondary">
-          {joinDetails(ticket.location, vehicle && `${vehicle.nickname} (${vehicle.plate})`)}
+          {ticket.location}
         </Text>
+        {vehicle && (
+          <Text variant="small" color="secondary">
+            {vehicle.nickname} · {vehicle.plate}
+          </Text>
+        )}
         {/* Selectable, because the city's payment site asks for the number. */}
         <Text variant="small" color="caption" selectable>
           Ticket no. {ticket.number}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { useNavigateBack } from '@/components/use-navigate-back';
+import { applyOpacity } from '@/theme/color';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
 
 import { SHEET_OVERLAP, ZONE_MAP_HEIGHT } from './zone-map';
 
@@ -27,6 +30,7 @@ export function ZoneDetailLayout({
   children,
 }: ZoneDetailLayoutProps) {
   const styles = useStyles();
+  const { land } = useTheme().map;
   const insets = useSafeAreaInsets();
   const navigateBack = useNavigateBack();
   const [isMapHidden, setIsMapHidden] = useState(false);
@@ -41,6 +45,12 @@ export function ZoneDetailLayout({
         }
       >
         {map}
+        {/* Keeps the status bar legible over the curb lines. */}
+        <LinearGradient
+          colors={[land, applyOpacity(land, 0)]}
+          locations={[0.4, 1]}
+          style={[styles.scrim, { height: insets.top + spacing.lg }]}
+        />
         <Row justify="space-between" style={[styles.buttons, { top: insets.top + spacing.sm }]}>
           <IconButton icon="chevron-back" label="Back" variant="floating" onPress={navigateBack} />
           {action}
@@ -59,6 +69,7 @@ export function ZoneDetailLayout({
 
 const useStyles = createStyles(({ colors, radii, sizes }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   buttons: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
   sheet: {
     marginTop: -SHEET_OVERLAP,

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { type ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { ItemLayout } from '@/components/item-layout';
 import { Text } from '@/components/text';
@@ -53,13 +53,15 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
       action={<FavoriteButton zone={zone} />}
       footer={<ZoneActions zone={zone} isClosed={isClosed} onSelectZone={selectZone} />}
     >
-      <ItemLayout
-        align="flex-start"
-        trailing={<AvailabilityChip zoneId={zone.id} isClosed={isClosed} />}
-      >
-        <Text variant="cardTitle" role="heading">
-          {zone.name}
-        </Text>
+      <View>
+        <ItemLayout
+          align="flex-start"
+          trailing={<AvailabilityChip zoneId={zone.id} isClosed={isClosed} />}
+        >
+          <Text variant="cardTitle" role="heading">
+            {zone.name}
+          </Text>
+        </ItemLayout>
         <Text variant="caption">
           {joinDetails(
             formatZoneLocation(zone),
@@ -67,7 +69,7 @@ export function ZoneDetail({ zone, city, context, onSelectZone }: ZoneDetailProp
           )}
         </Text>
         {zone.kind === 'garage' && <GarageCountAge zoneId={zone.id} now={context.now} />}
-      </ItemLayout>
+      </View>
       <DeadlineSummary zone={zone} deadline={deadline} context={context} />
       <DataStatusBanner zones={{ zoneIds: [zone.id] }} />
       {!zone.isRetired && !isAlwaysClosed && (

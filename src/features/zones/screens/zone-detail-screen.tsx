@@ -1,17 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ApiError } from '@/api/api-error';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Screen } from '@/components/screen';
-import { Skeleton } from '@/components/skeleton';
 import type { StackScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme/metrics';
 
 import { useCity } from '../api/use-city';
 import { useCityDataStatus } from '../api/use-city-data-status';
 import { useZone } from '../api/use-zone';
 import { ZoneDetail } from '../components/zone-detail';
+import { ZoneSkeleton } from '../components/zone-skeleton';
 import { useDeadlineContext } from '../hooks/use-deadline-context';
 
 export function ZoneDetailScreen({ route, navigation }: StackScreenProps<'ZoneDetail'>) {
@@ -59,18 +56,8 @@ export function ZoneDetailScreen({ route, navigation }: StackScreenProps<'ZoneDe
         <ErrorState title="Couldn’t load this block" error={zoneError} onRetry={refetchZone} />
       );
     }
-    return (
-      <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-        <Skeleton height={160} radius={16} />
-        <Skeleton width="60%" height={24} />
-        <Skeleton width="80%" height={40} />
-        <Skeleton height={12} />
-        <Skeleton height={180} radius={16} />
-      </View>
-    );
+    return <ZoneSkeleton />;
   }
 
   return <Screen title="Parking rules">{renderPlaceholder()}</Screen>;
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });
