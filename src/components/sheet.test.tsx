@@ -5,6 +5,7 @@ import { BackHandler } from 'react-native';
 import { renderComponent } from '../../dev/testing/render-component';
 import { Button } from './button';
 import { Sheet } from './sheet';
+import { Text } from './text';
 
 async function renderOpenSheet() {
   const onClose = jest.fn();
@@ -46,4 +47,19 @@ test('an open sheet hides the screen beneath it from screen readers', async () =
 
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   expect(screen.getByText('Open', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a closing sheet keeps its content when the parent resets its state', async () => {
+  await renderComponent(function Subject() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <Sheet isOpen={isOpen} title="Report" onClose={() => setIsOpen(false)}>
+        <Text>{isOpen ? 'Draft' : 'Cleared'}</Text>
+      </Sheet>
+    );
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Draft')).toBeOnTheScreen();
 });

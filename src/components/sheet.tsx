@@ -6,8 +6,9 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useContext } from 'react';
+import { memo, type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/create-styles';
@@ -19,6 +20,8 @@ import { Text } from './text';
 import { useSheetModal } from './use-sheet-modal';
 
 const MAX_HEIGHT_RATIO = 0.92;
+// The default spring on iOS comes to rest long after the sheet is out of sight.
+const SLIDE_TIMING = { duration: 300, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -53,6 +56,14 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
+/** Keeps the last open content during the exit animation, while the parent resets its state. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: PropsWithChildren<{ isOpen: boolean }>) {
+    return children;
+  },
+  (_, nextProps) => !nextProps.isOpen,
+);
+
 /** A modal bottom sheet. Its children unmount while it is hidden, so keep drafts in the parent. */
 export function Sheet({ isOpen, onClose, title, subtitle, footer, children }: SheetProps) {
   const styles = useStyles();
@@ -68,6 +79,7 @@ export function Sheet({ isOpen, onClose, title, subtitle, footer, children }: Sh
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      animationConfigs={SLIDE_TIMING}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
@@ -96,8 +108,10 @@ export function Sheet({ isOpen, onClose, title, subtitle, footer, children }: Sh
           {/* The sheet renders in a portal above the navigator. */}
           <NavigationContext value={navigation}>
             <IsInSheetContext value>
-              {children}
-              {!!footer && <View style={styles.footer}>{footer}</View>}
+              <RetainedContent isOpen={isOpen}>
+                {children}
+                {!!footer && <View style={styles.footer}>{footer}</View>}
+              </RetainedContent>
             </IsInSheetContext>
           </NavigationContext>
         </View>
