@@ -6,18 +6,18 @@ import { API_URL } from './environment';
 
 export { expect };
 
-const EXPECTED_MESSAGE_PATTERNS = [
-  // Chromium reports each failed request or socket, and its software WebGL renderer's stalls.
-  /^Failed to load resource/,
-  /^WebSocket connection to/,
-  /GL Driver Message/,
-];
+/** Chromium itself logs each failed API request or socket, and its software renderer's stalls. */
+function isChromiumNotice(message: ConsoleMessage): boolean {
+  const text = message.text();
+  return (
+    (text.startsWith('Failed to load resource') && message.location().url.startsWith(API_URL)) ||
+    text.startsWith(`WebSocket connection to 'ws://${new URL(API_URL).host}`) ||
+    text.includes('GPU stall due to ReadPixels')
+  );
+}
 
 function isUnexpectedMessage(message: ConsoleMessage): boolean {
-  return (
-    ['warning', 'error'].includes(message.type()) &&
-    !EXPECTED_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()))
-  );
+  return ['warning', 'error'].includes(message.type()) && !isChromiumNotice(message);
 }
 
 /** Every test starts from the seeded sample district on Monday 2027-01-11 at 14:14 in Madison. */
