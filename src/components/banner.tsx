@@ -25,7 +25,8 @@ export function Banner({ message, title, tone = 'info', icon, action, style }: B
   const styles = useStyles();
   const { colors, tones } = useTheme();
   // A gray tint is indistinguishable from the light background.
-  const backgroundColor = tone === 'neutral' ? colors.card : tones[tone].fill;
+  const { fill, border } =
+    tone === 'neutral' ? { fill: colors.card, border: colors.border } : tones[tone];
   const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   const actionButton = action && (
@@ -35,7 +36,7 @@ export function Banner({ message, title, tone = 'info', icon, action, style }: B
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor, borderColor: tones[tone].border }, style]}
+      style={[styles.banner, { backgroundColor: fill, borderColor: border }, style]}
     >
       <Icon name={icon ?? toneIcons[tone]} size={18} color={tone} />
       <View style={styles.texts}>

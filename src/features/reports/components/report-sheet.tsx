@@ -44,7 +44,7 @@ export function ReportSheet({ onClose, ...options }: ReportSheetProps) {
       <TextField
         {...getFieldProps(form, 'note')}
         label="Note (optional)"
-        placeholder="Add a tip for other drivers"
+        placeholder="A tip for others"
         characterLimit={MAX_NOTE_LENGTH}
         returnKeyType="done"
       />
