@@ -194,7 +194,8 @@ test('choosing a filter at the edge of the screen scrolls it into view', async (
   await openApp(page, { path: '/tickets', email: DRIVER_EMAIL });
   const chip = page.getByRole('radio', { name: 'Dismissed' });
 
-  // A real click would make Playwright scroll first.
+  // `click` would scroll the chip into view first. The trial waits for a stable layout.
+  await page.getByRole('radio', { name: 'All' }).click({ trial: true });
   await chip.dispatchEvent('click');
 
   await expect(chip).toBeInViewport({ ratio: 1 });
