@@ -40,6 +40,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
+      '@react-native-vector-icons/ionicons',
       'expo-background-task',
       'expo-localization',
       [

@@ -1,5 +1,6 @@
 import './airplane-mode';
 import '@expo/metro-runtime';
+import './icon-font';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

@@ -1,10 +1,12 @@
-/** Exports the production bundles for Android and iOS, and fails if one holds development code. */
+/** Exports the production bundles for Android and iOS, and fails if one holds unneeded code. */
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_SOURCE = /^\/?dev\/|node_modules\/(maplibre-gl|react-native-web)\//;
+// react-native-paper bundles a 1.3 MB Material icon font whenever a package that has it is installed.
+const MATERIAL_ICON_SOURCE = /(MaterialCommunityIcons|MaterialDesignIcons)\.ttf$/;
 
 // React Native ships no Hermes compiler for Linux on Arm.
 const bytecodeOptions =
@@ -24,9 +26,11 @@ for (const platform of PLATFORMS) {
   }
   const sourceMapPath = path.join(directory, sourceMapName);
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
-  if (developmentSources.length > 0) {
-    throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
+  const unneededSources = sources.filter(
+    (source) => DEVELOPMENT_SOURCE.test(source) || MATERIAL_ICON_SOURCE.test(source),
+  );
+  if (unneededSources.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${unneededSources.join(', ')}`);
   }
   const megabytes = statSync(sourceMapPath.replace(/\.map$/, '')).size / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none from dev/`);
