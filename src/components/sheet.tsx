@@ -70,11 +70,12 @@ export function Sheet({ isOpen, onClose, title, subtitle, footer, children }: Sh
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const navigation = useContext(NavigationContext);
-  const { modalRef, handleDismiss } = useSheetModal(isOpen, onClose);
+  const { modalRef, handleChange, handleDismiss } = useSheetModal(isOpen, onClose);
 
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole={null}

@@ -13,15 +13,16 @@ import { useIsScreenFocused } from './use-is-screen-focused';
  */
 export function useSheetModal(isOpen: boolean, onClose: () => void) {
   const modalRef = useRef<BottomSheetModal>(null);
-  const statusRef = useRef<'hidden' | 'presented' | 'dismissing'>('hidden');
-  const [dismissCount, setDismissCount] = useState(0);
+  const statusRef = useRef<'hidden' | 'opening' | 'presented' | 'dismissing'>('hidden');
+  const [transitionCount, setTransitionCount] = useState(0);
   const isVisible = useIsScreenFocused() && isOpen;
   useHideCoveredContent(isVisible);
 
-  // `dismissCount` reruns this effect for a sheet that was reopened during its exit animation.
+  // The library loses a `dismiss` or `present` that arrives during the opposite transition, so this
+  // effect waits, and `transitionCount` reruns it.
   useEffect(() => {
     if (isVisible && statusRef.current === 'hidden') {
-      statusRef.current = 'presented';
+      statusRef.current = 'opening';
       Keyboard.dismiss();
       modalRef.current?.present();
     } else if (!isVisible && statusRef.current === 'presented') {
@@ -29,18 +30,25 @@ export function useSheetModal(isOpen: boolean, onClose: () => void) {
       Keyboard.dismiss();
       modalRef.current?.dismiss();
     }
-  }, [isVisible, dismissCount]);
+  }, [isVisible, transitionCount]);
 
   useBackHandler(isVisible, onClose);
 
+  function handleChange(index: number) {
+    if (index >= 0 && statusRef.current === 'opening') {
+      statusRef.current = 'presented';
+      setTransitionCount((count) => count + 1);
+    }
+  }
+
   function handleDismiss() {
-    const isUserDismissal = statusRef.current === 'presented';
+    const isUserDismissal = statusRef.current === 'opening' || statusRef.current === 'presented';
     statusRef.current = 'hidden';
     if (isUserDismissal) {
       onClose();
     }
-    setDismissCount((count) => count + 1);
+    setTransitionCount((count) => count + 1);
   }
 
-  return { modalRef, handleDismiss };
+  return { modalRef, handleChange, handleDismiss };
 }
