@@ -18,6 +18,8 @@ RUNNING_STATES = ("active", "reminded")
 class MeterSession(OwnedRecord):
     __tablename__ = "meter_sessions"
     __table_args__ = (
+        # The orders of the list and of History.
+        Index(None, "user_id", "id"),
         Index(None, "user_id", "started_at"),
         Index(
             "uq_meter_sessions_running_slot_id",
