@@ -45,6 +45,8 @@ class City(BaseModel):
     parking_holidays: tuple[Holiday, ...]
     alternate_side: AlternateSidePolicy
     tickets: TicketPolicy
+    # By feed name, the page that the app links to where the feed's own URL returns raw data.
+    source_pages: dict[str, str] = {}
 
     @property
     def government_name(self) -> str:

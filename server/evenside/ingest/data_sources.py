@@ -14,7 +14,7 @@ def list_data_sources(context: Context) -> list[DataSource]:
             name=feed.name,
             title=feed.title,
             publisher=feed.publisher,
-            url=feed.url,
+            url=context.city.source_pages.get(feed.name, feed.url),
             last_success_at=success_times.get(feed.name),
         )
         for feed in list_feeds(context.city)

@@ -163,3 +163,9 @@ def test_city_names_each_source_with_its_last_fetch(client):
         "url": "https://maps.cityofmadison.com/arcgis/rest/services/Public/OPEN_DATA_ENGR/MapServer/1",
         "lastSuccessAt": "2027-01-11T20:14:00Z",
     }
+
+
+def test_source_with_raw_data_links_to_a_readable_page(client):
+    urls = {source["name"]: source["url"] for source in client.get("/city").json["sources"]}
+
+    assert urls["chargers"] == "https://afdc.energy.gov/stations"
