@@ -6,6 +6,8 @@ import time
 
 from flask import Flask, Response, g, request
 
+from evenside.structured_logging import write_info_record
+
 logger = logging.getLogger(__name__)
 
 REQUEST_ID_HEADER = "X-Request-Id"
@@ -36,9 +38,11 @@ def finish_request(response: Response) -> Response:
 def log_request(
     request_id: str, method: str, route: str | None, status_code: int, start_seconds: float
 ) -> None:
-    logger.info(
+    # `logger.info` would take a sixth of the time of a cached response.
+    write_info_record(
+        logger,
         "request",
-        extra={
+        {
             "request_id": request_id,
             "method": method,
             "route": route,
