@@ -16,7 +16,6 @@ from sqlalchemy import (
     Text,
     bindparam,
     case,
-    exists,
     extract,
     func,
     or_,
@@ -74,11 +73,13 @@ SESSIONS_QUERY = (
     .order_by(MeterSession.started_at.desc(), MeterSession.id.desc())
     .limit(bindparam("row_count"))
 )
+# For EXISTS, the planner expects an early match and scans the rows of all users.
+FIRST_START = select(func.min(MeterSession.started_at)).where(MeterSession.user_id == USER_ID)
+FIRST_PAYMENT = select(func.min(Ticket.paid_on)).where(Ticket.user_id == USER_ID)
 HAS_OLDER_RECORDS_QUERY = select(
     or_(
-        exists().where(MeterSession.user_id == USER_ID, MeterSession.started_at < START_TIME),
-        exists().where(Ticket.user_id == USER_ID, Ticket.paid_on < START_DATE),
-    )
+        FIRST_START.scalar_subquery() < START_TIME, FIRST_PAYMENT.scalar_subquery() < START_DATE
+    ).is_(True)
 )
 LOCAL_STARTED_AT = func.timezone(bindparam("time_zone", type_=Text), MeterSession.started_at)
 SESSION_TOTALS_QUERY = (
