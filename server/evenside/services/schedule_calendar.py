@@ -33,21 +33,21 @@ def generate_event_lines(
     schedule: Schedule, occurrence: ScheduleOccurrence, now: datetime
 ) -> Iterator[str]:
     yield "BEGIN:VEVENT"
-    # The regular date keeps the UID stable, so that a later import moves the event.
-    regular_date = occurrence.holiday_move.from_date if occurrence.holiday_move else occurrence.date
-    yield format_text_line("UID", f"{schedule.id}:{regular_date.isoformat()}@evenside")
-    yield format_instant_line("DTSTAMP", now)
     yield format_text_line("SUMMARY", format_summary(schedule, occurrence))
-    yield format_text_line("DESCRIPTION", format_description(schedule, occurrence))
-    yield "TRANSP:TRANSPARENT"
-    if schedule.area_name:
-        yield format_text_line("LOCATION", schedule.area_name)
     if schedule.kind in PICKUP_TITLES:
         yield f"DTSTART;VALUE=DATE:{occurrence.date:%Y%m%d}"
         yield f"DTEND;VALUE=DATE:{occurrence.date + timedelta(days=1):%Y%m%d}"
     else:
         yield format_instant_line("DTSTART", occurrence.starts_at)
         yield format_instant_line("DTEND", occurrence.ends_at)
+    yield format_instant_line("DTSTAMP", now)
+    # The regular date keeps the UID stable, so that a later import moves the event.
+    regular_date = occurrence.holiday_move.from_date if occurrence.holiday_move else occurrence.date
+    yield format_text_line("UID", f"{schedule.id}:{regular_date.isoformat()}@evenside")
+    yield format_text_line("DESCRIPTION", format_description(schedule, occurrence))
+    if schedule.area_name:
+        yield format_text_line("LOCATION", schedule.area_name)
+    yield "TRANSP:TRANSPARENT"
     yield "END:VEVENT"
 
 
