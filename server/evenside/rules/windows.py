@@ -3,6 +3,8 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
+from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 from dateutil.rrule import weekday
@@ -76,10 +78,16 @@ def is_nth_weekday(day: date, ordinals: Iterable[int]) -> bool:
 
 
 def build_window(day: date, period: Period, city: City) -> Window:
+    return convert_to_window(day, period.start_minute, period.end_minute, city.time_zone)
+
+
+# Every schedule request converts the same 90 nights.
+@lru_cache(maxsize=4096)
+def convert_to_window(day: date, start_minute: int, end_minute: int, time_zone: ZoneInfo) -> Window:
     """Resolve a time that a clock change skips or repeats so that the window is longest."""
-    midnight = datetime.combine(day, time(), city.time_zone)
-    start = midnight + timedelta(minutes=period.start_minute)
-    end = midnight + timedelta(minutes=period.end_minute)
+    midnight = datetime.combine(day, time(), time_zone)
+    start = midnight + timedelta(minutes=start_minute)
+    end = midnight + timedelta(minutes=end_minute)
     return Window(
         min(start.replace(fold=fold).astimezone(UTC) for fold in (0, 1)),
         max(end.replace(fold=fold).astimezone(UTC) for fold in (0, 1)),
