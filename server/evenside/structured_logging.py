@@ -30,7 +30,7 @@ class RedactingJsonFormatter(BaseJsonFormatter):
 
 
 def write_info_record(logger: logging.Logger, message: str, fields: Mapping[str, object]) -> None:
-    """Write the line of `logger.info(message, extra=fields)`, in a quarter of the time."""
+    """Write the line of `logger.info(message, extra=fields)`, without building a LogRecord."""
     if logger.isEnabledFor(logging.INFO):
         record = {"levelname": "INFO", "name": logger.name, "message": message, **fields}
         record["timestamp"] = datetime.now(UTC)

@@ -97,12 +97,11 @@ def get_address_index(context: Context) -> AddressIndex:
 
 
 def load_streets(context: Context) -> Iterator[IndexedStreet]:
-    columns = (Address.house_number, Address.lat, Address.lng)
-    addresses = (
-        select(*(func.array_agg(c).aggregate_order_by(Address.house_number) for c in columns))
-        .where(Address.street_key == Street.key)
-        .lateral()
-    )
+    array_columns = [
+        func.array_agg(column).aggregate_order_by(Address.house_number)
+        for column in (Address.house_number, Address.lat, Address.lng)
+    ]
+    addresses = select(*array_columns).where(Address.street_key == Street.key).lateral()
     street_columns = (Street.key, Street.label, Street.direction, Street.name, Street.suffix)
     statement = select(*street_columns, Street.lat, Street.lng, addresses).join(addresses, true())
     with context.begin() as session:

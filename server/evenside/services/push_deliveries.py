@@ -146,7 +146,7 @@ def record_results(
         )
     )
     invalid_tokens = [message.token for message in messages_by_result["invalid_token"]]
-    session.execute(delete(PushToken).where(PushToken.token.in_(invalid_tokens)))
+    session.execute(delete(PushToken).where(is_any_of(PushToken.token, invalid_tokens)))
 
 
 def is_pending_in(messages: Sequence[PushMessage]) -> ColumnElement[bool]:
