@@ -1,4 +1,4 @@
-"""Photo files, at <photo_directory>/v1/<user_id>/<ticket_id>/<photo_id>.<size>.jpg.
+"""Photo files, at <photo_directory>/v1/<user_id>/<ticket_id>/<photo_id>.full.jpg.
 
 Callers hold the user's row lock while they write or remove files.
 """
@@ -9,13 +9,11 @@ import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
-from typing import get_args
 from uuid import UUID
 
 from evenside.context import Context
 from evenside.errors import UnavailableError
 from evenside.models.ticket import TicketPhoto
-from evenside.schemas.tickets import PhotoSize
 
 logger = logging.getLogger(__name__)
 
@@ -35,42 +33,34 @@ def get_user_directory(context: Context, user_id: UUID) -> Path:
     return context.settings.photo_directory / LAYOUT_VERSION / str(user_id)
 
 
-def get_photo_path(context: Context, photo: TicketPhoto, size: PhotoSize) -> Path:
+def get_photo_path(context: Context, photo: TicketPhoto) -> Path:
     ticket_directory = get_user_directory(context, photo.user_id) / str(photo.ticket_id)
-    return ticket_directory / f"{photo.id}.{size}.jpg"
+    return ticket_directory / f"{photo.id}.full.jpg"
 
 
 @convert_storage_errors()
-def write_photo_files(
-    context: Context, photo: TicketPhoto, content_by_size: dict[PhotoSize, bytes]
-) -> None:
-    for size, content in content_by_size.items():
-        write_file_atomically(get_photo_path(context, photo, size), content)
-
-
-def write_file_atomically(path: Path, content: bytes) -> None:
+def write_photo_file(context: Context, photo: TicketPhoto, content: bytes) -> None:
+    """Call it before the photo's row is committed, so that no request reads a partial file."""
+    path = get_photo_path(context, photo)
     path.parent.mkdir(parents=True, exist_ok=True)
-    temporary_path = path.with_suffix(".tmp")
-    try:
-        with temporary_path.open("wb") as file:
-            file.write(content)
-            file.flush()
-            # The phone deletes its copy once the upload is acknowledged.
-            os.fsync(file.fileno())
-        temporary_path.replace(path)
-    finally:
-        temporary_path.unlink(missing_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        # The phone deletes its copy once the upload is acknowledged.
+        os.fsync(file.fileno())
 
 
 @convert_storage_errors()
-def read_photo_file(context: Context, photo: TicketPhoto, size: PhotoSize) -> bytes:
-    return get_photo_path(context, photo, size).read_bytes()
+def read_photo_file(context: Context, photo: TicketPhoto) -> bytes:
+    return get_photo_path(context, photo).read_bytes()
 
 
 @convert_storage_errors()
 def remove_photo_files(context: Context, photo: TicketPhoto) -> None:
-    for size in get_args(PhotoSize):
-        get_photo_path(context, photo, size).unlink(missing_ok=True)
+    path = get_photo_path(context, photo)
+    path.unlink(missing_ok=True)
+    # A photo that was stored before version 1.2 also has a thumbnail file.
+    path.with_name(f"{photo.id}.thumbnail.jpg").unlink(missing_ok=True)
 
 
 def remove_ticket_photos(context: Context, user_id: UUID, ticket_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from evenside.blocking_work import run_blocking
@@ -8,16 +8,19 @@ from evenside.context import Context
 from evenside.errors import ConflictError, NotFoundError
 from evenside.models.ticket import Ticket, TicketPhoto
 from evenside.schemas.tickets import PhotoSize
-from evenside.services.images import encode_photo
+from evenside.services.images import encode_photo, encode_thumbnail
 from evenside.services.owned_records import (
     NOT_FOUND_MESSAGE,
     find_owned_record,
     get_owned_record,
     lock_user,
 )
-from evenside.services.photo_storage import read_photo_file, remove_photo_files, write_photo_files
+from evenside.services.photo_storage import read_photo_file, remove_photo_files, write_photo_file
 
 MAX_PHOTO_COUNT = 5
+LAST_POSITION_QUERY = select(func.max(TicketPhoto.position)).where(
+    TicketPhoto.ticket_id == bindparam("ticket_id")
+)
 
 
 def create_photo(
@@ -41,15 +44,13 @@ def create_photo(
             position=get_next_position(session, ticket_id),
             created_at=context.get_time(),
         )
-        # Files precede the commit, so that no row exists without them.
-        run_blocking(lambda: write_photo_files(context, photo, encode_photo(upload)))
+        run_blocking(lambda: write_photo_file(context, photo, encode_photo(upload)))
         session.add(photo)
         return photo
 
 
 def get_next_position(session: Session, ticket_id: UUID) -> int:
-    statement = select(func.max(TicketPhoto.position)).where(TicketPhoto.ticket_id == ticket_id)
-    return (session.scalar(statement) or 0) + 1
+    return (session.scalar(LAST_POSITION_QUERY, {"ticket_id": ticket_id}) or 0) + 1
 
 
 def read_photo(
@@ -57,7 +58,9 @@ def read_photo(
 ) -> bytes:
     with context.begin() as session:
         photo = get_ticket_photo(session, user_id, ticket_id, photo_id)
-    return read_photo_file(context, photo, size)
+    content = read_photo_file(context, photo)
+    # A thumbnail is not stored, because each phone caches it after one request.
+    return run_blocking(lambda: encode_thumbnail(content)) if size == "thumbnail" else content
 
 
 def delete_photo(context: Context, user_id: UUID, ticket_id: UUID, photo_id: UUID) -> None:
