@@ -3,7 +3,7 @@ from flask import Response
 
 from evenside.api.authentication import get_current_profile, token_auth
 from evenside.context import get_context
-from evenside.schemas.account import AccountExport
+from evenside.schemas.account import AccountExport, ExportQuery
 from evenside.services import account_deletion, account_export
 
 blueprint = APIBlueprint("account", __name__)
@@ -11,9 +11,10 @@ blueprint = APIBlueprint("account", __name__)
 
 @blueprint.get("/me/export")
 @blueprint.auth_required(token_auth)
+@blueprint.input(ExportQuery, location="query", arg_name="query")
 @blueprint.output(AccountExport)
-def export_account() -> Response:
-    export_json = account_export.build_export_json(get_context(), get_current_profile())
+def export_account(query: ExportQuery) -> Response:
+    export_json = account_export.build_export_json(get_context(), get_current_profile(), query)
     return Response(export_json, mimetype="application/json")
 
 

@@ -1,5 +1,9 @@
+from uuid import UUID
+
 import pytest
 from pydantic.alias_generators import to_camel
+
+from tests.route_examples import build_bodies
 
 # The profile has its own field. A delivery is a queue entry for a public alert.
 TABLES_WITHOUT_RECORDS = {"profiles", "push_deliveries"}
@@ -46,3 +50,57 @@ def test_export_omits_data_of_other_user(response, other_user):
     texts = [str(other_user.id), other_user.email, "By the hydrant"]
 
     assert [text for text in texts if text in response.text] == []
+
+
+def list_pages(client, user, limit):
+    pages, query = [], {"limit": limit}
+    while True:
+        pages.append(client.get("/me/export", query_string=query, headers=user.headers).json)
+        query["cursor"] = pages[-1]["nextCursor"]
+        if query["cursor"] is None:
+            return pages
+
+
+def list_ids(page):
+    return [row["id"] for rows in page["records"].values() for row in rows if "id" in row]
+
+
+@pytest.mark.parametrize("limit", [1, 3, 500])
+def test_pages_hold_each_record_once(response, client, user, limit):
+    pages = list_pages(client, user, limit)
+
+    records = {
+        name: [row for page in pages for row in page["records"][name]]
+        for name in pages[0]["records"]
+    }
+    assert records == response.json["records"]
+
+
+def test_page_holds_at_most_limit_records(populated_user, client):
+    pages = list_pages(client, populated_user, 3)
+
+    assert [len(list_ids(page)) for page in pages] == [3, 3, 2]
+
+
+def create_vehicles(client, user, id_numbers):
+    ids = [str(UUID(int=number)) for number in id_numbers]
+    for vehicle_id in ids:
+        body = build_bodies(None)["/vehicles"] | {"id": vehicle_id}
+        client.post("/vehicles", json=body, headers=user.headers)
+    return ids
+
+
+def test_pages_include_lowest_and_highest_id(client, user):
+    ids = create_vehicles(client, user, [0, 2**128 - 1])
+
+    assert [list_ids(page) for page in list_pages(client, user, 1)] == [ids[:1], ids[1:]]
+
+
+def test_deleting_record_at_cursor_skips_no_other_record(client, user):
+    ids = create_vehicles(client, user, [1, 2, 3])
+    cursor = client.get("/me/export?limit=1", headers=user.headers).json["nextCursor"]
+
+    client.delete(f"/vehicles/{cursor}", headers=user.headers)
+
+    page = client.get(f"/me/export?limit=1&cursor={cursor}", headers=user.headers).json
+    assert list_ids(page) == ids[2:]
