@@ -4,14 +4,17 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel, JsonValue
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 CHANNEL = "evenside_events"
 # PostgreSQL rejects a NOTIFY payload of 8000 bytes or more.
 MAX_PAYLOAD_BYTES = 7999
+NOTIFY_QUERY = select(func.pg_notify(CHANNEL, bindparam("message")))
 
-EventName = Literal["availability", "reports", "alerts", "cityData", "chargers", "notification"]
+EventName = Literal[
+    "availability", "reports", "alerts", "cityData", "addresses", "chargers", "notification"
+]
 
 
 class Event(BaseModel):
@@ -30,7 +33,7 @@ def publish_event(
     message = Event(name=name, payload=payload, user_id=user_id).model_dump_json()
     if len(message.encode()) > MAX_PAYLOAD_BYTES:
         message = Event(name=name, payload=None, user_id=user_id).model_dump_json()
-    session.execute(select(func.pg_notify(CHANNEL, message)))
+    session.execute(NOTIFY_QUERY, {"message": message})
     get_published_event_names(session).add(name)
 
 

@@ -4,7 +4,13 @@ import re
 import unicodedata
 from dataclasses import dataclass
 
-from evenside.rules.street_words import DIRECTIONS, NAME_WORDS, SUFFIXES, UNIT_WORDS
+from evenside.rules.street_words import (
+    DIRECTIONS,
+    NAME_WORDS,
+    SUFFIX_SPELLINGS,
+    SUFFIXES,
+    UNIT_WORDS,
+)
 
 UNIT_PATTERN = re.compile(rf"(?:\b(?:{'|'.join(UNIT_WORDS)})\b|#)[ #]*[\w-]*")
 # Also consumes what follows the number in "12A", "12 1/2" and the range "301-353".
@@ -82,6 +88,13 @@ def build_street_name(words: list[str]) -> StreetName:
     name_words = words[:1] + [SUFFIXES.get(word, word) for word in words[1:]]
     name = " ".join(NAME_WORDS.get(word, word) for word in name_words)
     return StreetName(direction, name, suffix)
+
+
+def expand_abbreviations(name: str) -> str:
+    """Return "MINERAL POINT" for the StreetName.name "MINERAL PT"."""
+    first_word, *later_words = name.split(" ")
+    spellings = (SUFFIX_SPELLINGS.get(word) or (word,) for word in later_words)
+    return " ".join([first_word, *(spelling[0] for spelling in spellings)])
 
 
 def is_named_for_direction(words: list[str]) -> bool:

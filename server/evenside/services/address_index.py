@@ -12,6 +12,7 @@ from sqlalchemy import func, select, true
 
 from evenside.context import Context
 from evenside.models.address import Address, Street
+from evenside.rules.address_text import expand_abbreviations
 
 # Publishing addresses invalidates the index, so this bounds only the effect of a lost event.
 INDEX_MAX_AGE = timedelta(days=1)
@@ -51,7 +52,9 @@ class AddressIndex:
         self._names_by_variant: defaultdict[str, tuple[str, ...]] = defaultdict(tuple)
         for street in streets:
             self._streets_by_name[street.name].append(street)
-            for variant in get_name_variants(street.name):
+            # A misspelled word, as in "Mineral Pont", is not abbreviated by the parser.
+            spellings = {street.name, expand_abbreviations(street.name)}
+            for variant in set().union(*map(get_name_variants, spellings)):
                 self._names_by_variant[variant] += (street.name,)
         self._sorted_names = sorted(self._streets_by_name)
 
@@ -92,7 +95,7 @@ def get_address_index(context: Context) -> AddressIndex:
         return AddressIndex(load_streets(context))
 
     return context.cache.get_or_build(
-        "cityData", AddressIndex, build_index, context.get_time, INDEX_MAX_AGE
+        "addresses", AddressIndex, build_index, context.get_time, INDEX_MAX_AGE
     )
 
 

@@ -1,6 +1,8 @@
 import pytest
 
 from evenside.ingest.resident.address_table import AddressPoint, AddressTable
+from evenside.realtime.events import publish_event
+from evenside.services.address_index import get_address_index
 
 ADDRESSES = [
     (12, "N ALDER RD"),
@@ -78,6 +80,20 @@ def test_search_offers_a_longer_name_as_inexact(search_addresses):
 )
 def test_search_tolerates_one_wrong_letter(search_addresses, text, expected_label):
     assert search_addresses(text)[0]["label"] == expected_label
+
+
+@pytest.mark.parametrize("name", ["MINERAL PONT", "MINERALPOINT", "MINERL PT"])
+def test_index_finds_misspelled_abbreviated_word_without_scan(context, name):
+    assert get_address_index(context).find_names_one_edit_away(name) == {"MINERAL PT"}
+
+
+def test_index_is_not_rebuilt_when_other_city_data_changes(context):
+    index = get_address_index(context)
+
+    with context.begin() as session:
+        publish_event(session, "cityData")
+
+    assert get_address_index(context) is index
 
 
 def test_search_tolerates_two_wrong_letters_in_a_long_name(search_addresses):

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from evenside.ingest.parking.street_names import format_street_name
 from evenside.ingest.resident.bulk_load import replace_rows
 from evenside.models.address import Address, Street
+from evenside.realtime.events import publish_event
 from evenside.rules.address_text import parse_street_name
 
 MAX_HOUSE_NUMBER = 999_999
@@ -60,6 +61,7 @@ class AddressTable:
                 for house_number, point in points.items()
             ),
         )
+        publish_event(session, "addresses")
 
     def _build_street_row(self, street_key: str) -> tuple[object, ...]:
         label, points = self._labels[street_key], self._points[street_key]
