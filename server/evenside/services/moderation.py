@@ -16,14 +16,13 @@ from evenside.services.reports import REPORT_NOT_FOUND_MESSAGE, publish_report_c
 
 AUTO_HIDE_FLAG_COUNT = 3
 
-FLAGGED_REPORT_STATEMENT = (
-    select(
-        Report.__table__,
-        Zone.name.label("zone_name"),
-        func.coalesce(Profile.display_name, Profile.auth_subject).label("moderator_name"),
-    )
-    .outerjoin(Zone, Zone.id == Report.zone_id)
-    .outerjoin(Profile, Profile.id == Report.moderator_id)
+# With joins instead of subqueries, the planner hashes every profile for one page.
+ZONE_NAME = select(Zone.name).where(Zone.id == Report.zone_id)
+MODERATOR_NAME = select(func.coalesce(Profile.display_name, Profile.auth_subject)).where(
+    Profile.id == Report.moderator_id
+)
+FLAGGED_REPORT_STATEMENT = select(
+    Report.__table__, ZONE_NAME.label("zone_name"), MODERATOR_NAME.label("moderator_name")
 )
 
 
