@@ -1,7 +1,8 @@
 import gc
 
-# With the default of 700, collections take a seventh of an ingest and pause large responses.
-ALLOCATION_THRESHOLD = 50_000
+# With the default of 700, collections take a seventh of an ingest. With 50,000, one collection
+# pauses a worker's requests for up to 70 ms.
+ALLOCATION_THRESHOLD = 5000
 
 
 def configure_garbage_collection() -> None:
