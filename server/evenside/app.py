@@ -6,6 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from evenside.api.cached_responses import CachedResponseMiddleware
 from evenside.api.error_handlers import register_error_handlers
+from evenside.api.json_provider import PydanticJsonProvider
 from evenside.api.openapi import configure_openapi
 from evenside.api.registry import BLUEPRINTS
 from evenside.api.request_log import register_request_log
@@ -30,6 +31,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
         spec_path=None,
         docs_path=None,
     )
+    app.json = PydanticJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.extensions[EXTENSION_NAME] = Context(
         settings=settings,

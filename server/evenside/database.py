@@ -14,7 +14,9 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Engine,
+    Text,
     any_,
+    bindparam,
     create_engine,
     event,
     func,
@@ -31,6 +33,13 @@ ValueT = TypeVar("ValueT")
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 MAX_UNCHECKED_IDLE_SECONDS = 0.5
+# Compiling a plan or starting parallel workers takes longer than a request's queries do.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"
+
+LOCK_KEY = func.hashtextextended(bindparam("name", type_=Text), 0)
+LOCK_QUERY = select(func.pg_advisory_xact_lock(LOCK_KEY))
+SHARED_LOCK_QUERY = select(func.pg_advisory_xact_lock_shared(LOCK_KEY))
+TRY_LOCK_QUERY = select(func.pg_try_advisory_xact_lock(LOCK_KEY))
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
@@ -41,7 +50,7 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
         pool_use_lifo=True,
         # Parameters hold emails and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "options": SESSION_OPTIONS},
     )
     ping_idle_connections(engine)
     return engine
@@ -78,13 +87,11 @@ def is_any_of(
 
 def acquire_advisory_lock(session: Session, name: str, *, is_shared: bool = False) -> None:
     """Wait for the lock, which lasts until the transaction ends."""
-    lock = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
-    session.execute(select(lock(func.hashtextextended(name, 0))))
+    session.execute(SHARED_LOCK_QUERY if is_shared else LOCK_QUERY, {"name": name})
 
 
 @contextmanager
 def try_advisory_lock(engine: Engine, name: str) -> Iterator[bool]:
     """Yield whether the lock was acquired. It is released on exit or when the process dies."""
     with engine.begin() as connection:
-        lock = func.pg_try_advisory_xact_lock(func.hashtextextended(name, 0))
-        yield connection.execute(select(lock)).scalar_one()
+        yield connection.execute(TRY_LOCK_QUERY, {"name": name}).scalar_one()

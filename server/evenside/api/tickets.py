@@ -13,7 +13,6 @@ from evenside.schemas.tickets import (
     TicketUpdate,
 )
 from evenside.services import tickets
-from evenside.services.pagination import Page
 
 blueprint = APIBlueprint("tickets", __name__)
 
@@ -22,7 +21,7 @@ blueprint = APIBlueprint("tickets", __name__)
 @blueprint.auth_required(token_auth)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(TicketPage)
-def list_tickets(query: PageQuery) -> Page[Ticket]:
+def list_tickets(query: PageQuery) -> TicketPage:
     return tickets.list_tickets(get_context(), get_current_profile().id, query)
 
 

@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from contextlib import suppress
 from datetime import timedelta
+from urllib.parse import urlsplit
 
 from flask import Flask, current_app, render_template
 from flask_mail import Connection, Mail, Message
@@ -29,13 +30,14 @@ class VerifiedConnection(Connection):
 
     def configure_host(self) -> smtplib.SMTP:
         settings = self.settings
-        address = (settings.smtp_host, settings.smtp_port)
+        # Without a name for EHLO, smtplib looks this machine up in DNS for every message.
+        arguments = (settings.smtp_host, settings.smtp_port, urlsplit(settings.public_url).hostname)
         host: smtplib.SMTP
         if settings.smtp_use_tls and settings.smtp_port == IMPLICIT_TLS_PORT:
             tls_context = ssl.create_default_context()
-            host = smtplib.SMTP_SSL(*address, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
+            host = smtplib.SMTP_SSL(*arguments, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
         else:
-            host = smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
+            host = smtplib.SMTP(*arguments, timeout=SMTP_TIMEOUT_SECONDS)
             if settings.smtp_use_tls:
                 host.starttls(context=ssl.create_default_context())
         if settings.smtp_username and settings.smtp_password:

@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -49,6 +49,11 @@ class ResponseModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
+
+    @classmethod
+    def from_record(cls, record: object) -> Self:
+        """Like `model_validate`, without a failing lookup of each camelCase attribute."""
+        return cls.model_validate(record, by_alias=False, by_name=True)
 
 
 class RequestModel(BaseModel):

@@ -1,9 +1,11 @@
 """Issuing and verifying JWTs."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
@@ -20,8 +22,9 @@ PROFILE_QUERY = (
 )
 
 
-def load_signing_key(context: Context) -> jwt.Key:
-    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def issue_access_token(context: Context, user_id: UUID) -> str:
@@ -29,14 +32,17 @@ def issue_access_token(context: Context, user_id: UUID) -> str:
     with context.begin() as session:
         session.add(access_token)
     claims = {"sub": str(user_id), "jti": str(access_token.id), "exp": access_token.expires_at}
-    return jwt.encode(claims, load_signing_key(context), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(context.settings.secret_key), ALGORITHM)
 
 
 def decode_token_id(context: Context, token: str) -> UUID | None:
     try:
         # Expiry is checked against the token's row, on the injected clock.
         claims = jwt.decode(
-            token, load_signing_key(context), [ALGORITHM], options={"verify_exp": False}
+            token,
+            load_signing_key(context.settings.secret_key),
+            [ALGORITHM],
+            options={"verify_exp": False},
         )
     except jwt.InvalidTokenError:
         return None

@@ -14,7 +14,7 @@ REPORT_LIFETIME = timedelta(minutes=60)
 # All arithmetic is NUMERIC, because floats put an exact 0.6 below the threshold. The weight is
 # 1 - age / lifetime, scaled by the lifetime. The state uses the score before rounding.
 # The zones are read through ix_zones_unscored and by id, because a join would scan them all.
-RECOMPUTE_STATEMENT = """
+RECOMPUTE_TEMPLATE = """
 WITH weighted_reports AS (
     SELECT zone_id, observed_at,
            EXTRACT(EPOCH FROM observed_at - :window_start) AS weight,
@@ -57,6 +57,8 @@ WITH weighted_reports AS (
 )
 SELECT zone_id FROM changed UNION ALL SELECT zone_id FROM removed
 """
+RECOMPUTE_ALL_STATEMENT = text(RECOMPUTE_TEMPLATE.format(zone_filter="TRUE"))
+RECOMPUTE_ZONE_STATEMENT = text(RECOMPUTE_TEMPLATE.format(zone_filter="zone_id = :zone_id"))
 
 
 def recompute_all_availability(context: Context) -> int:
@@ -76,9 +78,8 @@ def recompute_zone_availability(context: Context, session: Session, zone_id: str
 def write_scores(context: Context, session: Session, zone_id: str | None) -> int:
     # The clock is read under the locks, so that no committed report has a negative age.
     now = context.get_time()
-    zone_filter = "TRUE" if zone_id is None else "zone_id = :zone_id"
     zone_ids = session.scalars(
-        text(RECOMPUTE_STATEMENT.format(zone_filter=zone_filter)),
+        RECOMPUTE_ALL_STATEMENT if zone_id is None else RECOMPUTE_ZONE_STATEMENT,
         {
             "now": now,
             "window_start": now - REPORT_LIFETIME,

@@ -7,7 +7,7 @@ from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
-from sqlalchemy import case, delete, select, update
+from sqlalchemy import bindparam, case, delete, select, update
 
 from evenside.clients.mail import send_sign_in_code
 from evenside.context import Context
@@ -33,6 +33,13 @@ EMAIL_LIMITS = (
 )
 # Higher, because a carrier puts many phones behind one address.
 CLIENT_LIMITS = (RateLimit(30, timedelta(hours=1)),)
+
+ACTIVATE_STATEMENT = (
+    update(SignInCode)
+    .where(SignInCode.email_hash == bindparam("key"))
+    .values(code_hash=case((SignInCode.id == bindparam("record_id"), bindparam("hash"))))
+    .execution_options(synchronize_session=False)
+)
 
 CODE_ERROR_MESSAGES = {
     "code_incorrect": "That code isn’t right. Check the newest email and try again.",
@@ -76,13 +83,10 @@ def reserve_code(context: Context, email: str, client_address: str) -> SignInCod
 
 def activate_code(context: Context, record: SignInCode, code: str) -> None:
     """Make `code` the only valid code of its address."""
-    code_hash = case((SignInCode.id == record.id, hash_code(context, record.id, code)), else_=None)
+    code_hash = hash_code(context, record.id, code)
     with context.begin() as session:
-        session.execute(
-            update(SignInCode)
-            .where(SignInCode.email_hash == record.email_hash)
-            .values(code_hash=code_hash)
-        )
+        parameters = {"key": record.email_hash, "record_id": record.id, "hash": code_hash}
+        session.execute(ACTIVATE_STATEMENT, parameters)
 
 
 def hash_code(context: Context, record_id: UUID, code: str) -> str:

@@ -8,7 +8,6 @@ from collections.abc import Mapping
 from datetime import date, datetime, time, timedelta
 from typing import Any
 
-from dateutil.rrule import MONTHLY, rrule
 from sqlalchemy import (
     Date,
     DateTime,
@@ -147,8 +146,12 @@ def sum_months(
         for row in session.execute(statement, parameters):
             totals_by_month[row.month].update(row._asdict())
     first_month = min([current_month, *totals_by_month])
-    months = (start.date() for start in rrule(MONTHLY, dtstart=first_month, until=current_month))
     return [
         HistoryMonth.model_validate({"month": month, **EMPTY_TOTALS, **totals_by_month[month]})
-        for month in months
+        for month in list_months(first_month, current_month)
     ]
+
+
+def list_months(first_month: date, last_month: date) -> list[date]:
+    first_index, last_index = (12 * day.year + day.month - 1 for day in (first_month, last_month))
+    return [date(index // 12, index % 12 + 1, 1) for index in range(first_index, last_index + 1)]

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, exists, func, or_, select
+from sqlalchemy import ColumnElement, Date, bindparam, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from evenside.context import Context
@@ -34,9 +34,16 @@ from evenside.services.zones import ZONE_NOT_FOUND_MESSAGE
 MAX_SESSION_COUNT = 20_000
 RECENT_PERIOD = timedelta(days=30)
 
+ZONE_QUERY = select(Zone.name, Zone.rate_per_hour).where(Zone.id == bindparam("zone_id"))
+OCCUPANT_QUERY = select(MeterSession).where(
+    MeterSession.slot_id == bindparam("slot_id"),
+    MeterSession.state.in_(RUNNING_STATES),
+    MeterSession.id != bindparam("id"),
+)
+
 
 def build_response(record: MeterSession, now: datetime) -> MeterSessionResponse:
-    response = MeterSessionResponse.model_validate(record)
+    response = MeterSessionResponse.from_record(record)
     response.state = record.get_state(now)
     return response
 
@@ -78,13 +85,7 @@ def validate_times(started_at: datetime, fields: MeterSessionUpdate) -> None:
 
 def release_slot(session: Session, record: MeterSession, now: datetime) -> None:
     """Mark the slot's overdue session as expired, or raise ConflictError if it is still running."""
-    occupant = session.scalar(
-        select(MeterSession).where(
-            MeterSession.slot_id == record.slot_id,
-            MeterSession.state.in_(RUNNING_STATES),
-            MeterSession.id != record.id,
-        )
-    )
+    occupant = session.scalar(OCCUPANT_QUERY, {"slot_id": record.slot_id, "id": record.id})
     if occupant is None:
         return
     # The phone's clock may be ahead of the server's.
@@ -119,7 +120,7 @@ def create_meter_session(
             user_id=user_id, created_at=now, slot_id=body.vehicle_id or user_id, **dict(body)
         )
         if body.zone_id is not None:
-            zone = session.get(Zone, body.zone_id)
+            zone = session.execute(ZONE_QUERY, {"zone_id": body.zone_id}).one_or_none()
             if zone is None:
                 raise NotFoundError(ZONE_NOT_FOUND_MESSAGE)
             record.zone_name, record.rate_per_hour = zone.name, zone.rate_per_hour

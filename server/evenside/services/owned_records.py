@@ -1,9 +1,10 @@
 """Queries that every per-user collection shares: ownership, idempotency, limits and paging."""
 
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from evenside.errors import ConflictError, NotFoundError
@@ -16,11 +17,13 @@ RecordT = TypeVar("RecordT", bound=OwnedRecord)
 
 NOT_FOUND_MESSAGE = "That item no longer exists."
 
+USER_ID = bindparam("user_id", type_=Profile.id.type)
+LOCK_USER_QUERY = select(Profile.id).where(Profile.id == USER_ID).with_for_update(key_share=True)
+
 
 def lock_user(session: Session, user_id: UUID) -> None:
     """Serialize this user's writes until the transaction ends, so that limits hold in a race."""
-    statement = select(Profile.id).where(Profile.id == user_id).with_for_update(key_share=True)
-    if session.scalar(statement) is None:
+    if session.scalar(LOCK_USER_QUERY, {"user_id": user_id}) is None:
         raise NotFoundError("This account no longer exists.")
 
 
@@ -58,15 +61,9 @@ def list_owned_records(
 
 
 def insert_owned_record(session: Session, record: RecordT, max_row_count: int) -> RecordT:
-    """Insert `record`, or return the stored row when its id is replayed."""
-    model = type(record)
-    lock_user(session, record.user_id)
-    stored_record = find_owned_record(session, model, record.user_id, record.id)
-    if stored_record is not None:
-        return stored_record
-    row_count = session.execute(
-        select(func.count()).where(model.user_id == record.user_id)
-    ).scalar_one()
+    """The caller holds the user's lock, and has found that the request is not a replay."""
+    count_query = build_count_query(type(record))
+    row_count = session.execute(count_query, {"user_id": record.user_id}).scalar_one()
     if row_count >= max_row_count:
         raise ConflictError(
             f"You’ve reached the limit of {max_row_count:,}. Delete one to add another.",
@@ -75,6 +72,11 @@ def insert_owned_record(session: Session, record: RecordT, max_row_count: int) -
     session.add(record)
     session.flush()
     return record
+
+
+@cache
+def build_count_query(model: type[OwnedRecord]) -> Select[int]:
+    return select(func.count()).where(model.user_id == USER_ID)
 
 
 def assign_fields(record: OwnedRecord, fields: RequestModel) -> None:

@@ -7,6 +7,7 @@ from evenside.schemas.permits import PermitCreate, PermitUpdate
 from evenside.services.owned_records import (
     assign_fields,
     delete_owned_record,
+    find_owned_record,
     get_owned_record,
     insert_owned_record,
     list_owned_records,
@@ -27,6 +28,8 @@ def create_permit(context: Context, user_id: UUID, body: PermitCreate) -> Permit
     permit = Permit(user_id=user_id, created_at=context.get_time(), **dict(body))
     with context.begin() as session:
         lock_user(session, user_id)
+        if stored_permit := find_owned_record(session, Permit, user_id, body.id):
+            return stored_permit
         check_vehicle_ownership(session, user_id, body.vehicle_id)
         return insert_owned_record(session, permit, MAX_PERMIT_COUNT)
 

@@ -4,7 +4,7 @@ import math
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from evenside.errors import RateLimitError
@@ -14,6 +14,12 @@ ZONE_INTERVAL = timedelta(minutes=10)
 DAILY_WINDOW = timedelta(hours=24)
 MAX_DAILY_REPORT_COUNT = 30
 
+RECENT_REPORTS_QUERY = (
+    select(Report.zone_id, Report.created_at)
+    .where(Report.user_id == bindparam("user_id"), Report.created_at > bindparam("start_time"))
+    .order_by(Report.created_at.desc())
+)
+
 
 def enforce_report_limits(
     session: Session, user_id: UUID, zone_id: str | None, now: datetime
@@ -22,11 +28,8 @@ def enforce_report_limits(
 
     Limits use `created_at`, because a client could backdate `observed_at` to evade them.
     """
-    reports = session.execute(
-        select(Report.zone_id, Report.created_at)
-        .where(Report.user_id == user_id, Report.created_at > now - DAILY_WINDOW)
-        .order_by(Report.created_at.desc())
-    ).all()
+    parameters = {"user_id": user_id, "start_time": now - DAILY_WINDOW}
+    reports = session.execute(RECENT_REPORTS_QUERY, parameters).all()
     limits = [
         (report.created_at + ZONE_INTERVAL, "You just reported here")
         for report in reports

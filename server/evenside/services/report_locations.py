@@ -3,7 +3,7 @@
 import math
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
+from sqlalchemy import Double, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from evenside.cities.city import City
@@ -16,6 +16,19 @@ SEARCH_RADIUS_DEGREES = 0.001
 GRID_SIZE_DEGREES = 100 / 111_320
 PIN_DECIMAL_COUNT = 5
 
+POSITION = func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double), 4326)
+DISTANCE = func.ST_Distance(func.geography(Zone.geometry), func.geography(POSITION))
+ZONE_QUERY = (
+    select(Zone.id, ZONE_POINT_LAT, ZONE_POINT_LNG)
+    .where(
+        Zone.retired_at.is_(None),
+        func.ST_DWithin(Zone.geometry, POSITION, SEARCH_RADIUS_DEGREES),
+        DISTANCE <= MAX_ZONE_DISTANCE_METERS,
+    )
+    .order_by(Zone.id.is_distinct_from(bindparam("zone_id")), DISTANCE, Zone.id)
+    .limit(1)
+)
+
 
 @dataclass(frozen=True)
 class ReportLocation:
@@ -26,18 +39,8 @@ class ReportLocation:
 
 def locate_report(session: Session, city: City, body: ReportCreate) -> ReportLocation:
     """Choose `body.zone_id` if that zone is in range, else the nearest zone in range."""
-    position = func.ST_Point(body.lng, body.lat, 4326)
-    distance = func.ST_Distance(func.geography(Zone.geometry), func.geography(position))
-    row = session.execute(
-        select(Zone.id, ZONE_POINT_LAT, ZONE_POINT_LNG)
-        .where(
-            Zone.retired_at.is_(None),
-            func.ST_DWithin(Zone.geometry, position, SEARCH_RADIUS_DEGREES),
-            distance <= MAX_ZONE_DISTANCE_METERS,
-        )
-        .order_by(Zone.id != body.zone_id, distance, Zone.id)
-        .limit(1)
-    ).first()
+    parameters = {"lat": body.lat, "lng": body.lng, "zone_id": body.zone_id}
+    row = session.execute(ZONE_QUERY, parameters).first()
     zone_id, lat, lng = row or (None, *snap_to_grid(body.lat, body.lng, city))
     return ReportLocation(zone_id, round(lat, PIN_DECIMAL_COUNT), round(lng, PIN_DECIMAL_COUNT))
 

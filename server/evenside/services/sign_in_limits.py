@@ -5,9 +5,10 @@ import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
 from ipaddress import IPv6Address, ip_address, ip_network
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from evenside.context import Context
@@ -53,9 +54,8 @@ def enforce_rate_limits(
     The lock on `key` lasts until the transaction ends, so the caller must insert its row in it.
     """
     acquire_advisory_lock(session, key)
-    created_at = key_column.class_.created_at
-    statement = select(created_at).where(key_column == key).order_by(created_at.desc())
-    times = session.scalars(statement.limit(max(limit.max_count for limit in limits))).all()
+    parameters = {"key": key, "row_count": max(limit.max_count for limit in limits)}
+    times = session.scalars(build_times_query(key_column), parameters).all()
     retry_times = [
         times[limit.max_count - 1] + limit.window
         for limit in limits
@@ -67,6 +67,13 @@ def enforce_rate_limits(
             f"Too many sign-in requests. Try again in {format_delay(retry_seconds)}.",
             retry_seconds=retry_seconds,
         )
+
+
+@cache
+def build_times_query(key_column: InstrumentedAttribute[str]) -> Select[datetime]:
+    created_at = key_column.class_.created_at
+    statement = select(created_at).where(key_column == bindparam("key"))
+    return statement.order_by(created_at.desc()).limit(bindparam("row_count"))
 
 
 def format_delay(seconds: int) -> str:

@@ -4,7 +4,7 @@ from uuid import UUID
 from evenside.context import Context
 from evenside.models.ticket import Ticket
 from evenside.schemas.base import PageQuery
-from evenside.schemas.tickets import TicketCreate, TicketUpdate
+from evenside.schemas.tickets import TicketCreate, TicketPage, TicketUpdate
 from evenside.services.owned_records import (
     assign_fields,
     delete_owned_record,
@@ -14,16 +14,15 @@ from evenside.services.owned_records import (
     list_owned_records,
     lock_user,
 )
-from evenside.services.pagination import Page
 from evenside.services.photo_storage import remove_ticket_photos
 from evenside.services.vehicles import check_vehicle_ownership
 
 MAX_TICKET_COUNT = 1000
 
 
-def list_tickets(context: Context, user_id: UUID, query: PageQuery) -> Page[Ticket]:
+def list_tickets(context: Context, user_id: UUID, query: PageQuery) -> TicketPage:
     with context.begin() as session:
-        return list_owned_records(session, Ticket, user_id, query)
+        return TicketPage.from_record(list_owned_records(session, Ticket, user_id, query))
 
 
 def create_ticket(context: Context, user_id: UUID, body: TicketCreate) -> Ticket:
