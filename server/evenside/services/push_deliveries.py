@@ -3,9 +3,11 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    Select,
     SQLColumnExpression,
     case,
     delete,
@@ -92,29 +94,41 @@ def is_point_in_area(
 
 def dispatch_due_deliveries(context: Context) -> None:
     now = context.get_time()
-    while True:
+    # Listed once, because a search for each batch would read the sent deliveries again.
+    with context.begin() as session:
+        statement = select_pending_deliveries(now).with_only_columns(PushDelivery.token)
+        tokens = session.scalars(
+            statement.distinct().order_by(None).order_by(PushDelivery.token)
+        ).all()
+    for index in range(0, len(tokens), TOKENS_PER_TRANSACTION):
         with context.begin() as session:
-            messages = claim_due_messages(session, now)
-            if not messages:
-                return
-            results = context.dependencies.push_gateway.send(session, messages)
-            record_results(session, messages, results, now)
+            batch = tokens[index : index + TOKENS_PER_TRANSACTION]
+            if messages := claim_due_messages(session, batch, now):
+                results = context.dependencies.push_gateway.send(session, messages)
+                record_results(session, messages, results, now)
 
 
-def claim_due_messages(session: Session, now: datetime) -> list[PushMessage]:
-    """Lock tokens instead of deliveries, so that two processes never split one phone's batch."""
-    pending = select_due_deliveries(now).where(
+def select_pending_deliveries(now: datetime) -> Select[*tuple[Any, ...]]:
+    return select_due_deliveries(now).where(
         PushDelivery.state == "pending", PushDelivery.next_attempt_at <= now
     )
-    tokens = session.scalars(
-        pending.with_only_columns(PushToken.token)
-        .order_by(None)
-        .limit(TOKENS_PER_TRANSACTION)
-        .with_for_update(key_share=True, skip_locked=True, of=PushToken)
+
+
+def claim_due_messages(session: Session, tokens: Sequence[str], now: datetime) -> list[PushMessage]:
+    """Lock tokens instead of deliveries, so that two processes never split one phone's batch."""
+    # Without the range, the planner scans every phone's token for each batch.
+    is_in_range = PushToken.token.between(tokens[0], tokens[-1])
+    locked_tokens = session.scalars(
+        select(PushToken.token)
+        .where(is_in_range, is_any_of(PushToken.token, tokens))
+        .with_for_update(key_share=True, skip_locked=True)
     ).all()
+    pending = select_pending_deliveries(now).where(
+        is_in_range, is_any_of(PushDelivery.token, locked_tokens)
+    )
     deliveries_by_token: defaultdict[str, list[DueDelivery]] = defaultdict(list)
     # This second statement sees what the previous holder of the locks committed.
-    for delivery in session.execute(pending.where(is_any_of(PushDelivery.token, tokens))):
+    for delivery in session.execute(pending):
         deliveries_by_token[delivery.token].append(delivery)
     return [
         PushMessage(deliveries[0].user_id, token, notification)

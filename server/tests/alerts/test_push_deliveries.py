@@ -46,6 +46,19 @@ def test_only_premium_is_pushed_at_once(
     assert run_push_job() == [("premium", "Wind Advisory")]
 
 
+def test_every_phone_is_pushed_once_across_transactions(
+    create_recipient, poll_weather, build_feature, run_push_job, monkeypatch
+):
+    monkeypatch.setattr("evenside.services.push_deliveries.TOKENS_PER_TRANSACTION", 2)
+    tokens = ["e", "B", "d", "a", "C"]
+    for token in tokens:
+        create_recipient(token, is_premium=True)
+
+    poll_weather(build_feature())
+
+    assert run_push_job() == [(token, "Wind Advisory") for token in sorted(tokens)]
+
+
 def test_free_user_gets_one_batch_per_quarter_hour(
     create_recipient, poll_weather, build_feature, run_push_job, clock
 ):
