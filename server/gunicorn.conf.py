@@ -13,6 +13,11 @@ keepalive = 75
 
 def post_worker_init(worker: Any) -> None:
     # Imported here because psycopg must load after gevent has patched the worker.
+    from evenside.garbage_collection import (
+        WORKER_ALLOCATION_THRESHOLD,
+        configure_garbage_collection,
+    )
     from evenside.realtime.listener import start_listener
 
+    configure_garbage_collection(WORKER_ALLOCATION_THRESHOLD)
     start_listener(worker.wsgi)

@@ -1,7 +1,7 @@
 """One log record per request, under an id that the response also carries."""
 
 import logging
-import secrets
+import random
 import time
 
 from flask import Flask, Response, g, request
@@ -19,7 +19,7 @@ def register_request_log(app: Flask) -> None:
 
 
 def generate_request_id() -> str:
-    return secrets.token_hex(8)
+    return random.randbytes(8).hex()
 
 
 def start_request() -> None:
