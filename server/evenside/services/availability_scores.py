@@ -14,6 +14,7 @@ REPORT_LIFETIME = timedelta(minutes=60)
 # All arithmetic is NUMERIC, because floats put an exact 0.6 below the threshold. The weight is
 # 1 - age / lifetime, scaled by the lifetime. The state uses the score before rounding.
 # The zones are read through ix_zones_unscored and by id, because a join would scan them all.
+# Times are whole seconds, because fractions would add a sixth to the gzipped /availability.
 RECOMPUTE_TEMPLATE = """
 WITH weighted_reports AS (
     SELECT zone_id, observed_at,
@@ -27,7 +28,8 @@ WITH weighted_reports AS (
                 WHEN sum(weight * value) >= 0.3 * sum(weight) THEN 'limited'
                 ELSE 'full' END AS state,
            round(sum(weight * value) / sum(weight), 2)::float8 AS score,
-           (array_agg(observed_at ORDER BY observed_at DESC))[2] + :lifetime AS expires_at
+           date_trunc('second', (array_agg(observed_at ORDER BY observed_at DESC))[2] + :lifetime)
+               AS expires_at
     FROM weighted_reports
     WHERE zone_id IS NOT NULL AND NOT EXISTS (
         SELECT FROM zones WHERE id = zone_id AND (kind <> 'curb' OR retired_at IS NOT NULL)
@@ -36,7 +38,7 @@ WITH weighted_reports AS (
     HAVING count(*) >= 2
 ), changed AS (
     INSERT INTO zone_availability (zone_id, state, score, expires_at, computed_at, lat, lng)
-    SELECT zone_id, scores.state, scores.score, scores.expires_at, :now,
+    SELECT zone_id, scores.state, scores.score, scores.expires_at, date_trunc('second', :now),
            coalesce(stored.lat, (SELECT round(ST_Y(ST_PointOnSurface(geometry))::numeric, 5)
                                  FROM zones WHERE id = zone_id)),
            coalesce(stored.lng, (SELECT round(ST_X(ST_PointOnSurface(geometry))::numeric, 5)

@@ -83,6 +83,19 @@ def test_availability_expires_when_job_does_not_run(post_report, clock, get_avai
     assert get_availability()["state"] == "unknown"
 
 
+def test_availability_times_round_down_to_whole_seconds(post_report, clock, client):
+    clock.advance(milliseconds=900)
+    post_report()
+    post_report()
+
+    [item] = client.get("/availability").json["items"]
+
+    assert (item["computedAt"], item["expiresAt"]) == (
+        "2027-01-11T20:14:00Z",
+        "2027-01-11T21:14:00Z",
+    )
+
+
 def test_job_reweights_aging_reports(post_report, context, clock, get_availability):
     post_report("full", age_minutes=10)
     post_report("open")
