@@ -5,8 +5,9 @@ import type { Page } from '@playwright/test';
 import { callApi, failRequests, listItems } from './support/api';
 import { expect, openApp, setOffline, test } from './support/app';
 import { getButton, getDialogButton } from './support/locators';
-import { DRIVER_EMAIL, PREMIUM_EMAIL } from './support/sample-data';
+import { DRIVER_EMAIL, NEW_EMAIL, PREMIUM_EMAIL } from './support/sample-data';
 import { revokeToken, signInWithCode } from './support/sign-in';
+import { createTicket } from './support/tickets';
 
 const DARK_THEME_TEXT_COLOR = 'rgb(247, 248, 248)';
 
@@ -161,13 +162,27 @@ test('a failed deletion keeps the user signed in and says why', async ({ page })
   await expect(page.getByText(DRIVER_EMAIL)).toBeVisible();
 });
 
+async function downloadExport(page: Page) {
+  const download = page.waitForEvent('download');
+  await getButton(page, /Export my data/).click();
+  return JSON.parse(await readFile(await (await download).path(), 'utf8'));
+}
+
 test('the export shares the account’s records as JSON', async ({ page }) => {
   await openApp(page, { path: '/settings', email: DRIVER_EMAIL });
-  const download = page.waitForEvent('download');
 
-  await getButton(page, /Export my data/).click();
+  const { profile, records } = await downloadExport(page);
 
-  const { profile, records } = JSON.parse(await readFile(await (await download).path(), 'utf8'));
   expect(profile.email).toBe(DRIVER_EMAIL);
   expect(records.vehicles).toContainEqual(expect.objectContaining({ nickname: 'Outback' }));
+});
+
+test('the export holds a history that is longer than one page', async ({ page }) => {
+  const ticketCount = 501;
+  for (let index = 0; index < ticketCount; index++) await createTicket(NEW_EMAIL);
+  await openApp(page, { path: '/settings', email: NEW_EMAIL });
+
+  const { records } = await downloadExport(page);
+
+  expect(records.tickets).toHaveLength(ticketCount);
 });

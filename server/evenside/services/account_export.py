@@ -24,7 +24,7 @@ from sqlalchemy import (
     literal,
     select,
     text,
-    union_all,
+    union,
 )
 
 from evenside.context import Context
@@ -84,7 +84,8 @@ def is_paged(table: Table) -> bool:
 def build_next_id(tables: list[Table]) -> ColumnElement[UUID]:
     """Select the first id of the next page, or NULL on the last page."""
     limit = bindparam("limit", type_=Integer)
-    ids = union_all(*(select_remaining_rows(table, [table.c.id]) for table in tables)).subquery()
+    # Not UNION ALL: an id that several tables share could fill a page and be its own successor.
+    ids = union(*(select_remaining_rows(table, [table.c.id]) for table in tables)).subquery()
     next_row = select(ids).where(limit.is_not(None)).order_by(ids.c.id).offset(limit).limit(1).cte()
     return select(next_row).scalar_subquery()
 

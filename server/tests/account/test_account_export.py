@@ -104,3 +104,13 @@ def test_deleting_record_at_cursor_skips_no_other_record(client, user):
 
     page = client.get(f"/me/export?limit=1&cursor={cursor}", headers=user.headers).json
     assert list_ids(page) == ids[2:]
+
+
+def test_records_with_same_id_share_one_page(client, user):
+    [vehicle_id] = create_vehicles(client, user, [1])
+    ticket = build_bodies(vehicle_id)["/tickets"] | {"id": vehicle_id}
+    client.post("/tickets", json=ticket, headers=user.headers)
+
+    page = client.get("/me/export?limit=1", headers=user.headers).json
+
+    assert (list_ids(page), page["nextCursor"]) == ([vehicle_id, vehicle_id], None)
