@@ -16,7 +16,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
   return {
     name: 'Evenside',
     slug: 'evenside',
-    version: '1.1.0',
+    version: '1.2.0',
     scheme: 'evenside',
     platforms: ['ios', 'android'],
     orientation: 'portrait',

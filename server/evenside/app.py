@@ -27,7 +27,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     app = APIFlask(
         "evenside",
         title="Evenside API",
-        version="1.1.0",
+        version="1.2.0",
         spec_path=None,
         docs_path=None,
     )
