@@ -1,7 +1,7 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
-import type { components } from '@/api/schema';
+import type { Schema } from '@/api/types';
 
-type ExportPage = components['schemas']['AccountExport'];
+type ExportPage = Schema<'AccountExport'>;
 type ExportRow = ExportPage['records'][string][number];
 type AccountExport = Omit<ExportPage, 'nextCursor'>;
 
